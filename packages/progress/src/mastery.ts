@@ -1,0 +1,49 @@
+import { lastOutcomes, type Outcomes, outcomeWindow } from "./outcomes";
+
+export const MASTERY_STATES = ["not_started", "learning", "consistent", "mastered"] as const;
+export type MasteryState = (typeof MASTERY_STATES)[number];
+
+export const MASTERY_LABELS: Record<MasteryState, string> = {
+  not_started: "Not started",
+  learning: "Learning",
+  consistent: "Consistent",
+  mastered: "Mastered",
+};
+
+export interface Threshold {
+  masteryLandings: number;
+  masteryWindow: number;
+}
+
+export const DEFAULT_THRESHOLD: Threshold = { masteryLandings: 8, masteryWindow: 10 };
+const CONSISTENT_THRESHOLD: Threshold = { masteryLandings: 5, masteryWindow: 10 };
+
+/** The window that a state is judged on: the skill's own for mastered, and 5 of 10 below it. */
+export function thresholdFor(state: MasteryState, skill: Threshold): Threshold {
+  return state === "mastered" ? skill : CONSISTENT_THRESHOLD;
+}
+
+export function isPromotion(from: MasteryState, to: MasteryState): boolean {
+  return MASTERY_STATES.indexOf(to) > MASTERY_STATES.indexOf(from);
+}
+
+function meets(outcomes: Outcomes, threshold: Threshold): boolean {
+  return outcomeWindow(outcomes, threshold.masteryWindow).landings >= threshold.masteryLandings;
+}
+
+function earnedState(outcomes: Outcomes, skill: Threshold): MasteryState {
+  if (meets(outcomes, skill)) return "mastered";
+  if (meets(outcomes, CONSISTENT_THRESHOLD)) return "consistent";
+  return outcomes ? "learning" : "not_started";
+}
+
+/** The state to offer the coach. Suggestions only promote. */
+export function suggestState(current: MasteryState, outcomes: Outcomes, skill: Threshold): MasteryState | null {
+  const earned = earnedState(outcomes, skill);
+  return isPromotion(current, earned) ? earned : null;
+}
+
+/** The outcomes that a state rests on. */
+export function evidenceFor(state: MasteryState, outcomes: Outcomes, skill: Threshold): Outcomes {
+  return lastOutcomes(outcomes, thresholdFor(state, skill).masteryWindow);
+}
