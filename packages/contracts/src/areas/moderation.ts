@@ -1,0 +1,5 @@
+import type { Endpoints } from "../endpoint";
+
+export const moderationCollections = {};
+
+export const moderationEndpoints = {} as const satisfies Endpoints;

@@ -1,0 +1,5 @@
+import type { Endpoints } from "../endpoint";
+
+export const videoCollections = {};
+
+export const videoEndpoints = {} as const satisfies Endpoints;
