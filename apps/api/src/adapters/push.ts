@@ -1,0 +1,7 @@
+import type { Settings } from "../config/env";
+
+export type PushSender = object;
+
+export function createPushSender(_settings: Settings): PushSender {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Job } from "../lib/job-queue";
+
+export const erasureJobs: Job[] = [];

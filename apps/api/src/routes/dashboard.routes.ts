@@ -1,0 +1,3 @@
+import type { Router } from "./router";
+
+export function dashboardRoutes(_router: Router): void {}

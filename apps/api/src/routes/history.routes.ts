@@ -1,0 +1,3 @@
+import type { Router } from "./router";
+
+export function historyRoutes(_router: Router): void {}

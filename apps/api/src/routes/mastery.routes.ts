@@ -1,0 +1,10 @@
+import { getSkillStatus, setSkillState } from "../services/mastery.service";
+import type { Router } from "./router";
+
+export function masteryRoutes({ write }: Router): void {
+  write(
+    "setSkillState",
+    (tx, { params, body }) => setSkillState(tx, { athleteId: params.id, skillId: params.skillId }, body),
+    (scope, { params }) => getSkillStatus(scope, { athleteId: params.id, skillId: params.skillId }),
+  );
+}
