@@ -8,7 +8,7 @@ import type { HttpEnv } from "../routes/request";
 const root = fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url));
 
 // The app's own addresses start with /app, so they never clash with the API's.
-const PAGES = ["/", "/app/*", "/invite/:token"];
+const PAGES = ["/", "/app/*", "/invite/*"];
 const HASHED_FILES = ["/_expo/*", "/assets/*"];
 const NAMED_FILES = ["/index.html", "/sw.js", "/favicon.ico"];
 

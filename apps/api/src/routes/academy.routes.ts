@@ -6,6 +6,7 @@ export function academyRoutes({ on, write }: Router): void {
     const { userId } = context.caller;
     return { item: await createAcademy(context, userId, body, keyHash(userId)) };
   });
+  on("listTimezones", async () => ({ items: Intl.supportedValuesOf("timeZone") }));
   on("getAcademy", async (scope) => ({ item: await getAcademy(scope) }));
   write("updateAcademy", (tx, { body }) => updateAcademy(tx, body), getAcademy);
 }

@@ -2,12 +2,12 @@ import { isStaff, type NewAttempt } from "@rollaway/contracts";
 import { sql } from "drizzle-orm";
 import { preparedStatement } from "../db/client";
 import { attempts } from "../db/schema/attempts";
-import type { Write } from "../lib/context";
+import type { AcademyWrite } from "../lib/context";
 import type { Feeds } from "../lib/feed";
 import { openSessionIds } from "./session-read.service";
 import { type AthleteSkill, refreshStatuses } from "./tally.service";
 
-type Stamp = Write["stamp"];
+type Stamp = AcademyWrite["stamp"];
 type Column = keyof NewAttempt;
 
 const insertAttempts = preparedStatement<Stamp & Record<Column | "loggedBy" | "now", string>, AthleteSkill>(
@@ -51,8 +51,13 @@ const undoAttempts = preparedStatement<Stamp & { ids: string[] }, AthleteSkill>(
 );
 
 /** Stores checked attempts in the order given, and keeps tallies and outcomes in step with them. */
-export async function storeAttempts(write: Write, added: readonly NewAttempt[], undoneIds: string[]): Promise<void> {
-  const { db, stamp, now, actor } = write;
+export async function storeAttempts(
+  write: AcademyWrite,
+  loggedBy: string,
+  added: readonly NewAttempt[],
+  undoneIds: string[],
+): Promise<void> {
+  const { db, stamp, now } = write;
   // Ids, flags and numbers need no quoting, and the driver's own quoting is a large part of a batch's cost.
   const column = (read: (attempt: NewAttempt) => string | number | boolean): string => `{${added.map(read).join()}}`;
   const inserted =
@@ -61,7 +66,7 @@ export async function storeAttempts(write: Write, added: readonly NewAttempt[], 
       : await insertAttempts(db, {
           ...stamp,
           now,
-          loggedBy: actor.id,
+          loggedBy,
           id: column((attempt) => attempt.id),
           sessionId: column((attempt) => attempt.sessionId),
           athleteId: column((attempt) => attempt.athleteId),

@@ -108,6 +108,6 @@ export async function logAttempts(write: Write, batch: readonly NewAttempt[]): P
   const known = await loadKnown(write, batch);
   const { results, added, undoneIds } = judge(batch, known, Date.parse(write.now));
   await makeRoom(write, added, known);
-  await storeAttempts(write, added, undoneIds);
+  await storeAttempts(write, write.actor.id, added, undoneIds);
   return results;
 }

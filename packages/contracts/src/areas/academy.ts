@@ -1,7 +1,7 @@
 import type { Term } from "@rollaway/progress";
 import { z } from "zod";
 import { collectionById } from "../collection";
-import { type Endpoints, itemOf } from "../endpoint";
+import { type Endpoints, itemOf, listOf } from "../endpoint";
 import { daySchema, idSchema, nameText } from "../fields";
 import { ADMINS, ROLES } from "../roles";
 
@@ -59,6 +59,13 @@ export const academyEndpoints = {
     body: newAcademySchema,
     reply: itemOf(academySchema),
     status: 201,
+  },
+  listTimezones: {
+    method: "GET",
+    path: "/timezones",
+    summary: "List the time zones that an academy can choose",
+    access: "public",
+    reply: listOf(z.string()),
   },
   getAcademy: {
     method: "GET",

@@ -1,0 +1,5 @@
+export type FeedbackRoutes = {
+  Review: { videoId: string };
+  Watch: { videoId: string; feedbackId?: string };
+  Compare: { athleteId: string; skillId: string };
+};

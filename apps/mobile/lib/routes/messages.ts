@@ -1,0 +1,7 @@
+export type MessageRoutes = {
+  Thread: { threadId: string };
+  NewThread: { athleteId?: string } | undefined;
+  Inbox: undefined;
+  NotificationSettings: undefined;
+  ReportedContent: undefined;
+};

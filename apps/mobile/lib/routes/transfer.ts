@@ -1,0 +1,5 @@
+export type TransferRoutes = {
+  Import: { kind?: "roster" | "curriculum" | "states" | "results" } | undefined;
+  Export: undefined;
+  StarterCurricula: undefined;
+};

@@ -1,0 +1,6 @@
+import type { CoreServices } from "..";
+import type { VoiceServices } from "./voiceServices";
+
+export function createBrowserVoice(_core: CoreServices): VoiceServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Effects } from "./effect";
+
+export const noticeEffects: Effects = {};

@@ -1,0 +1,5 @@
+import type { RootState } from "..";
+
+export function selectVideosBadge(_state: RootState): number {
+  return 0;
+}

@@ -1,0 +1,73 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import type { Services } from "../services";
+import { accountSlice } from "./accountSlice";
+import { chatReducers, chatTasks } from "./chat";
+import { feedbackReducers, feedbackTasks } from "./feedback";
+import type { QueueItem } from "./queueItem";
+import { replicaReducer } from "./replicaReducer";
+import { settingsReducers, settingsTasks } from "./settings";
+import { type CacheStorage, createCacheStorage } from "./sync/cacheStorage";
+import { createSyncLoop, type SyncLoop } from "./sync/loop";
+import { syncStatusSlice } from "./syncStatusSlice";
+import { videoReducers, videoTasks } from "./video";
+
+const reducer = combineReducers({
+  account: accountSlice.reducer,
+  replica: replicaReducer,
+  syncStatus: syncStatusSlice.reducer,
+  ...videoReducers,
+  ...feedbackReducers,
+  ...chatReducers,
+  ...settingsReducers,
+});
+
+/** Work that runs for as long as an account is open, whichever screen shows. */
+export interface BackgroundTask {
+  start(accountId: string): void;
+  /** May be called when it isn't running. */
+  stop(): void | Promise<void>;
+  /** On sign-out, after `stop`: removes what the task keeps outside the key-value storage. */
+  wipe?(accountId: string): Promise<void>;
+}
+
+interface ThunkTools extends Services {
+  syncLoop: SyncLoop;
+  cacheStorage: CacheStorage;
+  serverFaults: WeakMap<QueueItem, number>;
+  tasks: BackgroundTask[];
+  isRetired?: true;
+}
+
+export type RootState = ReturnType<typeof reducer>;
+export type Dispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<Result, RootState, ThunkTools, UnknownAction>;
+export interface AppStore extends Store<RootState> {
+  dispatch: Dispatch;
+}
+
+export function createAppStore(services: Services): AppStore {
+  const dispatch = ((action: UnknownAction) => store.dispatch(action)) as Dispatch;
+  const tools: ThunkTools = {
+    ...services,
+    syncLoop: createSyncLoop(dispatch, services),
+    cacheStorage: createCacheStorage(services),
+    serverFaults: new WeakMap(),
+    tasks: [],
+  };
+  const store: AppStore = configureStore({
+    reducer,
+    devTools: false,
+    // The development checks would walk the whole cache on every tap.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: tools }, immutableCheck: false, serializableCheck: false }),
+  });
+  tools.tasks = [videoTasks, feedbackTasks, chatTasks, settingsTasks].flatMap((create) => create(store, services));
+  return store;
+}

@@ -1,0 +1,62 @@
+import type { Attempt, NewAttempt, Session } from "@rollaway/contracts";
+import type { RootState, Thunk } from ".";
+import { enqueue, retryItems } from "./queue";
+import { isCall, type QueueItem } from "./queueItem";
+import { selectCache } from "./selectors";
+
+type Tap = Pick<NewAttempt, "sessionId" | "athleteId" | "skillId" | "landed">;
+
+export function attemptsIn(item: QueueItem): NewAttempt[] {
+  return isCall(item, "logAttempts") ? item.input.body.attempts : [];
+}
+
+function lastQueuedTap({ replica: { queue } }: RootState): NewAttempt | undefined {
+  for (let index = queue.length - 1; index >= 0; index--) {
+    const tap = attemptsIn(queue[index] as QueueItem).find((attempt) => !attempt.deleted);
+    if (tap) return tap;
+  }
+  return undefined;
+}
+
+// Each earlier tap is still queued, or was stored with a time before the last pull. Staying after both keeps the order
+// of taps whatever the phone's clock does.
+function tapTime(state: RootState, now: number): string {
+  const earlier = [lastQueuedTap(state)?.at, selectCache(state)?.serverTime];
+  return new Date(Math.max(now, ...earlier.map((time) => (time ? Date.parse(time) + 1 : 0)))).toISOString();
+}
+
+/** Returns the attempt's id. */
+export function logAttempt(tap: Tap): Thunk<string> {
+  return (dispatch, getState, { clock, newId }) => {
+    const attempt = { ...tap, id: newId(), at: tapTime(getState(), clock.now()) };
+    dispatch(enqueue("logAttempts", { body: { attempts: [attempt] } }));
+    return attempt.id;
+  };
+}
+
+export function undoAttempt(attempt: Attempt): Thunk<unknown> {
+  return enqueue("logAttempts", { body: { attempts: [{ ...attempt, deleted: true }] } });
+}
+
+/** The items whose taps never reached the session, with any undo of those taps. */
+export function movableItems(items: readonly QueueItem[]): QueueItem[] {
+  const tapIds = new Set(items.flatMap(attemptsIn).flatMap((attempt) => (attempt.deleted ? [] : attempt.id)));
+  return items.filter((item) => attemptsIn(item).some((attempt) => tapIds.has(attempt.id)));
+}
+
+/** Saves attempts that a locked or cancelled session refused in a new session like it. Returns the copy's id. */
+export function moveIntoCopy(session: Session, refused: readonly QueueItem[]): Thunk<string> {
+  return (dispatch) => {
+    const items = movableItems(refused);
+    const { title, startsAt, durationMin, location, blocks } = session;
+    const athleteIds = [...new Set(items.flatMap(attemptsIn).map((attempt) => attempt.athleteId))];
+    const body = { title, startsAt, durationMin, location, blocks, athleteIds };
+    const sessionId = dispatch(enqueue("createSession", { body }, items[0]?.memberId));
+    const moved = items.map((item) => ({
+      ...item,
+      input: { body: { attempts: attemptsIn(item).map((attempt) => ({ ...attempt, sessionId })) } },
+    }));
+    void dispatch(retryItems(moved));
+    return sessionId;
+  };
+}
