@@ -1,0 +1,19 @@
+import { type ReactElement, useEffect } from "react";
+import { BackHandler, View, type ViewProps } from "react-native";
+
+export interface DialogProps extends ViewProps {
+  label: string;
+  onClose(): void;
+}
+
+/** What makes a sheet modal on a phone: screen readers stay inside, and Back closes it. */
+export function Dialog({ label, onClose, ...props }: DialogProps): ReactElement {
+  useEffect(() => {
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+  return <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} {...props} />;
+}

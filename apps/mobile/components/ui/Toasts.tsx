@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+import type { SoftTone } from "../../theme/tones";
+import type { IconName } from "./Icon";
+import { Banner } from "./States";
+
+function toastLook(icon: IconName, tone: SoftTone): ToastConfig[string] {
+  return ({ text1, text2, isVisible }) => (
+    <View aria-hidden={!isVisible} className="pointer-events-none w-full max-w-md px-4">
+      {text1 ? <Banner icon={icon} tone={tone} title={text1} detail={text2} /> : null}
+    </View>
+  );
+}
+
+const LOOKS: ToastConfig = {
+  success: toastLook("checkmark-circle", "accent"),
+  info: toastLook("information-circle", "info"),
+  error: toastLook("alert-circle", "danger"),
+};
+
+/** Taps go through a toast, so one never swallows a tap meant for the screen. */
+export function Toasts(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="pointer-events-none absolute inset-0 overflow-hidden">
+      <Toast config={LOOKS} topOffset={top + 4} swipeable={false} />
+    </View>
+  );
+}
