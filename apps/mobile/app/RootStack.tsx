@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAppSelector } from "../hooks/useStore";
+import type { Routes } from "../lib/routes";
+import type { RootState } from "../store";
+import { selectCache, selectMembership } from "../store/selectors";
+import { screens } from "./screens";
+import type { Audience } from "./screens/screenEntry";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function selectAudience(state: RootState): Audience {
+  const membership = selectMembership(state);
+  if (!membership) return state.account.account ? "newcomer" : "visitor";
+  return selectCache(state) ? membership.role : "waiting";
+}
+
+export function RootStack(): ReactElement {
+  const audience = useAppSelector(selectAudience);
+  const memberId = useAppSelector((state) => state.account.memberId);
+  const isExpired = useAppSelector((state) => state.account.expired);
+  const allowed = screens.filter(
+    ([, entry]) => entry.for.includes(audience) || (isExpired && entry.for.includes("expired")),
+  );
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? "none" : "default" }}>
+      {/* A new key drops every open screen, so nothing that one membership saw stays up for the next. */}
+      <Stack.Group navigationKey={`${audience} ${memberId}`}>
+        {allowed.map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

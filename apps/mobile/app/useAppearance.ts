@@ -1,0 +1,5 @@
+import { useUniwind } from "uniwind";
+
+export function useAppearance(): string {
+  return useUniwind().theme;
+}

@@ -1,0 +1,3 @@
+export function AthleteCompetitions(_props: { athleteId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AwaitingFeedback(): null {
+  return null;
+}

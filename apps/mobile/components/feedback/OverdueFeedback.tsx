@@ -1,0 +1,3 @@
+export function OverdueFeedback(): null {
+  return null;
+}

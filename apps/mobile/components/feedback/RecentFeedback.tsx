@@ -1,0 +1,3 @@
+export function RecentFeedback(): null {
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from "react";
+import { useMe } from "../../hooks/useMe";
+import { useNames } from "../../hooks/useNames";
+import { useRows } from "../../hooks/useRows";
+import { UnreadMessages } from "../messages/UnreadMessages";
+import type { HeroProps } from "../navigation/Hero";
+import { Screen } from "../navigation/Screen";
+
+/** What every role's Home begins with. */
+export function HomeScreen({
+  pills,
+  wide,
+  children,
+}: Pick<HeroProps, "pills"> & { wide?: boolean; children: ReactNode }): ReactElement {
+  const [academy] = useRows("academies");
+  const [firstName] = useNames().member(useMe().id).split(" ");
+  return (
+    <Screen title={`Hi, ${firstName}`} hero={{ lead: academy?.name ?? "", pills }} wide={wide}>
+      <UnreadMessages />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function UnreadMessages(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportSheet(_props: { target: { videoId: string } | { messageId: string }; onClose(): void }): null {
+  return null;
+}

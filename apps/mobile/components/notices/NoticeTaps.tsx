@@ -1,0 +1,3 @@
+export function NoticeTaps(): null {
+  return null;
+}

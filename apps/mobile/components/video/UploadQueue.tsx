@@ -1,0 +1,3 @@
+export function UploadQueue(): null {
+  return null;
+}

@@ -1,0 +1,73 @@
+import { type Member, ROLE_LABELS } from "@rollaway/contracts";
+import type { ReactElement } from "react";
+import { ChildrenCard } from "../../../components/members/ChildrenCard";
+import { InviteCard } from "../../../components/members/InviteCard";
+import { InvitePill } from "../../../components/members/InvitePill";
+import { MemberActions } from "../../../components/members/MemberActions";
+import { MissingScreen } from "../../../components/navigation/MissingScreen";
+import { Screen } from "../../../components/navigation/Screen";
+import { Avatar } from "../../../components/ui/Avatar";
+import { Section } from "../../../components/ui/Card";
+import { Pill } from "../../../components/ui/Pill";
+import { Row } from "../../../components/ui/Row";
+import { useMembers } from "../../../hooks/useMembers";
+import { useNav } from "../../../hooks/useNav";
+import { useRow } from "../../../hooks/useRows";
+import { useServices } from "../../../hooks/useServices";
+import { athleteDetail, inviteState } from "../../../lib/members";
+import type { ScreenProps } from "../../../lib/routes";
+
+function AthleteLinks({ athlete }: { athlete: Member }): ReactElement {
+  const navigation = useNav();
+  const athleteId = athlete.id;
+  const parents = useMembers().filter((member) => member.athleteIds.includes(athleteId));
+  return (
+    <>
+      <Row
+        icon="create-outline"
+        title="Edit details"
+        detail={athleteDetail(athlete)}
+        onPress={() => navigation.navigate("AthleteForm", { athleteId })}
+      />
+      <Section title="Parents">
+        {parents.map(({ id, displayName, email }) => (
+          <Row
+            key={id}
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            detail={email ?? undefined}
+            onPress={() => navigation.push("Member", { memberId: id })}
+          />
+        ))}
+        <Row
+          icon="person-add-outline"
+          title="Invite a parent"
+          onPress={() => navigation.navigate("AddMember", { role: "parent", athleteId })}
+        />
+      </Section>
+    </>
+  );
+}
+
+export function MemberDetail({ route }: ScreenProps<"Member">): ReactElement {
+  const { clock } = useServices();
+  const member = useRow("members", route.params.memberId);
+  if (!member) return <MissingScreen noun="member" />;
+  const isCurrent = member.status !== "removed";
+  return (
+    <Screen title={ROLE_LABELS[member.role]}>
+      <Row
+        leading={<Avatar name={member.displayName} />}
+        title={member.displayName}
+        detail={member.email ?? undefined}
+        trailing={
+          isCurrent ? <InvitePill state={inviteState(member, clock.now())} /> : <Pill label="Removed" tone="muted" />
+        }
+      />
+      {isCurrent && member.role === "athlete" && <AthleteLinks athlete={member} />}
+      {isCurrent && member.role === "parent" && <ChildrenCard key={member.athleteIds.join()} parent={member} />}
+      {isCurrent && !member.hasLogin && <InviteCard member={member} />}
+      <MemberActions member={member} />
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { CoachingDay } from "../../../components/home/CoachingDay";
+import { HomeScreen } from "../../../components/home/HomeScreen";
+import { useSetupStep } from "../../../components/home/useSetupStep";
+
+export function CoachHome(): ReactElement {
+  return <HomeScreen>{useSetupStep() ?? <CoachingDay />}</HomeScreen>;
+}

@@ -1,0 +1,3 @@
+export function Messages(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Progress(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function Videos(): null {
+  return null;
+}
