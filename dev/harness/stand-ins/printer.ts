@@ -1,0 +1,5 @@
+import type { Printer } from "../../../apps/mobile/services/device/printer";
+
+export function createPrinterStandIn(): Printer {
+  return {};
+}
