@@ -1,0 +1,31 @@
+import { expect } from "@playwright/test";
+
+export const button = (scope, name) => scope.getByRole("button", { name, exact: typeof name === "string" });
+export const group = (scope, name) => scope.getByRole("group", { name, exact: true });
+export const field = (scope, name) => scope.getByLabel(name, { exact: true }).filter({ visible: true });
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
+export const heading = (scope, name) => scope.getByRole("heading", { name });
+export const sheet = (page, name?) => page.getByRole("dialog", { name });
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+export async function signIn(page, { email, password }) {
+  await field(page, "E-mail").fill(email);
+  await field(page, "Password").fill(password);
+  await button(page, "Sign in").click();
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible({ timeout: 60_000 });
+}
+
+/** Resolves once the app would open with no network. */
+export const whenInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+export async function chooseFromMenu(scope, title, item) {
+  await button(scope, `Options for ${title}`).click();
+  const menu = scope.page?.() ?? scope;
+  await button(sheet(menu), item).click();
+  await expect(menu.getByRole("dialog", { name: title, exact: true })).toBeHidden();
+}
+
+/** Taps marks such as "110" into an athlete's row of the logger. */
+export async function tapMarks(page, athleteName, marks) {
+  for (const mark of marks) await button(group(page, athleteName), mark === "1" ? "+Landed" : /^\+Attempt/).click();
+}

@@ -1,0 +1,14 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{apps,packages}/**/*.test.ts"],
+    exclude: ["**/node_modules/**", "apps/mobile/test/phone/**"],
+    globalSetup: "dev/harness/check-setup.ts",
+    // Each file has a server with its own connections, and PostgreSQL allows 100 in all by default.
+    maxWorkers: 4,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
