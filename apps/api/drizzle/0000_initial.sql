@@ -95,6 +95,30 @@ CREATE TABLE "tallies" (
 	CONSTRAINT "tallies_counts" CHECK ("tallies"."landings" between 0 and "tallies"."attempts")
 );
 --> statement-breakpoint
+CREATE TABLE "competition_entries" (
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"competition_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	"placing" integer,
+	"score" numeric,
+	"notes" text DEFAULT '' NOT NULL,
+	CONSTRAINT "competition_entries_competition_id_athlete_id_pk" PRIMARY KEY("competition_id","athlete_id"),
+	CONSTRAINT "competition_entries_placing" CHECK ("competition_entries"."placing" >= 1)
+);
+--> statement-breakpoint
+CREATE TABLE "competitions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"name" text NOT NULL,
+	"date" date NOT NULL,
+	"discipline_id" uuid NOT NULL,
+	"location" text DEFAULT '' NOT NULL,
+	"field_size" integer,
+	CONSTRAINT "competitions_field_size" CHECK ("competitions"."field_size" >= 1)
+);
+--> statement-breakpoint
 CREATE TABLE "disciplines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"academy_id" uuid NOT NULL,
@@ -250,6 +274,11 @@ ALTER TABLE "tallies" ADD CONSTRAINT "tallies_academy_id_academies_id_fk" FOREIG
 ALTER TABLE "tallies" ADD CONSTRAINT "tallies_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tallies" ADD CONSTRAINT "tallies_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tallies" ADD CONSTRAINT "tallies_skill_id_skills_id_fk" FOREIGN KEY ("skill_id") REFERENCES "public"."skills"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_entries" ADD CONSTRAINT "competition_entries_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_entries" ADD CONSTRAINT "competition_entries_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_entries" ADD CONSTRAINT "competition_entries_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competitions" ADD CONSTRAINT "competitions_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competitions" ADD CONSTRAINT "competitions_discipline_id_disciplines_id_fk" FOREIGN KEY ("discipline_id") REFERENCES "public"."disciplines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disciplines" ADD CONSTRAINT "disciplines_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "levels" ADD CONSTRAINT "levels_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "levels" ADD CONSTRAINT "levels_discipline_id_disciplines_id_fk" FOREIGN KEY ("discipline_id") REFERENCES "public"."disciplines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -285,6 +314,10 @@ CREATE INDEX "tallies_academy_id_version_index" ON "tallies" USING btree ("acade
 CREATE INDEX "tallies_athlete_id_skill_id_day_index" ON "tallies" USING btree ("athlete_id","skill_id","day");--> statement-breakpoint
 CREATE INDEX "tallies_academy_id_day_index" ON "tallies" USING btree ("academy_id","day");--> statement-breakpoint
 CREATE INDEX "tallies_skill_id_index" ON "tallies" USING btree ("skill_id");--> statement-breakpoint
+CREATE INDEX "competition_entries_academy_id_version_index" ON "competition_entries" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE INDEX "competition_entries_athlete_id_index" ON "competition_entries" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "competitions_academy_id_version_index" ON "competitions" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE INDEX "competitions_discipline_id_index" ON "competitions" USING btree ("discipline_id");--> statement-breakpoint
 CREATE INDEX "disciplines_academy_id_version_index" ON "disciplines" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "disciplines_unique_name" ON "disciplines" USING btree ("academy_id","name_key") WHERE not "disciplines"."deleted";--> statement-breakpoint
 CREATE INDEX "levels_academy_id_version_index" ON "levels" USING btree ("academy_id","version");--> statement-breakpoint
