@@ -1,5 +1,13 @@
 import { TZDate, tz } from "@date-fns/tz";
-import { addDays, differenceInCalendarDays, endOfQuarter, format, startOfQuarter, startOfWeek } from "date-fns";
+import {
+  addDays,
+  differenceInCalendarDays,
+  endOfMonth,
+  endOfQuarter,
+  format,
+  startOfQuarter,
+  startOfWeek,
+} from "date-fns";
 
 /** A plain date, `2027-01-07`. Days sort as text. */
 export type Day = string;
@@ -77,4 +85,16 @@ export function termOn(day: Day, terms: readonly Term[]): Term {
       to: toDay(endOfQuarter(day, IN_UTC)),
     }
   );
+}
+
+/** The weeks or the months that the range touches, each of them whole. */
+export function periodsOf({ from, to }: DayRange, unit: "week" | "month"): DayRange[] {
+  const periods: DayRange[] = [];
+  let start = unit === "week" ? weekStart(from) : `${from.slice(0, 7)}-01`;
+  while (start <= to) {
+    const end = unit === "week" ? shiftDay(start, 6) : toDay(endOfMonth(start, IN_UTC));
+    periods.push({ from: start, to: end });
+    start = shiftDay(end, 1);
+  }
+  return periods;
 }

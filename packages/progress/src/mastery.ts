@@ -1,4 +1,5 @@
 import { lastOutcomes, type Outcomes, outcomeWindow } from "./outcomes";
+import type { Counts } from "./rates";
 
 export const MASTERY_STATES = ["not_started", "learning", "consistent", "mastered"] as const;
 export type MasteryState = (typeof MASTERY_STATES)[number];
@@ -46,4 +47,36 @@ export function suggestState(current: MasteryState, outcomes: Outcomes, skill: T
 /** The outcomes that a state rests on. */
 export function evidenceFor(state: MasteryState, outcomes: Outcomes, skill: Threshold): Outcomes {
   return lastOutcomes(outcomes, thresholdFor(state, skill).masteryWindow);
+}
+
+export interface NextState extends Counts {
+  state: MasteryState;
+  /** The landings that it takes, among the last `window` attempts. */
+  needed: number;
+  window: number;
+}
+
+/** How far the next counted state is, or null once the skill is mastered. */
+export function nextState(current: MasteryState, outcomes: Outcomes, skill: Threshold): NextState | null {
+  if (current === "mastered") return null;
+  const state = current === "consistent" || meets(outcomes, skill) ? "mastered" : "consistent";
+  const { masteryLandings: needed, masteryWindow: window } = thresholdFor(state, skill);
+  const { attempts, landings } = outcomeWindow(outcomes, window);
+  return { state, attempts, landings, needed, window };
+}
+
+export interface LevelCompletion {
+  mastered: number;
+  total: number;
+  isComplete: boolean;
+}
+
+/** Archived skills don't count, and a level without skills is never complete. */
+export function levelCompletion(
+  skills: readonly { id: string; archived: boolean }[],
+  stateOf: (skillId: string) => MasteryState | undefined,
+): LevelCompletion {
+  const taught = skills.filter((skill) => !skill.archived);
+  const mastered = taught.filter((skill) => stateOf(skill.id) === "mastered").length;
+  return { mastered, total: taught.length, isComplete: mastered > 0 && mastered === taught.length };
 }
