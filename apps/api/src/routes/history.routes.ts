@@ -1,3 +1,11 @@
+import { getAthleteHistory, getSkillHistory } from "../services/history.service";
 import type { Router } from "./router";
 
-export function historyRoutes(_router: Router): void {}
+export function historyRoutes({ on }: Router): void {
+  on("getAthleteHistory", async (scope, { params: { id }, query }) => ({
+    item: { id, ...(await getAthleteHistory(scope, id, query.before)) },
+  }));
+  on("getSkillHistory", async (scope, { params: { id, skillId }, query }) => ({
+    item: { id: `${id}:${skillId}`, ...(await getSkillHistory(scope, { athleteId: id, skillId }, query.before)) },
+  }));
+}
