@@ -9,6 +9,7 @@ import { useAppDispatch } from "../../hooks/useStore";
 import { syncNow } from "../../store/calls";
 import { usePalette } from "../../theme/palette";
 import { Hero, type HeroProps } from "./Hero";
+import { PageFade } from "./PageFade";
 import { RampArt } from "./RampArt";
 import { TAB_BAR_CLEARANCE } from "./TabBar";
 import { TopBar, type TopBarProps } from "./TopBar";
@@ -69,6 +70,7 @@ function Frame({
   const column = columnClass(wide);
   const bottom = insets.bottom + (hero && !isWide ? TAB_BAR_CLEARANCE : 16);
   const footerHeight = footer ? measuredHeight : 0;
+  const isFloating = Boolean(footer || (hero && !isWide));
   const top = (content: ReactNode): ReactElement => (
     <View className={hero && "overflow-hidden"}>
       {hero && <RampArt />}
@@ -86,6 +88,7 @@ function Frame({
         </View>
       )}
       {children({ clearance: bottom + footerHeight + 8, footerHeight, top, refreshControl: hero && pullToSync })}
+      {isFloating && <PageFade height={bottom + footerHeight + 16} />}
       {footer ? (
         <View pointerEvents="box-none" className="absolute inset-x-0" style={{ bottom }}>
           <KeyboardStickyView offset={{ opened: bottom - 8 }}>

@@ -1,0 +1,61 @@
+import { newEmail } from "../dev/harness/person";
+import { button, field, heading, openTab, sheet, text } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { inspect } from "./support/inspect";
+
+test("an athlete is added with no login, put in a group, and found by search and filter", async ({ phone, world }) => {
+  const page = await phone(world.admin);
+  await openTab(page, "Athletes");
+  await button(page, "Add an athlete").click();
+  await field(page, "Name").fill("Zoë Müller");
+  await field(page, "New group").fill("Groms");
+  await button(page, "Add athlete").click();
+  await expect(button(page, /Zoë Müller/)).toContainText("Groms");
+
+  await page.goto(`/app/athletes/${world.otherAthleteId}/edit`);
+  await field(page, "Birth year").fill("15");
+  await button(page, "Save details").click();
+  await expect(text(page, /Birth year must be/)).toBeVisible();
+  await inspect(page, "athlete-form");
+  await field(page, "Birth year").fill("2015");
+  await page.getByRole("checkbox", { name: "Groms" }).click();
+  await button(page, "Save details").click();
+
+  await openTab(page, "Athletes");
+  const listed = button(page, /Stone|Rivers|Müller/);
+  await page.getByRole("radio", { name: "Groms" }).click();
+  await expect(listed).toHaveText([/Ben Rivers.*Born 2015/, /Zoë/]);
+  await inspect(page, "athletes");
+  await field(page, "Search athletes").fill("zoe mul");
+  await expect(listed).toHaveText([/Zoë/]);
+});
+
+test("an invite is resent and revoked", async ({ phone, world, backend }) => {
+  const email = newEmail();
+  await world.admin.call("createMember", { body: { role: "coach", displayName: "Ivy Invited", email } });
+  const first = await backend.inbox.take(email);
+  const page = await phone(world.admin);
+  await page.goto("/app/members");
+  await button(page, /Ivy Invited/).click();
+  await inspect(page, "member");
+  await button(page, "Resend invite").click();
+  expect((await backend.inbox.take(email)).text).not.toBe(first.text);
+  await button(page, "Revoke invite").click();
+  await button(sheet(page), "Revoke").click();
+  await expect(heading(page, "Members")).toBeVisible();
+  await expect(button(page, /Ivy Invited/)).toBeHidden();
+});
+
+test("a removed parent's phone wipes its cache at next contact", async ({ phone, world }) => {
+  const parent = await phone(world.parent);
+  const stored = async () => JSON.stringify(await parent.context().storageState({ indexedDB: true }));
+  expect(await stored()).toContain("Ava Stone");
+  const admin = await phone(world.admin);
+  await admin.goto(`/app/members/${world.parent.id}`);
+  await button(admin, "Remove from academy").click();
+  await button(sheet(admin), "Remove").click();
+  await expect(text(admin, "Member removed")).toBeVisible();
+  await parent.reload();
+  await expect(heading(parent, "Name your academy")).toBeVisible();
+  await expect.poll(stored).not.toContain("Ava Stone");
+});
