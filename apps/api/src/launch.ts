@@ -22,7 +22,7 @@ export async function launch(settings: Settings, adapters: Adapters, parts: read
   await migrateDatabase(pool, adapters.log);
   const worker = parts.includes("worker") ? await startWorker(context) : undefined;
   const server = parts.includes("api") ? await startServer(context) : undefined;
-  adapters.log.info({ parts, port: server?.port }, "started");
+  if (parts.length > 0) adapters.log.info({ parts, port: server?.port }, "started");
   return {
     context,
     port: server?.port,

@@ -8,7 +8,8 @@ const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must be an address like postgres://user:password@host/database"),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
+  // Three connections do nothing but listen.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(5, "must be at least 5").default(20),
   HOST: z.string(),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535),
   PUBLIC_URL: httpUrl,

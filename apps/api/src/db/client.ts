@@ -21,7 +21,9 @@ export function createPool(connectionString: string, size: number, log: Logger):
     connectionString,
     max: size,
     connectionTimeoutMillis: 10_000,
+    // A database that vanishes without closing its connections is noticed in seconds, not the system's 2 hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Compiling a plan costs more than any of our queries takes to run.
     options: "-c TimeZone=UTC -c jit=off",
   });
@@ -31,7 +33,11 @@ export function createPool(connectionString: string, size: number, log: Logger):
   return pool;
 }
 
-const BEGIN = { write: "begin", snapshot: "begin isolation level repeatable read read only" };
+const BEGIN = {
+  // An instance that freezes or loses its network mid-write must not keep an academy locked.
+  write: "begin; set local idle_in_transaction_session_timeout = '60s'",
+  snapshot: "begin isolation level repeatable read read only",
+};
 
 // Drizzle's own transaction() keeps the connection for good when BEGIN fails, which a database restart causes.
 export async function transaction<Result>(
@@ -44,7 +50,8 @@ export async function transaction<Result>(
   try {
     await client.query(BEGIN[mode]);
     const result = await work(databaseOn(client));
-    await client.query("commit");
+    // After a failed statement that `work` caught, PostgreSQL answers COMMIT by rolling back, with no error.
+    if ((await client.query("commit")).command !== "COMMIT") throw new Error("The transaction was rolled back.");
     return result;
   } catch (error) {
     await client.query("rollback").catch(() => {

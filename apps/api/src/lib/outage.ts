@@ -1,0 +1,12 @@
+import { isDatabaseAway } from "../db/errors";
+
+/** For an adapter to throw when its service is down, rather than unwilling to take this one thing. */
+export class Outage extends Error {}
+
+const DISK_FULL = /^E(NOSPC|DQUOT)$/;
+
+/** The fault isn't the request's or the job's own, so the same work will succeed later. */
+export function isOutage(error: unknown): boolean {
+  if (error instanceof Outage || isDatabaseAway(error)) return true;
+  return error instanceof Error && "code" in error && DISK_FULL.test(String(error.code));
+}
