@@ -8,6 +8,7 @@ import { type Cache, replicaLoaded } from "./replicaReducer";
 import { CACHE_PREFIX, OPEN_ACCOUNT_KEY, workPrefix } from "./storageKeys";
 import { rememberAccount } from "./sync/memberships";
 import { readItems } from "./sync/queueStorage";
+import { inheritWork } from "./sync/succession";
 
 const LOGOUT_TIMEOUT_MS = 4000;
 
@@ -62,7 +63,16 @@ export function signIn({ memberId, ...tokens }: Tokens & { memberId?: string }):
     const opened = { account, memberId: memberId ?? getState().account.memberId };
     await auth.hold(account.id, tokens);
     await dispatch(stopWork());
-    await rememberAccount(storage, opened);
+    try {
+      const hasInherited = await dispatch(inheritWork(account));
+      await rememberAccount(storage, opened);
+      if (hasInherited) dispatch(accountClosed());
+    } catch (error) {
+      // A full device can't remember the sign-in, but what was open must go on syncing.
+      const { account: wasOpen, memberId: onScreen } = getState().account;
+      if (wasOpen) await dispatch(open({ account: wasOpen, memberId: onScreen }));
+      throw error;
+    }
     await dispatch(open(opened));
   };
 }

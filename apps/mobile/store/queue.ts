@@ -5,7 +5,7 @@ import { itemQueued, itemsDiscarded, itemsRetried } from "./replicaReducer";
 import { removeItems, writeItems } from "./sync/queueStorage";
 import { storingFailed, storingRecovered } from "./syncStatusSlice";
 
-function nextPlace({ replica }: RootState, now: number): number {
+export function nextPlace({ replica }: RootState, now: number): number {
   return Math.max(now, (replica.queue.at(-1)?.place ?? 0) + 1, (replica.notSaved.at(-1)?.place ?? 0) + 1);
 }
 
@@ -61,8 +61,8 @@ export function enqueue<Name extends CallName>(name: Name, input: CallInput<Name
 }
 
 /** Puts items from "Not saved" back in the queue, with those that depend on them. */
-export function retryItems(items: readonly QueueItem[]): Thunk<Promise<void>> {
-  return async (dispatch, getState, { clock, syncLoop }) => {
+export function requeueItems(items: readonly QueueItem[]): Thunk<Promise<void>> {
+  return async (dispatch, getState, { clock }) => {
     const first = nextPlace(getState(), clock.now());
     const retried = [...items, ...dependentsOf(items, getState().replica.notSaved)].map(
       ({ refusal: _, ...item }, index) => ({
@@ -72,6 +72,12 @@ export function retryItems(items: readonly QueueItem[]): Thunk<Promise<void>> {
     );
     dispatch(itemsRetried(retried));
     await dispatch(storeItems(retried));
+  };
+}
+
+export function retryItems(items: readonly QueueItem[]): Thunk<Promise<void>> {
+  return async (dispatch, _getState, { syncLoop }) => {
+    await dispatch(requeueItems(items));
     await syncLoop.runNow();
   };
 }

@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from "@reduxjs/toolkit";
-import type { SyncPage } from "@rollaway/contracts";
-import { accountClosed, accountRefreshed } from "./accountSlice";
+import type { Account, SyncPage } from "@rollaway/contracts";
+import { accountClosed, accountOpened, accountRefreshed } from "./accountSlice";
 import { overlay } from "./effects";
 import type { QueueItem, RefusedItem } from "./queueItem";
 import type { Tables } from "./tables";
@@ -24,6 +24,7 @@ export interface ReplicaState {
 export const replicaLoaded = createAction<Pick<ReplicaState, "queue" | "notSaved" | "caches">>("replica/loaded");
 export const itemQueued = createAction<QueueItem>("replica/itemQueued");
 export const itemsAcknowledged = createAction<string[]>("replica/itemsAcknowledged");
+export const acknowledgementsVoided = createAction("replica/acknowledgementsVoided");
 export const itemsRefused = createAction<RefusedItem[]>("replica/itemsRefused");
 export const itemsRetried = createAction<QueueItem[]>("replica/itemsRetried");
 export const itemsDiscarded = createAction<QueueItem[]>("replica/itemsDiscarded");
@@ -57,6 +58,13 @@ function settle(state: ReplicaState, isSettled: (item: QueueItem) => boolean): R
   return { ...state, queue, acknowledged };
 }
 
+function withinMemberships(state: ReplicaState, { members }: Account): ReplicaState {
+  const isHeld = (memberId: string): boolean => members.some((member) => member.id === memberId);
+  const held = <Value>(byMember: Readonly<Record<string, Value>>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(byMember).filter(([memberId]) => isHeld(memberId)));
+  return settle({ ...state, caches: held(state.caches), views: held(state.views) }, (item) => !isHeld(item.memberId));
+}
+
 // A plain reducer: Immer would walk the whole queue on every tap.
 export function replicaReducer(state: ReplicaState = EMPTY, action: UnknownAction): ReplicaState {
   if (itemQueued.match(action)) {
@@ -68,6 +76,7 @@ export function replicaReducer(state: ReplicaState = EMPTY, action: UnknownActio
   if (itemsAcknowledged.match(action)) {
     return { ...state, acknowledged: { ...state.acknowledged, ...flags(action.payload) } };
   }
+  if (acknowledgementsVoided.match(action)) return { ...state, acknowledged: {} };
   if (cachePulled.match(action)) {
     const { memberId, cache } = action.payload;
     const next = settle(
@@ -92,11 +101,8 @@ export function replicaReducer(state: ReplicaState = EMPTY, action: UnknownActio
     });
   }
   if (itemsDiscarded.match(action)) return { ...state, notSaved: without(state.notSaved, action.payload) };
-  if (accountRefreshed.match(action)) {
-    const isHeld = (memberId: string): boolean => action.payload.members.some((member) => member.id === memberId);
-    const caches = Object.fromEntries(Object.entries(state.caches).filter(([memberId]) => isHeld(memberId)));
-    return withViews(settle({ ...state, caches }, (item) => !isHeld(item.memberId)));
-  }
+  if (accountRefreshed.match(action)) return withinMemberships(state, action.payload);
+  if (accountOpened.match(action)) return withinMemberships(state, action.payload.account);
   if (replicaLoaded.match(action)) return withViews({ ...EMPTY, ...action.payload });
   return accountClosed.match(action) ? EMPTY : state;
 }

@@ -46,7 +46,11 @@ export function createAuthService(vault: Vault, sync: SyncService): AuthService 
 
   async function refresh(stale: HeldSignIn): Promise<void> {
     const tokens = await sync.send("refresh", { body: { refreshToken: stale.refreshToken } });
-    if (held === stale) await hold(stale.accountId, tokens);
+    if (held !== stale) return;
+    await hold(stale.accountId, tokens).catch(() => {
+      // A full phone must still sync. The stored refresh token stays good for as long as its successor goes unused.
+      if (held === stale) held = { ...stale, accessToken: tokens.accessToken };
+    });
   }
 
   return {

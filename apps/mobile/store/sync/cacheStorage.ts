@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, type CollectionName } from "@rollaway/contracts";
 import type { CoreServices } from "../../services";
-import { readJson, writeJson } from "../../services/device/storage";
+import { readJson, removePrefix, writeJson } from "../../services/device/storage";
 import type { Cache } from "../replicaReducer";
 import { cachePrefix } from "../storageKeys";
 import { type Shard, shardJson, type Tables } from "../tables";
@@ -29,7 +29,6 @@ const shardPrefix = (memberId: string): string => `${cachePrefix(memberId)}shard
 
 export function createCacheStorage({ storage, newId }: CoreServices): CacheStorage {
   const shardIds = new WeakMap<Shard, string>();
-  const awaitingRemoval = new Map<string, string[]>();
 
   function identify(tables: Tables): { entry: Manifest["shards"][number]; shard: Shard }[] {
     return COLLECTION_NAMES.flatMap((name) =>
@@ -41,43 +40,52 @@ export function createCacheStorage({ storage, newId }: CoreServices): CacheStora
     );
   }
 
-  return {
-    async load(accountId, memberId) {
-      const manifest = await readJson<Manifest>(storage, manifestKey(memberId));
-      if (manifest?.format !== CACHE_FORMAT) return undefined;
-      const { cursor, horizon, serverTime, shards, settledIds } = manifest;
-      await removeItems(storage, accountId, settledIds);
-      const texts = await storage.read(shards.map(([, , id]) => shardPrefix(memberId) + id));
-      const tables: Tables = {};
-      for (const [index, [name, number, id]] of shards.entries()) {
-        const json = texts[index];
-        if (json === undefined) return undefined;
-        const shard = { json };
-        shardIds.set(shard, id);
-        tables[name] ??= {};
-        tables[name][number] = shard;
-      }
-      return { cursor, horizon, serverTime, tables };
-    },
+  async function read(accountId: string, memberId: string): Promise<Cache | undefined> {
+    const manifest = await readJson<Manifest>(storage, manifestKey(memberId));
+    if (manifest?.format !== CACHE_FORMAT) return undefined;
+    const { cursor, horizon, serverTime, shards, settledIds } = manifest;
+    await removeItems(storage, accountId, settledIds);
+    const texts = await storage.read(shards.map(([, , id]) => shardPrefix(memberId) + id));
+    const tables: Tables = {};
+    for (const [index, [name, number, id]] of shards.entries()) {
+      const json = texts[index];
+      if (json === undefined) return undefined;
+      const shard = { json };
+      shardIds.set(shard, id);
+      tables[name] ??= {};
+      tables[name][number] = shard;
+    }
+    return { cursor, horizon, serverTime, tables };
+  }
 
-    async save(accountId, memberId, { tables, ...position }, newlySettledIds) {
-      const settledIds = [...(awaitingRemoval.get(memberId) ?? []), ...newlySettledIds];
-      awaitingRemoval.set(memberId, settledIds);
-      const prefix = shardPrefix(memberId);
-      const shards = identify(tables);
-      const unused = new Set(await storage.keys(prefix));
-      const missing = shards.filter(({ entry }) => !unused.delete(prefix + entry[2]));
-      await storage.write(missing.map(({ entry, shard }) => [prefix + entry[2], shardJson(shard)]));
-      const manifest: Manifest = {
-        ...position,
-        format: CACHE_FORMAT,
-        shards: shards.map(({ entry }) => entry),
-        settledIds,
-      };
-      await writeJson(storage, manifestKey(memberId), manifest);
-      await removeItems(storage, accountId, settledIds);
-      awaitingRemoval.delete(memberId);
-      await storage.remove([...unused]);
-    },
+  const write: CacheStorage["save"] = async (accountId, memberId, { tables, ...position }, settledIds) => {
+    const prefix = shardPrefix(memberId);
+    const shards = identify(tables);
+    const stored = await readJson<Manifest>(storage, manifestKey(memberId));
+    const unused = new Set(await storage.keys(prefix));
+    const missing = shards.filter(({ entry }) => !unused.delete(prefix + entry[2]));
+    if (stored?.cursor === position.cursor && missing.length + unused.size + settledIds.length === 0) return;
+    await storage.write(missing.map(({ entry, shard }) => [prefix + entry[2], shardJson(shard)]));
+    const manifest: Manifest = {
+      ...position,
+      format: CACHE_FORMAT,
+      shards: shards.map(({ entry }) => entry),
+      settledIds,
+    };
+    await writeJson(storage, manifestKey(memberId), manifest);
+    await removeItems(storage, accountId, settledIds);
+    await storage.remove([...unused]);
+  };
+
+  return {
+    // A cache that can't be read is pulled again. It must not keep the app, or the queue, from opening.
+    load: (accountId, memberId) => read(accountId, memberId).catch(() => undefined),
+    save: (accountId, memberId, cache, settledIds) =>
+      write(accountId, memberId, cache, settledIds).catch(async () => {
+        // With no room for both, the old cache goes first: it may hold what the member may no longer see.
+        await removePrefix(storage, cachePrefix(memberId));
+        await removeItems(storage, accountId, settledIds);
+        await write(accountId, memberId, cache, []);
+      }),
   };
 }

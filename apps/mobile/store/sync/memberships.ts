@@ -22,12 +22,12 @@ export function refreshAccount(signal?: AbortSignal): Thunk<Promise<Account>> {
     const acknowledgedIds = Object.keys(getState().replica.acknowledged);
     dispatch(accountRefreshed(account));
     const { replica } = getState();
+    await rememberAccount(storage, { account, memberId: getState().account.memberId });
     await removeItems(
       storage,
       account.id,
       acknowledgedIds.filter((id) => !replica.acknowledged[id]),
     );
-    await rememberAccount(storage, { account, memberId: getState().account.memberId });
     return account;
   };
 }

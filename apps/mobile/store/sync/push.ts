@@ -6,11 +6,20 @@ import { dependentsOf, type QueueItem, type Refusal, type RefusedItem } from "..
 import { itemsAcknowledged, itemsRefused } from "../replicaReducer";
 
 /** Items that go in one request: a single call, or neighbours that make a batch. */
-type Run = [QueueItem, ...QueueItem[]];
+export type Run = [QueueItem, ...QueueItem[]];
 
 const FAULTS_BEFORE_PARKING = 3;
 const WORTH_RETRYING = [401, 429, 503];
 const DEPENDENT: Refusal = { code: "conflict", message: "It depends on another change that wasn't saved." };
+
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !WORTH_RETRYING.includes(error.status);
+}
+
+/** A new session can clash only over its id, so it is there: after a restore, another phone may have put it back. */
+function isAlreadyDone({ name }: QueueItem, { code }: ApiError): boolean {
+  return name === "createSession" && code === "conflict";
+}
 
 function batchField({ name }: QueueItem): string | undefined {
   return (endpoints[name] as Endpoint).batch;
@@ -28,7 +37,7 @@ function firstRun([first, ...rest]: QueueItem[]): Run | undefined {
 }
 
 /** Resolves to the items that the server turned down one by one. */
-function send(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
+export function send(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
   return async (dispatch) => {
     const [{ id, name, input, memberId }] = run;
     const field = batchField(run[0]);
@@ -48,7 +57,7 @@ function send(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
   };
 }
 
-function park(refused: RefusedItem[]): Thunk<Promise<void>> {
+export function park(refused: RefusedItem[]): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (refused.length === 0) return;
     const dependents = dependentsOf(refused, unanswered(getState())).map((item) => ({ ...item, refusal: DEPENDENT }));
@@ -79,7 +88,8 @@ function deliver(run: Run, signal: AbortSignal): Thunk<Promise<void>> {
       dispatch(itemsAcknowledged(run.map((item) => item.id).filter((id) => !refusedIds.has(id))));
       await dispatch(park(refused));
     } catch (error) {
-      if (!(error instanceof ApiError) || WORTH_RETRYING.includes(error.status)) throw error;
+      if (!isRefusal(error)) throw error;
+      if (isAlreadyDone(run[0], error)) return void dispatch(itemsAcknowledged([run[0].id]));
       if (error.code === "server_fault") await dispatch(requireLastingFault(run, error, signal));
       if (run.length === 1 || error.status === 403) {
         return dispatch(park(run.map((item) => ({ ...item, refusal: { code: error.code, message: error.message } }))));
