@@ -33,11 +33,11 @@ function Root({
             <SafeAreaProvider>
               <KeyboardProvider>
                 <PaletteProvider>
-                  <CrashBoundary>
-                    <Frame>
+                  <Frame>
+                    <CrashBoundary>
                       <Shell />
-                    </Frame>
-                  </CrashBoundary>
+                    </CrashBoundary>
+                  </Frame>
                 </PaletteProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

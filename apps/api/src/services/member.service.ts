@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { ApiError, editableFields, fieldError, type MemberChanges, type NewMember } from "@rollaway/contracts";
 import { eq } from "drizzle-orm";
+import { users } from "../db/schema/accounts";
 import { athleteProfiles, members, parentLinks } from "../db/schema/members";
 import type { Write } from "../lib/context";
 import { requireAthletes, resetScopes } from "./access.service";
@@ -46,6 +47,7 @@ export async function updateMember(write: Write, id: string, changes: MemberChan
     if (member.email) await requireFreeAddress(write, member.email, role);
     await resetScopes(db, [id]);
   }
+  if (displayName && id === actor.id) await db.update(users).set({ displayName }).where(eq(users.id, actor.userId));
   if (athleteIds) await linkChildren(write, id, athleteIds);
   if (Object.keys(profile).length > 0)
     await db.update(athleteProfiles).set(profile).where(eq(athleteProfiles.memberId, id));
