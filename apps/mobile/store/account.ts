@@ -49,7 +49,8 @@ function open(opened: OpenAccount): Thunk<Promise<void>> {
 
 /** Opens the account that was last signed in, from the device alone. */
 export function restoreAccount(): Thunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, getState, { storage }) => {
+    if (getState().account.ready) return;
     const opened = await readJson<OpenAccount>(storage, OPEN_ACCOUNT_KEY);
     if (opened) await dispatch(open(opened));
     else dispatch(accountClosed());

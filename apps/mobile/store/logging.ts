@@ -10,19 +10,19 @@ export function attemptsIn(item: QueueItem): NewAttempt[] {
   return isCall(item, "logAttempts") ? item.input.body.attempts : [];
 }
 
-function lastQueuedTap({ replica: { queue } }: RootState): NewAttempt | undefined {
-  for (let index = queue.length - 1; index >= 0; index--) {
-    const tap = attemptsIn(queue[index] as QueueItem).find((attempt) => !attempt.deleted);
-    if (tap) return tap;
-  }
-  return undefined;
+function latestQueuedTime(queue: readonly QueueItem[]): string {
+  let latest = "";
+  for (const item of queue) for (const { at } of attemptsIn(item)) if (at > latest) latest = at;
+  return latest;
 }
 
 // Each earlier tap is still queued, or was stored with a time before the last pull. Staying after both keeps the order
 // of taps whatever the phone's clock does.
 function tapTime(state: RootState, now: number): string {
-  const earlier = [lastQueuedTap(state)?.at, selectCache(state)?.serverTime];
-  return new Date(Math.max(now, ...earlier.map((time) => (time ? Date.parse(time) + 1 : 0)))).toISOString();
+  const cache = selectCache(state);
+  const earlier = [latestQueuedTime(state.replica.queue), cache?.serverTime];
+  const serverNow = now + (cache?.clockOffsetMs ?? 0);
+  return new Date(Math.max(serverNow, ...earlier.map((time) => (time ? Date.parse(time) + 1 : 0)))).toISOString();
 }
 
 /** Returns the attempt's id. */

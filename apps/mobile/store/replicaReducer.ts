@@ -8,6 +8,8 @@ import type { Tables } from "./tables";
 /** What the server last told one membership. */
 export interface Cache extends Pick<SyncPage, "cursor" | "horizon" | "serverTime"> {
   tables: Tables;
+  /** How far the server's clock was ahead of this device's. */
+  clockOffsetMs: number;
 }
 
 export interface ReplicaState {

@@ -24,8 +24,8 @@ export function createPool(connectionString: string, size: number, log: Logger):
     // A database that vanishes without closing its connections is noticed in seconds, not the system's 2 hours.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // Compiling a plan costs more than any of our queries takes to run.
-    options: "-c TimeZone=UTC -c jit=off",
+    // Compiling a plan costs more than any of our queries takes to run, and the default page cost is a spinning disk's.
+    options: "-c TimeZone=UTC -c jit=off -c random_page_cost=1.1",
   });
   // Without listeners, a dropped connection would end the process.
   pool.on("error", (error) => log.warn({ err: error }, "database connection lost"));

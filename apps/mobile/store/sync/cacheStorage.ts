@@ -43,7 +43,7 @@ export function createCacheStorage({ storage, newId }: CoreServices): CacheStora
   async function read(accountId: string, memberId: string): Promise<Cache | undefined> {
     const manifest = await readJson<Manifest>(storage, manifestKey(memberId));
     if (manifest?.format !== CACHE_FORMAT) return undefined;
-    const { cursor, horizon, serverTime, shards, settledIds } = manifest;
+    const { format: _, shards, settledIds, ...position } = manifest;
     await removeItems(storage, accountId, settledIds);
     const texts = await storage.read(shards.map(([, , id]) => shardPrefix(memberId) + id));
     const tables: Tables = {};
@@ -55,7 +55,7 @@ export function createCacheStorage({ storage, newId }: CoreServices): CacheStora
       tables[name] ??= {};
       tables[name][number] = shard;
     }
-    return { cursor, horizon, serverTime, tables };
+    return { ...position, tables };
   }
 
   const write: CacheStorage["save"] = async (accountId, memberId, { tables, ...position }, settledIds) => {

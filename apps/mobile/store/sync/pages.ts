@@ -11,11 +11,12 @@ type Pulled = Pick<SyncPage, "reset" | "restored"> & { cache: Cache };
 function withPage(
   cache: Cache | undefined,
   { cursor, horizon, serverTime, reset, removals, changes }: SyncPage,
+  now: number,
 ): Cache {
   const draft = new TablesDraft(reset || !cache ? {} : cache.tables);
   for (const { collection, key, group } of removals) draft.remove(collection, key, group);
   for (const name of COLLECTION_NAMES) for (const row of changes[name] ?? []) draft.put(name, row);
-  return { cursor, horizon, serverTime, tables: draft.tables };
+  return { cursor, horizon, serverTime, clockOffsetMs: Date.parse(serverTime) - now, tables: draft.tables };
 }
 
 function pullPage(memberId: string, since: string | undefined, signal: AbortSignal): Thunk<Promise<SyncPage>> {
@@ -29,14 +30,14 @@ function pullPage(memberId: string, since: string | undefined, signal: AbortSign
 
 /** Pages agree with each other only once the last is in, so none is shown or stored before that. */
 export function pullPages(memberId: string, from: Cache | undefined, signal: AbortSignal): Thunk<Promise<Pulled>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { clock }) => {
     let cache = from;
     let page: SyncPage;
     let reset = false;
     let restored = false;
     do {
       page = await dispatch(pullPage(memberId, cache?.cursor, signal));
-      cache = withPage(cache, page);
+      cache = withPage(cache, page, clock.now());
       reset ||= page.reset;
       restored ||= page.restored;
     } while (page.more);

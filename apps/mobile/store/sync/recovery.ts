@@ -39,13 +39,11 @@ function itemOf(attempt: Attempt, memberId: string, place: number): QueueItem {
 const resendAttempts: Step = (comparison, signal) => async (dispatch, getState, tools) => {
   const { queue, notSaved } = getState().replica;
   const listedIds = new Set([...queue, ...notSaved].map((item) => item.id));
-  const attempts = lostAttempts(comparison);
-  const tapIds = new Set(attempts.flatMap(({ id, deleted }) => (deleted || listedIds.has(id) ? [] : id)));
   const first = nextPlace(getState(), tools.clock.now());
-  const items = attempts.map((attempt, index) => itemOf(attempt, comparison.memberId, first + index));
+  const items = lostAttempts(comparison).map((attempt, index) => itemOf(attempt, comparison.memberId, first + index));
   while (items.length > 0) {
     const refused = await dispatch(send(items.splice(0, MAX_BATCH) as Run, signal));
-    await dispatch(park(refused.filter((item) => tapIds.has(item.id))));
+    await dispatch(park(refused.filter((item) => !listedIds.has(item.id))));
   }
 };
 
