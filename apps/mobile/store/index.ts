@@ -9,6 +9,7 @@ import {
 import type { Services } from "../services";
 import { accountSlice } from "./accountSlice";
 import { chatReducers, chatTasks } from "./chat";
+import { chosenChildSlice } from "./chosenChildSlice";
 import { feedbackReducers, feedbackTasks } from "./feedback";
 import type { QueueItem } from "./queueItem";
 import { replicaReducer } from "./replicaReducer";
@@ -20,6 +21,7 @@ import { videoReducers, videoTasks } from "./video";
 
 const reducer = combineReducers({
   account: accountSlice.reducer,
+  chosenChild: chosenChildSlice.reducer,
   replica: replicaReducer,
   syncStatus: syncStatusSlice.reducer,
   ...videoReducers,
