@@ -155,6 +155,10 @@ CREATE TABLE "skills" (
 	CONSTRAINT "skills_threshold" CHECK ("skills"."mastery_landings" between 1 and "skills"."mastery_window" and "skills"."mastery_window" <= 50)
 );
 --> statement-breakpoint
+CREATE TABLE "erased_ids" (
+	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "skill_statuses" (
 	"academy_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
