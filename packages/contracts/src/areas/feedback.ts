@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { collectionById } from "../collection";
 import { byId, type Endpoints, emptySchema, itemOf, listOf } from "../endpoint";
 import { idList, idSchema, wholeNumber } from "../fields";
 import { ROLES, STAFF } from "../roles";
@@ -112,10 +111,7 @@ export type ComparableClip = z.infer<typeof comparableClipSchema>;
 
 const byVoiceNote = byId.extend({ noteId: idSchema });
 
-export const feedbackCollections = {
-  feedback: collectionById(feedbackSchema),
-  clipMarks: collectionById(clipMarksSchema),
-};
+export const feedbackCollections = {};
 
 export const feedbackEndpoints = {
   listFeedback: {
