@@ -45,11 +45,11 @@ test("pulling while eight writers commit misses no row", async () => {
 
 test("a large first sync comes in pages that hold each row once", async () => {
   const { id: sessionId } = await world.plan();
-  for (let batch = 0; batch < 12; batch++) await world.log("1".repeat(500), { sessionId });
+  for (let batch = 0; batch < 42; batch++) await world.log("1".repeat(500), { sessionId });
   const { pages, changes } = await pullAll(world.coach);
   expect(pages).toBeGreaterThan(1);
-  expect(changes.attempts).toHaveLength(6000);
-  expect(changes.tallies).toMatchObject([{ attempts: 6000 }]);
+  expect(changes.attempts).toHaveLength(21_000);
+  expect(changes.tallies).toMatchObject([{ attempts: 21_000 }]);
 });
 
 test("a first sync leaves out old sessions, and gives raw attempts to staff only while they can be edited", async () => {
@@ -77,4 +77,16 @@ test("a cursor that is another member's, or a month old, starts over; one that i
   await expect(pullAll(world.coach, "yesterday")).rejects.toMatchObject({ status: 400 });
   server.travel(31 * DAY);
   expect((await pullAll(world.coach, cursor)).reset).toBe(true);
+});
+
+test("devices get the outcomes that a skill's window needs, and more when it widens", async () => {
+  const session = await world.plan();
+  await world.log("0".repeat(15) + "1".repeat(10), { sessionId: session.id });
+  await world.coach.call("finishSession", { params: session });
+  expect((await pullAll(world.coach)).changes.skillStatuses[0].recent).toHaveLength(25);
+  server.travel(8 * DAY);
+  const { changes, cursor } = await pullAll(world.coach);
+  expect(changes.skillStatuses).toMatchObject([{ recent: "1111111111" }]);
+  await world.admin.call("updateSkill", { params: world.skill, body: { masteryWindow: 12 } });
+  expect((await pullAll(world.coach, cursor)).changes.skillStatuses).toMatchObject([{ recent: "001111111111" }]);
 });

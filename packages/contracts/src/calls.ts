@@ -19,7 +19,7 @@ import { reportEndpoints } from "./areas/reports";
 import { resultEndpoints } from "./areas/results";
 import { sessionEndpoints } from "./areas/sessions";
 import { videoEndpoints } from "./areas/videos";
-import type { EndpointInput, EndpointReply } from "./endpoint";
+import type { EndpointInput, EndpointReply, EndpointSentReply } from "./endpoint";
 import { syncEndpoints } from "./sync";
 
 /** Every call of the API by name. Phones store these names in their queues, so a rename needs a queue migration. */
@@ -51,3 +51,4 @@ export const endpoints = {
 export type CallName = keyof typeof endpoints;
 export type CallInput<Name extends CallName> = EndpointInput<(typeof endpoints)[Name]>;
 export type CallReply<Name extends CallName> = EndpointReply<(typeof endpoints)[Name]>;
+export type SentReply<Name extends CallName> = EndpointSentReply<(typeof endpoints)[Name]>;

@@ -34,6 +34,9 @@ export type ParsedInput<E> = { [Part in keyof E & InputPart]: z.output<E[Part]> 
 
 export type EndpointReply<E extends Endpoint> = E["reply"] extends z.ZodType ? z.output<E["reply"]> : Response;
 
+/** What a handler sends, before the reply's schema has read it. */
+export type EndpointSentReply<E extends Endpoint> = E["reply"] extends z.ZodType ? z.input<E["reply"]> : Response;
+
 export const byId = z.object({ id: idSchema });
 export const emptySchema = z.object({});
 export const pageQuery = z.object({ cursor: z.string().max(500).optional() });

@@ -13,6 +13,7 @@ import { sessionCollections } from "./areas/sessions";
 import { videoCollections } from "./areas/videos";
 import type { Collection } from "./collection";
 import type { Endpoints } from "./endpoint";
+import { type PackedRows, packedRowsOf, packRows } from "./packing";
 import { ROLES } from "./roles";
 
 const declared = {
@@ -39,9 +40,22 @@ export const COLLECTION_NAMES = Object.keys(collections) as CollectionName[];
 
 export type Changes = { [Name in CollectionName]?: RowOf<Name>[] };
 
+export type PackedChanges = { [Name in CollectionName]?: PackedRows };
+
+export function packChanges(changes: Changes): PackedChanges {
+  return Object.fromEntries(
+    Object.entries(changes).flatMap(([name, rows]) => (rows.length > 0 ? [[name, packRows(rows)]] : [])),
+  );
+}
+
 const changesSchema = z.object(
-  Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(collections[name].schema).optional()])),
-) as z.ZodType<Changes>;
+  Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      packedRowsOf(collections[name].schema as z.ZodType as z.ZodObject).optional(),
+    ]),
+  ),
+) as z.ZodType as z.ZodType<Changes, PackedChanges>;
 
 const removalSchema = z.object({ collection: z.enum(COLLECTION_NAMES), group: z.string(), key: z.string() });
 export type Removal = z.infer<typeof removalSchema>;

@@ -1,6 +1,8 @@
 import { ApiError, type NewStateChange, type SkillStatus, type StateChange, untriedStatus } from "@rollaway/contracts";
-import { evidenceFor, instantAt, MASTERY_LABELS } from "@rollaway/progress";
+import { DEFAULT_THRESHOLD, evidenceFor, instantAt, lastOutcomes, MASTERY_LABELS } from "@rollaway/progress";
 import { and, eq, gte, max, or, type SQL, sql } from "drizzle-orm";
+import { tallies } from "../db/schema/attempts";
+import { skills } from "../db/schema/curriculum";
 import { skillStatuses, stateChanges } from "../db/schema/mastery";
 import { sessions } from "../db/schema/sessions";
 import type { Actor, Scope, Write } from "../lib/context";
@@ -9,7 +11,7 @@ import { found } from "../lib/found";
 import { requireAthlete, visibleAthlete } from "./access.service";
 import { getSkill } from "./curriculum-read.service";
 import { notifyFamilies } from "./notice.service";
-import { getSession } from "./session-read.service";
+import { getSession, openSessionIds } from "./session-read.service";
 import type { AthleteSkill } from "./tally.service";
 
 type MasteryTable = typeof skillStatuses | typeof stateChanges;
@@ -22,13 +24,21 @@ function isPair(table: MasteryTable, { athleteId, skillId }: AthleteSkill): SQL 
   return and(eq(table.athleteId, athleteId), eq(table.skillId, skillId));
 }
 
+const STATUS_COLUMNS = {
+  athleteId: skillStatuses.athleteId,
+  skillId: skillStatuses.skillId,
+  state: skillStatuses.state,
+  recent: skillStatuses.recent,
+  firstLandedOn: skillStatuses.firstLandedOn,
+  lastTriedOn: skillStatuses.lastTriedOn,
+};
+
 export function listSkillStatuses({ db, actor }: Scope, where: SQL | undefined): Promise<SkillStatus[]> {
-  const { athleteId, skillId, state, recent, firstLandedOn, lastTriedOn } = skillStatuses;
   return db
-    .select({ athleteId, skillId, state, recent, firstLandedOn, lastTriedOn })
+    .select(STATUS_COLUMNS)
     .from(skillStatuses)
     .where(and(visibleIn(skillStatuses, actor), where))
-    .orderBy(athleteId, skillId);
+    .orderBy(skillStatuses.athleteId, skillStatuses.skillId);
 }
 
 export function listStateChanges({ db, actor }: Scope, where: SQL | undefined): Promise<StateChange[]> {
@@ -87,11 +97,28 @@ export async function setSkillState(write: Write, pair: AthleteSkill, change: Ne
     await notifyFamilies(write, { kind: "mastery", subjectId: pair.skillId, athleteIds: [pair.athleteId] });
 }
 
+/** Outcomes beyond the skill's window serve only undo, so they are sent only while an attempt can still be undone. */
+async function loadStatusesForDevice(scope: Scope, where: SQL | undefined): Promise<SkillStatus[]> {
+  const isUndoable = sql<boolean>`(${skillStatuses.athleteId}, ${skillStatuses.skillId}) in (
+    select ${tallies.athleteId}, ${tallies.skillId} from ${tallies} where ${tallies.sessionId} = any(${openSessionIds(scope)}))`;
+  const rows = await scope.db
+    .select({ ...STATUS_COLUMNS, masteryWindow: skills.masteryWindow, isUndoable })
+    .from(skillStatuses)
+    .innerJoin(skills, eq(skills.id, skillStatuses.skillId))
+    .where(where)
+    .orderBy(skillStatuses.athleteId, skillStatuses.skillId);
+  return rows.map(({ masteryWindow, isUndoable, ...status }) =>
+    isUndoable
+      ? status
+      : { ...status, recent: lastOutcomes(status.recent, Math.max(masteryWindow, DEFAULT_THRESHOLD.masteryWindow)) },
+  );
+}
+
 export const masteryFeeds: Feeds<"skillStatuses" | "stateChanges"> = {
   skillStatuses: {
     table: skillStatuses,
     visible: ({ actor }) => visibleIn(skillStatuses, actor),
-    load: listSkillStatuses,
+    load: loadStatusesForDevice,
   },
   stateChanges: {
     table: stateChanges,

@@ -81,6 +81,7 @@ export const sessionFeeds: Feeds<"sessions"> = {
     table: sessions,
     visible: ({ actor }) => visibleSession(actor),
     recent: (horizon, scope) => or(gte(sessions.day, horizon), isOpenForEdits(scope)),
-    load: loadSessions,
+    // A weekly session's roster repeats, and compresses away when the repeats stand together.
+    load: async (scope, where) => (await loadSessions(scope, where)).sort((a, b) => a.title.localeCompare(b.title)),
   },
 };

@@ -1,11 +1,4 @@
-import {
-  type Changes,
-  COLLECTION_NAMES,
-  type CollectionName,
-  daySchema,
-  type Removal,
-  type SyncPage,
-} from "@rollaway/contracts";
+import { type Changes, type CollectionName, daySchema, type Removal, type SyncPage } from "@rollaway/contracts";
 import { dayOf, daysEnding, ROLLING_DAYS } from "@rollaway/progress";
 import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, gt, isNull, lte, or, type SQL, sql } from "drizzle-orm";
@@ -65,10 +58,10 @@ const removalFeed: Feed<Removal> = {
 };
 
 const feeds: Record<CollectionName | "removals", Feed<unknown>> = { ...collectionFeeds, removals: removalFeed };
-const FEED_NAMES = [...COLLECTION_NAMES, "removals"] as const;
+const FEED_NAMES = Object.keys(feeds) as (keyof typeof feeds)[];
 
 /** A page ends with the write that takes any one collection to this many rows. */
-const PAGE_ROWS = 5000;
+const PAGE_ROWS = 20_000;
 
 /** A device starts over this often, which keeps its cache bounded and lets old tombstones go. */
 export const CURSOR_LIFETIME_MS = 30 * millisecondsInDay;
