@@ -1,6 +1,7 @@
 import { createTransport } from "nodemailer";
 import parseAddresses from "nodemailer/lib/addressparser";
 import type { Settings } from "../config/env";
+import { Outage } from "../lib/outage";
 
 /** Plain text only, so what users typed can't become markup. */
 export interface Mail {
@@ -20,8 +21,10 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
       await transport
         .sendMail({ from: MAIL_FROM, ...mail })
         .catch((error: { code?: string; responseCode?: number }) => {
+          const isRefusedForGood = (error.responseCode ?? 0) >= 500 && error.code !== "EAUTH";
           // The mail server's own words quote the address, and a failed job's error is stored and logged.
-          throw new Error(`The mail server didn't take a message (${error.responseCode ?? error.code})`);
+          const message = `The mail server didn't take a message (${error.responseCode ?? error.code})`;
+          throw isRefusedForGood ? new Error(message) : new Outage(message);
         });
     },
   };

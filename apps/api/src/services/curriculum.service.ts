@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { fieldError, isReachable, type NewSkill, type SkillChanges, THRESHOLD_MESSAGE } from "@rollaway/contracts";
+import {
+  ApiError,
+  fieldError,
+  isReachable,
+  type NewSkill,
+  type SkillChanges,
+  THRESHOLD_MESSAGE,
+} from "@rollaway/contracts";
 import { and, eq, isNotNull, or } from "drizzle-orm";
+import { competitions } from "../db/schema/competitions";
 import { disciplines, levels, skills } from "../db/schema/curriculum";
 import { skillStatuses } from "../db/schema/mastery";
 import type { Write } from "../lib/context";
@@ -37,6 +45,9 @@ export async function renameDiscipline(write: Write, id: string, name: string): 
 export async function deleteDiscipline(write: Write, id: string): Promise<void> {
   await getDiscipline(write, id);
   await requireNoChildren(write, LEVEL, id);
+  if ((await write.db.$count(competitions, eq(competitions.disciplineId, id))) > 0) {
+    throw new ApiError("conflict", "This discipline still has competitions, so it can't be deleted.");
+  }
   await hide(write, DISCIPLINE, id);
 }
 
@@ -97,6 +108,9 @@ export async function updateSkill(write: Write, id: string, changes: SkillChange
     .update(skills)
     .set({ ...write.stamp, ...skill, ...named })
     .where(eq(skills.id, id));
+  // Devices hold only as many outcomes as the old window needed.
+  if (skill.masteryWindow > before.masteryWindow)
+    await write.db.update(skillStatuses).set(write.stamp).where(eq(skillStatuses.skillId, id));
 }
 
 export async function deleteSkill(write: Write, id: string): Promise<void> {

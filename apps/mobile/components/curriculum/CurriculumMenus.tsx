@@ -2,6 +2,7 @@ import { disciplineNameSchema, levelNameSchema } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
 import { type DisciplineNode, type LevelNode, useCurriculum } from "../../hooks/useCurriculum";
 import { useNav } from "../../hooks/useNav";
+import { useRows } from "../../hooks/useRows";
 import { useAppDispatch } from "../../hooks/useStore";
 import { moved } from "../../lib/lists";
 import { enqueue } from "../../store/queue";
@@ -42,6 +43,7 @@ export function DisciplineMenu({
   const disciplines = useCurriculum();
   const deleteItem = useDeleteItem();
   const [sheet, askName] = useNaming();
+  const hasCompetitions = useRows("competitions").some(({ disciplineId }) => disciplineId === discipline?.id);
   const schema = disciplineNameSchema;
   const add = (): void =>
     askName({
@@ -80,7 +82,7 @@ export function DisciplineMenu({
             icon: "create-outline",
             onPress: () => rename(discipline),
           },
-          discipline?.levels.length === 0 && deleteItem("deleteDiscipline", discipline),
+          discipline?.levels.length === 0 && !hasCompetitions && deleteItem("deleteDiscipline", discipline),
         ]}
       />
       {sheet}
