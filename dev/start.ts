@@ -58,7 +58,7 @@ await explainSetupErrors(async () => {
 
   const expo = spawn(process.execPath, [EXPO_CLI, "start", "--port", String(APP_PORT)], {
     cwd: join(import.meta.dirname, "app"),
-    env: { ...EXPO_ENV, API_PORT: String(API_PORT) },
+    env: EXPO_ENV,
     stdio: ["ignore", "inherit", "inherit"],
   });
   printAddresses();

@@ -9,7 +9,6 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   platforms: ["ios", "android", "web"],
   web: { output: "single", favicon: "../../apps/mobile/assets/mark.png" },
-  extra: { apiPort: process.env.API_PORT },
 };
 
 export default config;

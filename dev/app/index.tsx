@@ -5,8 +5,8 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { DemoLogins } from "./DemoLogins";
 
-// The API runs on the machine that served this bundle.
-const host = Constants.expoConfig?.hostUri?.split(":")[0];
-const services = createPhoneServices(`http://${host}:${Constants.expoConfig?.extra?.apiPort}`);
+// The API runs on the machine that served this bundle, one port below.
+const [host, port] = Constants.expoConfig?.hostUri?.split(":") ?? [];
+const services = createPhoneServices(`http://${host}:${Number(port) - 1}`);
 
 registerRootComponent(createRoot(services, { signInExtras: <DemoLogins /> }));

@@ -42,7 +42,11 @@ export async function createWorld(server: Server, academy?: Parameters<typeof fo
     join(server, admin, { role: "parent", displayName: "Robin Rivers", athleteIds: [otherAthleteId] }),
   ]);
   const parent = await join(server, admin, { role: "parent", displayName: "Pat Stone", athleteIds: [athlete.id] });
+  return worldOf({ admin, coach, athlete, parent, otherAthleteId, otherParent, discipline, level, skill, otherSkill });
+}
 
+export function worldOf(cast: Omit<World, "plan" | "attempts" | "log">): World {
+  const { coach, athlete, otherAthleteId, skill, otherSkill } = cast;
   const attempts: World["attempts"] = (marks, target) =>
     [...marks].map((mark) => ({
       id: randomUUID(),
@@ -54,7 +58,8 @@ export async function createWorld(server: Server, academy?: Parameters<typeof fo
     }));
 
   return {
-    ...{ admin, coach, athlete, parent, otherAthleteId, otherParent, discipline, level, skill, otherSkill, attempts },
+    ...cast,
+    attempts,
     async plan(fields) {
       const body = {
         title: "Saturday session",
