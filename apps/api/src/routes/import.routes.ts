@@ -1,3 +1,17 @@
+import { MAX_IMPORT_BYTES } from "@rollaway/contracts";
+import { importSheet, importTemplate } from "../services/import.service";
+import { addStarterCurriculum, listStarterCurricula } from "../services/starter.service";
+import { attachment } from "./attachment";
+import { readBytes } from "./request";
 import type { Router } from "./router";
 
-export function importRoutes(_router: Router): void {}
+export function importRoutes({ on, write }: Router): void {
+  on("importSheet", async (scope, { params, query, http }) => ({
+    item: await importSheet(scope, params.kind, await readBytes(http, MAX_IMPORT_BYTES), query),
+  }));
+  on("getImportTemplate", async (_context, { params: { kind }, http }) =>
+    http.body(importTemplate(kind), 200, attachment(`rollaway-${kind}.csv`, "text/csv; charset=utf-8")),
+  );
+  on("listStarterCurricula", async () => ({ items: listStarterCurricula() }));
+  write("addStarterCurriculum", (tx, { params }) => addStarterCurriculum(tx, params.sport));
+}

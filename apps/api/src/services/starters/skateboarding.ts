@@ -1,0 +1,42 @@
+export const SKATEBOARDING = {
+  "Level 1: Safe start": {
+    "Helmet and pads check": "Puts on a helmet, knee pads, elbow pads and wrist guards unaided, all snug and fastened.",
+    "Knee slide": "From a jog, drops onto both knee pads and slides to a stop, with the hands off the ground.",
+    "Roll out of a fall": "From a crouch on a mat, rolls over one shoulder with the chin tucked and no arm held out.",
+    "Park awareness": "Waits for a turn, looks both ways and crosses the park without cutting anyone's line.",
+    "Stance and balance": "Stands over the bolts, crouches to touch the deck and stands again without stepping off.",
+    "Step off and run out": "Leaves a slowly rolling board and stays on their feet.",
+  },
+  "Level 2: Rolling": {
+    "Push and glide": "Pushes three times with the back foot, turns both feet sideways and glides five metres.",
+    "Foot brake": "Drags the back sole from jogging speed and stops before a line, with the board under control.",
+    "Carve both ways": "Leans through five cones on toes and heels, with all four wheels down.",
+    Kickturn: "Lifts the nose while rolling, turns a quarter circle on the back wheels and rolls on.",
+    "Tic-tac": "Travels five metres from a standstill by swinging the nose, with no foot down.",
+    "Ride down a bank": "Rolls down a low bank with bent knees and rides five metres of the flat.",
+  },
+  "Level 3: First ramps": {
+    "Ride fakie": "Rolls up a bank, comes back down backwards and holds a straight line for three metres.",
+    Pumping: "Keeps going for six walls of a mini ramp without pushing.",
+    "Backside kickturn": "Turns halfway round on a ramp with the back to the coping, and rides down forwards.",
+    "Frontside kickturn": "Turns halfway round on a ramp with the chest to the coping, and rides down forwards.",
+    "Hippy jump": "Jumps with both feet off a rolling board, lands over the bolts and rolls away.",
+    "Drop in": "Starts with the tail on the coping of a small ramp and rides across the flat with no help.",
+  },
+  "Level 4: Pop and coping": {
+    Ollie: "While rolling, pops all four wheels off the ground and rolls away with no hand or foot down.",
+    Manual: "Rolls two metres on the back wheels without the tail scraping.",
+    "Ollie up a kerb": "Clears the edge with both trucks and rolls away on top.",
+    "Pop shove-it": "Pops the board through a flat half turn, lands with both feet on and rolls away.",
+    "Rock to fakie": "Puts the front truck over the coping, lifts it clear and rides back down fakie.",
+    "Axle stall": "Stands with both trucks on the coping for a second, then turns back in and rides away.",
+  },
+  "Level 5: Flips and grinds": {
+    "Frontside 180": "Body and board make a half turn in the air, chest leading, and roll away.",
+    "Backside 180": "Body and board make a half turn in the air, back leading, and roll away.",
+    "50-50 grind": "Ollies onto a low ledge, grinds a metre on both trucks and rolls away.",
+    Boardslide: "Slides a metre of a low rail on the middle of the deck, turns out and rolls away.",
+    Kickflip: "Flicks off the heel side for one full flip, lands with both feet on and rolls away.",
+    Heelflip: "Kicks off the toe side for one full flip, lands with both feet on and rolls away.",
+  },
+};
