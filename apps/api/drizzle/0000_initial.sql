@@ -5,6 +5,7 @@ CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');-->
 CREATE TYPE "public"."stance" AS ENUM('regular', 'goofy', 'n/a');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('feedback', 'message', 'result', 'mastery', 'cancellation');--> statement-breakpoint
 CREATE TYPE "public"."session_state" AS ENUM('planned', 'in_progress', 'completed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."video_status" AS ENUM('queued', 'uploading', 'ready', 'failed');--> statement-breakpoint
 CREATE TABLE "academies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -267,6 +268,38 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_finished_when_completed" CHECK (("sessions"."state" = 'completed') = ("sessions"."finished_at" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "video_tags" (
+	"video_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	"skill_id" uuid,
+	CONSTRAINT "video_tags_video_id_order_pk" PRIMARY KEY("video_id","order")
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"session_id" uuid,
+	"status" "video_status" DEFAULT 'queued' NOT NULL,
+	"status_at" timestamp(3) with time zone NOT NULL,
+	"converting" boolean DEFAULT false NOT NULL,
+	"failure" text,
+	"storage_key" text NOT NULL,
+	"full_quality_key" text,
+	"size_bytes" integer NOT NULL,
+	"part_size" integer NOT NULL,
+	"duration_ms" integer,
+	"width" integer,
+	"height" integer,
+	"frame_times_ms" double precision[] DEFAULT '{}' NOT NULL,
+	"sync_point_ms" integer,
+	"no_feedback_needed" boolean DEFAULT false NOT NULL,
+	"recorded_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "worker_heartbeats" (
 	"worker_id" text PRIMARY KEY NOT NULL,
 	"beat_at" timestamp(3) with time zone NOT NULL
@@ -314,6 +347,12 @@ ALTER TABLE "session_athletes" ADD CONSTRAINT "session_athletes_athlete_id_membe
 ALTER TABLE "session_blocks" ADD CONSTRAINT "session_blocks_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_coach_id_members_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_tags" ADD CONSTRAINT "video_tags_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_tags" ADD CONSTRAINT "video_tags_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_tags" ADD CONSTRAINT "video_tags_skill_id_skills_id_fk" FOREIGN KEY ("skill_id") REFERENCES "public"."skills"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_uploader_id_members_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "tombstones_academy_id_version_index" ON "tombstones" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
@@ -354,4 +393,11 @@ CREATE INDEX "session_athletes_athlete_id_index" ON "session_athletes" USING btr
 CREATE INDEX "session_blocks_session_id_index" ON "session_blocks" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_academy_id_version_index" ON "sessions" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "sessions_academy_id_day_index" ON "sessions" USING btree ("academy_id","day");--> statement-breakpoint
-CREATE INDEX "sessions_coach_id_index" ON "sessions" USING btree ("coach_id");
+CREATE INDEX "sessions_coach_id_index" ON "sessions" USING btree ("coach_id");--> statement-breakpoint
+CREATE INDEX "video_tags_athlete_id_skill_id_index" ON "video_tags" USING btree ("athlete_id","skill_id");--> statement-breakpoint
+CREATE INDEX "video_tags_skill_id_index" ON "video_tags" USING btree ("skill_id");--> statement-breakpoint
+CREATE INDEX "videos_academy_id_version_index" ON "videos" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE INDEX "videos_academy_id_recorded_at_index" ON "videos" USING btree ("academy_id","recorded_at");--> statement-breakpoint
+CREATE INDEX "videos_uploader_id_index" ON "videos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "videos_session_id_index" ON "videos" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "videos_unfinished" ON "videos" USING btree ("status_at") WHERE "videos"."status" in ('queued', 'uploading');

@@ -1,9 +1,9 @@
+import { join } from "node:path";
 import { MAX_MEASURED_CLIP_MS } from "@rollaway/contracts";
 import { millisecondsInMinute } from "date-fns/constants";
 import { type ClipProbe, type Picture, probeClip, type Size } from "./clip-probe";
 import { CONTAINERS, clipRecipe, fullQualityFile, PLAYBACK_FILE } from "./clip-recipe";
 import { ffmpeg, UnreadableMedia } from "./ffmpeg";
-import { join } from "node:path";
 
 const TIME_LIMIT_MS = 30 * millisecondsInMinute;
 /** A clip that was cut without re-encoding may start with a few frames that can't be decoded. */

@@ -8,8 +8,8 @@ import {
   type VideoDetail,
   type VideoFilter,
 } from "@rollaway/contracts";
-import { instantAt } from "@rollaway/progress";
-import { and, desc, eq, gte, type SQL, sql } from "drizzle-orm";
+import { type Day, instantAt } from "@rollaway/progress";
+import { and, desc, eq, gte, not, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import { videos, videoTags } from "../db/schema/videos";
 import { PLAYBACK_FILE, THUMBNAIL_FILE } from "../lib/clip-recipe";
@@ -95,6 +95,10 @@ export async function getFrameTimes(scope: Scope, id: string): Promise<number[]>
   return found(rows, "clip").times;
 }
 
+function addedSince(day: Day, { actor }: Scope): SQL {
+  return gte(videos.createdAt, instantAt(day, "00:00", actor.timezone));
+}
+
 function olderThan(cursor: string): SQL {
   const [recordedAt, id] = decodeCursor(positionSchema, cursor);
   return sql`(${videos.recordedAt}, ${videos.id}) < (${new Date(recordedAt)}, ${id})`;
@@ -102,7 +106,7 @@ function olderThan(cursor: string): SQL {
 
 export async function listVideos(
   scope: Scope,
-  { athleteId, skillId, sessionId, cursor }: VideoFilter & { cursor?: string },
+  { athleteId, skillId, sessionId, before, cursor }: VideoFilter & { before?: Day; cursor?: string },
 ): Promise<Page<Video>> {
   if (athleteId) await requireAthlete(scope, athleteId);
   // A skill is matched among the caller's own tags, or the filter would tell what another child was working on.
@@ -114,6 +118,7 @@ export async function listVideos(
     visibleVideo(scope.actor),
     athleteId || skillId ? hasTag(wantedTag) : undefined,
     sessionId ? eq(videos.sessionId, sessionId) : undefined,
+    before ? not(addedSince(before, scope)) : undefined,
     cursor ? olderThan(cursor) : undefined,
   );
   return toPage(await loadVideos(scope, where, PAGE_SIZE + 1), PAGE_SIZE, (video) => [video.recordedAt, video.id]);
@@ -123,7 +128,7 @@ export const videoFeeds: Feeds<"videos"> = {
   videos: {
     table: videos,
     visible: ({ actor }) => visibleVideo(actor),
-    recent: (horizon, { actor }) => gte(videos.createdAt, instantAt(horizon, "00:00", actor.timezone)),
+    recent: addedSince,
     load: loadVideos,
   },
 };

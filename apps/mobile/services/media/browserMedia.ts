@@ -1,6 +1,8 @@
 import type { CoreServices } from "..";
+import { browserCamera } from "./browserCamera";
+import { createBrowserFiles } from "./browserFiles";
 import type { MediaServices } from "./mediaServices";
 
 export function createBrowserMedia(_core: CoreServices): MediaServices {
-  return {};
+  return { files: createBrowserFiles(), camera: browserCamera };
 }

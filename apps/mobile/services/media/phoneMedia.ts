@@ -1,6 +1,8 @@
 import type { CoreServices } from "..";
 import type { MediaServices } from "./mediaServices";
+import { phoneCamera } from "./phoneCamera";
+import { createPhoneFiles } from "./phoneFiles";
 
-export function createPhoneMedia(_core: CoreServices): MediaServices {
-  return {};
+export function createPhoneMedia({ newId }: CoreServices): MediaServices {
+  return { files: createPhoneFiles(newId), camera: phoneCamera };
 }

@@ -1,8 +1,17 @@
+import { createReducer } from "@reduxjs/toolkit";
 import type { Services } from "../../services";
 import type { AppStore, BackgroundTask } from "..";
+import { clipLinksSlice } from "./clipLinks";
+import { createUploader } from "./uploader";
+import { clipDeleted, uploadsSlice } from "./uploadsSlice";
 
-export const videoReducers = {};
+/** Older clips are read once and not synced, so lists must be told which of them were deleted here since. */
+const deletedClipIds = createReducer<string[]>([], (builder) =>
+  builder.addCase(clipDeleted, (ids, { payload }) => [...ids, payload]),
+);
 
-export function videoTasks(_store: AppStore, _services: Services): BackgroundTask[] {
-  return [];
+export const videoReducers = { deletedClipIds, uploads: uploadsSlice.reducer, clipLinks: clipLinksSlice.reducer };
+
+export function videoTasks(store: AppStore, services: Services): BackgroundTask[] {
+  return [createUploader(store, services)];
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { collectionById } from "../collection";
 import { byId, type Endpoints, emptySchema, itemOf, listOf, pageQuery } from "../endpoint";
-import { idSchema, instantSchema, wholeNumber } from "../fields";
+import { daySchema, idSchema, instantSchema, wholeNumber } from "../fields";
 import { ROLES, STAFF } from "../roles";
 
 export const VIDEO_STATUSES = ["queued", "uploading", "ready", "failed"] as const;
@@ -84,7 +84,10 @@ export const videoEndpoints = {
     path: "/videos",
     summary: "List clips, newest first",
     access: ROLES,
-    query: pageQuery.extend(videoFilterSchema.shape),
+    query: pageQuery.extend({
+      ...videoFilterSchema.shape,
+      before: daySchema.optional().describe("Added before this day"),
+    }),
     reply: listOf(videoSchema),
   },
   getVideo: {

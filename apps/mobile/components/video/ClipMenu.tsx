@@ -1,0 +1,58 @@
+import type { Video } from "@rollaway/contracts";
+import { type ReactElement, useState } from "react";
+import { useAction } from "../../hooks/useAction";
+import { useMe } from "../../hooks/useMe";
+import { useAppDispatch } from "../../hooks/useStore";
+import { dotted } from "../../lib/text";
+import { deleteClip } from "../../store/video/clips";
+import { ReportSheet } from "../moderation/ReportSheet";
+import { useConfirm } from "../ui/Confirm";
+import { Menu } from "../ui/Menu";
+import { useClipWords } from "./useClipWords";
+
+const DELETING = {
+  title: "Delete this clip?",
+  detail: "The clip and its feedback go for good, for coaches and families alike.",
+  action: "Delete clip",
+};
+const CANCELLING = {
+  title: "Cancel this upload?",
+  detail: "The clip is deleted, along with any feedback on it.",
+  action: "Cancel upload",
+  cancel: "Keep uploading",
+};
+
+export function ClipMenu({ video, onDeleted }: { video: Video; onDeleted?(): void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { run } = useAction();
+  const me = useMe();
+  const { title, athletes } = useClipWords(video);
+  const [openSheet, setOpenSheet] = useState<"retag" | "report">();
+  const close = (): void => setOpenSheet(undefined);
+  const question = video.status === "ready" || video.status === "failed" ? DELETING : CANCELLING;
+
+  const remove = async (): Promise<void> => {
+    if (!(await confirm(question))) return;
+    onDeleted?.();
+    await run(() => dispatch(deleteClip(video.id)), "Clip deleted");
+  };
+
+  return (
+    <>
+      <Menu
+        title={dotted(title, athletes)}
+        items={[
+          video.status === "ready" &&
+            video.uploaderId !== me.id && {
+              title: "Report",
+              icon: "flag-outline",
+              onPress: () => setOpenSheet("report"),
+            },
+          me.isStaff && { title: question.action, icon: "trash-outline", tone: "danger", onPress: remove },
+        ]}
+      />
+      {openSheet === "report" && <ReportSheet target={{ videoId: video.id }} onClose={close} />}
+    </>
+  );
+}
