@@ -1,3 +1,6 @@
+CREATE TYPE "public"."concern_outcome" AS ENUM('removed', 'kept');--> statement-breakpoint
+CREATE TYPE "public"."concern_reason" AS ENUM('safety', 'harassment', 'inappropriate', 'privacy', 'other');--> statement-breakpoint
+CREATE TYPE "public"."concern_subject" AS ENUM('message', 'clip');--> statement-breakpoint
 CREATE TYPE "public"."change_source" AS ENUM('suggested', 'manual', 'imported');--> statement-breakpoint
 CREATE TYPE "public"."mastery_state" AS ENUM('not_started', 'learning', 'consistent', 'mastered');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'coach', 'parent', 'athlete');--> statement-breakpoint
@@ -120,6 +123,20 @@ CREATE TABLE "competitions" (
 	CONSTRAINT "competitions_field_size" CHECK ("competitions"."field_size" >= 1)
 );
 --> statement-breakpoint
+CREATE TABLE "concerns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"subject" "concern_subject" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"reason" "concern_reason" NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"outcome" "concern_outcome"
+);
+--> statement-breakpoint
 CREATE TABLE "disciplines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"academy_id" uuid NOT NULL,
@@ -219,6 +236,32 @@ CREATE TABLE "parent_links" (
 	CONSTRAINT "parent_links_not_to_self" CHECK ("parent_links"."parent_id" <> "parent_links"."athlete_id")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"video_id" uuid,
+	"sent_at" timestamp(3) with time zone NOT NULL,
+	"read_at" timestamp(3) with time zone,
+	"removed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "messages_length" CHECK ("messages"."removed" or char_length("messages"."body") between 1 and 2000)
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	"last_position" integer DEFAULT 0 NOT NULL,
+	"blocked_by" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"academy_id" uuid NOT NULL,
@@ -229,6 +272,20 @@ CREATE TABLE "notices" (
 	"subject_id" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"read_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "push_preferences" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"muted" "notice_kind"[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_registrations_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "session_athletes" (
@@ -321,6 +378,9 @@ ALTER TABLE "competition_entries" ADD CONSTRAINT "competition_entries_competitio
 ALTER TABLE "competition_entries" ADD CONSTRAINT "competition_entries_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "competitions" ADD CONSTRAINT "competitions_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "competitions" ADD CONSTRAINT "competitions_discipline_id_disciplines_id_fk" FOREIGN KEY ("discipline_id") REFERENCES "public"."disciplines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concerns" ADD CONSTRAINT "concerns_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concerns" ADD CONSTRAINT "concerns_reporter_id_members_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concerns" ADD CONSTRAINT "concerns_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disciplines" ADD CONSTRAINT "disciplines_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "levels" ADD CONSTRAINT "levels_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "levels" ADD CONSTRAINT "levels_discipline_id_disciplines_id_fk" FOREIGN KEY ("discipline_id") REFERENCES "public"."disciplines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -339,9 +399,19 @@ ALTER TABLE "members" ADD CONSTRAINT "members_academy_id_academies_id_fk" FOREIG
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_members_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_coach_id_members_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_parent_id_members_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_preferences" ADD CONSTRAINT "push_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_preferences" ADD CONSTRAINT "push_preferences_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_athletes" ADD CONSTRAINT "session_athletes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_athletes" ADD CONSTRAINT "session_athletes_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_blocks" ADD CONSTRAINT "session_blocks_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -366,6 +436,8 @@ CREATE INDEX "competition_entries_academy_id_version_index" ON "competition_entr
 CREATE INDEX "competition_entries_athlete_id_index" ON "competition_entries" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "competitions_academy_id_version_index" ON "competitions" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "competitions_discipline_id_index" ON "competitions" USING btree ("discipline_id");--> statement-breakpoint
+CREATE INDEX "concerns_academy_id_version_index" ON "concerns" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "concerns_one_open_a_reporter" ON "concerns" USING btree ("subject_id","reporter_id") WHERE "concerns"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "disciplines_academy_id_version_index" ON "disciplines" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "disciplines_unique_name" ON "disciplines" USING btree ("academy_id","name_key") WHERE not "disciplines"."deleted";--> statement-breakpoint
 CREATE INDEX "levels_academy_id_version_index" ON "levels" USING btree ("academy_id","version");--> statement-breakpoint
@@ -386,9 +458,19 @@ CREATE INDEX "members_academy_id_version_index" ON "members" USING btree ("acade
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_role_an_address" ON "members" USING btree ("academy_id","email","role") WHERE "members"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "parent_links_athlete_id_index" ON "parent_links" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "messages_academy_id_version_index" ON "messages" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("thread_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "threads_academy_id_version_index" ON "threads" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_one_for_three_people" ON "threads" USING btree ("coach_id","parent_id","athlete_id");--> statement-breakpoint
+CREATE INDEX "threads_parent_id_index" ON "threads" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "threads_athlete_id_index" ON "threads" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "notices_academy_id_version_index" ON "notices" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "notices_member_id_version_index" ON "notices" USING btree ("member_id","version");--> statement-breakpoint
 CREATE INDEX "notices_athlete_id_index" ON "notices" USING btree ("athlete_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_one_a_subject" ON "notices" USING btree ("subject_id","kind","athlete_id","member_id");--> statement-breakpoint
+CREATE INDEX "push_registrations_sign_in_id_index" ON "push_registrations" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "session_athletes_athlete_id_index" ON "session_athletes" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "session_blocks_session_id_index" ON "session_blocks" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_academy_id_version_index" ON "sessions" USING btree ("academy_id","version");--> statement-breakpoint

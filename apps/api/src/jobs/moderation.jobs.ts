@@ -1,3 +1,4 @@
 import type { Job } from "../lib/job-queue";
+import { concernMailJob } from "../services/moderation-mail.service";
 
-export const moderationJobs: Job[] = [];
+export const moderationJobs: Job[] = [concernMailJob];

@@ -1,7 +1,8 @@
 import { NOTICE_KINDS } from "@rollaway/contracts";
-import { index, pgEnum, pgTable, uuid } from "drizzle-orm/pg-core";
-import { instant, primaryId } from "../columns";
+import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { CASCADE, instant, primaryId } from "../columns";
 import { syncedColumns, syncIndex } from "./academies";
+import { signIns } from "./accounts";
 import { memberReference } from "./members";
 
 export const noticeKind = pgEnum("notice_kind", NOTICE_KINDS);
@@ -19,5 +20,29 @@ export const notices = pgTable(
     createdAt: instant().notNull(),
     readAt: instant(),
   },
-  (table) => [syncIndex(table), index().on(table.memberId, table.version), index().on(table.athleteId)],
+  (table) => [
+    syncIndex(table),
+    index().on(table.memberId, table.version),
+    index().on(table.athleteId),
+    uniqueIndex("notices_one_a_subject").on(table.subjectId, table.kind, table.athleteId, table.memberId),
+  ],
+);
+
+export const pushPreferences = pgTable("push_preferences", {
+  memberId: memberReference().primaryKey(),
+  ...syncedColumns(),
+  muted: noticeKind().array().notNull(),
+});
+
+/** A device's push token. It goes with the sign-in, however that ends. */
+export const pushRegistrations = pgTable(
+  "push_registrations",
+  {
+    id: primaryId(),
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, CASCADE),
+    token: text().notNull().unique(),
+  },
+  (table) => [index().on(table.signInId)],
 );
