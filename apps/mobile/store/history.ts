@@ -1,6 +1,5 @@
 import type { AthleteHistory, SessionCounts, SkillHistory } from "@rollaway/contracts";
-import { pool } from "@rollaway/progress";
-import { groupBy } from "../lib/lists";
+import { groupBy, pool } from "@rollaway/progress";
 import type { AthleteSkill } from "./queries";
 import { findRow, rowsOf, type Tables } from "./tables";
 

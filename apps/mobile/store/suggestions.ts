@@ -1,9 +1,18 @@
-import type { SessionResult } from "@rollaway/contracts";
-import { evidenceFor, type MasteryState, type Outcomes, suggestState } from "@rollaway/progress";
+import type { NewStateChange, SessionResult } from "@rollaway/contracts";
+import {
+  type Day,
+  evidenceFor,
+  type MasteryState,
+  type Outcomes,
+  type Pathway,
+  skillIdeas,
+  suggestState,
+} from "@rollaway/progress";
 import type { Thunk } from ".";
+import { statusFinder } from "./figures";
 import { type AthleteSkill, statusOf } from "./queries";
 import { enqueue } from "./queue";
-import { findRow, type Tables } from "./tables";
+import { findRow, rowsOf, type Tables } from "./tables";
 
 export interface Suggestion extends AthleteSkill {
   sessionId: string;
@@ -22,9 +31,27 @@ export function suggestionsFor(tables: Tables, { sessionId, athleteId, skills }:
   });
 }
 
-export function confirmSuggestion({ athleteId, skillId, sessionId, from, to }: Suggestion): Thunk {
+export function setSkillState({ athleteId, skillId }: AthleteSkill, change: Omit<NewStateChange, "at">): Thunk {
   return (dispatch, _getState, { clock }) => {
-    const body = { sessionId, from, to, source: "suggested", at: new Date(clock.now()).toISOString() } as const;
+    const body = { ...change, at: new Date(clock.now()).toISOString() };
     dispatch(enqueue("setSkillState", { params: { id: athleteId, skillId }, body }));
   };
+}
+
+export function confirmSuggestion({ sessionId, from, to, ...pair }: Suggestion): Thunk {
+  return setSkillState(pair, { sessionId, from, to, source: "suggested" });
+}
+
+export function ideasFor(
+  tables: Tables,
+  athleteIds: readonly string[],
+  curriculum: readonly Pathway[],
+  today: Day,
+): ReturnType<typeof skillIdeas> {
+  const learners = athleteIds.map((id) => ({
+    id,
+    standingIn: statusFinder(rowsOf(tables, "skillStatuses", id)),
+    tallies: rowsOf(tables, "tallies", id),
+  }));
+  return skillIdeas(learners, curriculum, today);
 }

@@ -1,4 +1,5 @@
 export * from "./calendar";
+export * from "./group-by";
 export * from "./mastery";
 export * from "./outcomes";
 export * from "./planning";

@@ -49,20 +49,33 @@ export function evidenceFor(state: MasteryState, outcomes: Outcomes, skill: Thre
   return lastOutcomes(outcomes, thresholdFor(state, skill).masteryWindow);
 }
 
-export interface NextState extends Counts {
+export interface StateDistance extends Counts {
   state: MasteryState;
   /** The landings that it takes, among the last `window` attempts. */
   needed: number;
   window: number;
 }
 
-/** How far the next counted state is, or null once the skill is mastered. */
-export function nextState(current: MasteryState, outcomes: Outcomes, skill: Threshold): NextState | null {
-  if (current === "mastered") return null;
-  const state = current === "consistent" || meets(outcomes, skill) ? "mastered" : "consistent";
+export function stateDistance(state: MasteryState, outcomes: Outcomes, skill: Threshold): StateDistance {
   const { masteryLandings: needed, masteryWindow: window } = thresholdFor(state, skill);
   const { attempts, landings } = outcomeWindow(outcomes, window);
   return { state, attempts, landings, needed, window };
+}
+
+/** How far the next counted state is, or null once the skill is mastered. */
+export function nextState(current: MasteryState, outcomes: Outcomes, skill: Threshold): StateDistance | null {
+  if (current === "mastered") return null;
+  return stateDistance(current === "consistent" || meets(outcomes, skill) ? "mastered" : "consistent", outcomes, skill);
+}
+
+/** `6 of the last 10; 8 needed` */
+export function formatDistance({ landings, attempts, needed }: StateDistance): string {
+  return `${landings} of the last ${attempts}; ${needed} needed`;
+}
+
+/** Tried at least once, or given a state by a coach or an import. */
+export function isBegun(status: { state: MasteryState; recent: Outcomes } | undefined): boolean {
+  return status !== undefined && (status.recent !== "" || status.state !== "not_started");
 }
 
 export interface LevelCompletion {

@@ -1,4 +1,5 @@
 import { type Day, type DayRange, isWithin, periodsOf } from "./calendar";
+import { groupBy } from "./group-by";
 import { type Counts, type DatedCounts, pointDifference, pool, poolWithin, rollingCounts } from "./rates";
 
 /** How far back Home looks for news. */
@@ -54,13 +55,8 @@ export function isClearRise({ before, after, difference }: BeforeAndAfter): bool
 
 /** Each skill with enough attempts in the range to compare, the largest rise first. */
 export function skillTrends(tallies: readonly SkillCounts[], range: DayRange): SkillTrend[] {
-  const bySkill: Record<string, SkillCounts[]> = {};
-  for (const tally of tallies) {
-    if (!isWithin(tally.day, range)) continue;
-    bySkill[tally.skillId] ??= [];
-    bySkill[tally.skillId]?.push(tally);
-  }
-  return Object.entries(bySkill)
+  const within = tallies.filter((tally) => isWithin(tally.day, range));
+  return [...groupBy(within, (tally) => tally.skillId)]
     .flatMap(([skillId, parts]) => {
       const halves = beforeAndAfter(parts);
       return halves ? { skillId, ...halves } : [];
@@ -93,7 +89,6 @@ export function countsByPeriod(
 }
 
 export interface SessionComparison {
-  session: Counts;
   /** The 90 days that end on the session's day, this session included. */
   rolling: Counts;
   /** Session minus rolling, in percentage points, unrounded. */
@@ -107,7 +102,6 @@ export function compareSession<Part extends DatedCounts>(history: readonly Part[
   const earlier = history.slice(0, history.indexOf(session));
   const rolling = rollingCounts(history, session.day);
   return {
-    session: pool([session]),
     rolling,
     difference: pointDifference(session, rolling),
     before: earlier.length === 0 ? null : rollingCounts(earlier, session.day),
