@@ -3,7 +3,7 @@ import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, relative, resolve, sep } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { SettingsError } from "../config/env";
-import { explainFullDisk, ifMissing, scratchRoot } from "../lib/scratch";
+import { ifMissing, scratchRoot } from "../lib/scratch";
 import type { MediaStore } from "./media-store";
 
 // The network's small chunks gather into few writes.
@@ -42,10 +42,10 @@ export async function createFolderStore(mediaDir: string): Promise<MediaStore> {
         await moveInto(target, draft);
       } catch (error) {
         await rm(draft, { force: true });
-        explainFullDisk(error);
+        throw error;
       }
     },
-    putFile: (key, path) => moveInto(pathOf(key), path).catch(explainFullDisk),
+    putFile: async (key, path) => moveInto(pathOf(key), path),
     size: (key) => stat(pathOf(key)).then(({ size }) => size, ifMissing(undefined)),
     read: async (key, range) => (await open(pathOf(key))).createReadStream(range),
     async list(prefix) {

@@ -10,7 +10,7 @@ export interface ByteRange {
 
 /**
  * Keeps clips, thumbnails and voice notes. A key is a path that starts with the academy's id, and a prefix is one that
- * ends with a slash. A write is all or nothing, and rejects with the API's 503 when the store has no room.
+ * ends with a slash. A write is all or nothing, and a store that is full or away rejects with an outage.
  */
 export interface MediaStore {
   /** For a few megabytes. An error thrown by `content` passes through. */

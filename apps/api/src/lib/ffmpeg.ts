@@ -1,6 +1,6 @@
 import { type ExecFileException, execFile } from "node:child_process";
 import { constants, setPriority } from "node:os";
-import { cannotStore } from "./scratch";
+import { Outage } from "./outage";
 
 // An upload may be a playlist that names other files or addresses. Only containers that hold their own media are opened.
 const INPUT_GUARDS = [
@@ -32,11 +32,12 @@ interface Printed {
 
 function faultOf(error: ExecFileException | null, complaints: string): Error | undefined {
   // Some releases exit with 0 when the disk fills as they close a file.
-  if (/No space left on device|quota exceeded/.test(complaints)) return cannotStore(error);
+  if (/No space left on device|quota exceeded/.test(complaints)) return new Outage("The media disk is full.");
   if (!error) return undefined;
   if (error.killed || error.code === "ERR_CHILD_PROCESS_STDIO_MAXBUFFER") return new UnreadableMedia("", true);
-  if (typeof error.code === "number" && error.code !== INTERRUPTED) return new UnreadableMedia(complaints);
-  return new Error(`ffmpeg didn't run to its end: ${error.signal ?? error.code}`);
+  const gaveUp = typeof error.code === "number" && error.code !== INTERRUPTED;
+  if (gaveUp || error.signal === "SIGSEGV" || error.signal === "SIGABRT") return new UnreadableMedia(complaints);
+  return new Outage(`ffmpeg didn't run to its end: ${error.signal ?? error.code}`);
 }
 
 function run(program: string, input: string, args: string[], timeout: number): Promise<Printed> {

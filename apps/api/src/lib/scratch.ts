@@ -1,6 +1,5 @@
 import { mkdir, mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import { join, resolve, sep } from "node:path";
-import { ApiError } from "@rollaway/contracts";
 import { millisecondsInHour } from "date-fns/constants";
 
 /** Longer than any conversion may take. */
@@ -16,15 +15,6 @@ export function ifMissing<Fallback>(fallback: Fallback): (error: unknown) => Fal
     if (hasCode(error, "ENOENT")) return fallback;
     throw error;
   };
-}
-
-export function cannotStore(cause: unknown): ApiError {
-  const message = "The server can't store files right now. Nothing was lost: try again later.";
-  return Object.assign(new ApiError("unavailable", message), { cause });
-}
-
-export function explainFullDisk(error: unknown): never {
-  throw hasCode(error, "ENOSPC", "EDQUOT") ? cannotStore(error) : error;
 }
 
 /** Holds unfinished files. It is on the media folder's disk, so finishing one is a rename. */
@@ -47,9 +37,7 @@ export async function withScratch<Result>(
   work: (folder: string) => Promise<Result>,
 ): Promise<Result> {
   await sweepScratch(mediaDir);
-  await mkdir(scratchRoot(mediaDir), { recursive: true }).catch(explainFullDisk);
-  const folder = await mkdtemp(scratchRoot(mediaDir) + sep).catch(explainFullDisk);
-  return work(folder)
-    .catch(explainFullDisk)
-    .finally(() => rm(folder, { recursive: true, force: true }));
+  await mkdir(scratchRoot(mediaDir), { recursive: true });
+  const folder = await mkdtemp(scratchRoot(mediaDir) + sep);
+  return work(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }
