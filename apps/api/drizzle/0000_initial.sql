@@ -1,6 +1,8 @@
 CREATE TYPE "public"."concern_outcome" AS ENUM('removed', 'kept');--> statement-breakpoint
 CREATE TYPE "public"."concern_reason" AS ENUM('safety', 'harassment', 'inappropriate', 'privacy', 'other');--> statement-breakpoint
 CREATE TYPE "public"."concern_subject" AS ENUM('message', 'clip');--> statement-breakpoint
+CREATE TYPE "public"."drawing_shape" AS ENUM('line', 'arrow', 'circle', 'free');--> statement-breakpoint
+CREATE TYPE "public"."feedback_state" AS ENUM('draft', 'sent');--> statement-breakpoint
 CREATE TYPE "public"."change_source" AS ENUM('suggested', 'manual', 'imported');--> statement-breakpoint
 CREATE TYPE "public"."mastery_state" AS ENUM('not_started', 'learning', 'consistent', 'mastered');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'coach', 'parent', 'athlete');--> statement-breakpoint
@@ -175,6 +177,49 @@ CREATE TABLE "skills" (
 --> statement-breakpoint
 CREATE TABLE "erased_ids" (
 	"hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drawings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"feedback_id" uuid NOT NULL,
+	"order" bigint NOT NULL,
+	"t_ms" integer NOT NULL,
+	"shape" "drawing_shape" NOT NULL,
+	"points" jsonb NOT NULL,
+	"colour" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"academy_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"video_id" uuid NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"state" "feedback_state" DEFAULT 'draft' NOT NULL,
+	"is_sending" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp(3) with time zone,
+	CONSTRAINT "feedback_dated_when_sent" CHECK (("feedback"."state" = 'sent') = ("feedback"."sent_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_recipients" (
+	"feedback_id" uuid NOT NULL,
+	"athlete_id" uuid NOT NULL,
+	CONSTRAINT "feedback_recipients_feedback_id_athlete_id_pk" PRIMARY KEY("feedback_id","athlete_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_views" (
+	"feedback_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "feedback_views_feedback_id_member_id_pk" PRIMARY KEY("feedback_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "voice_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"feedback_id" uuid NOT NULL,
+	"t_ms" integer NOT NULL,
+	"length_s" numeric NOT NULL,
+	"track" jsonb NOT NULL,
+	"storage_key" text
 );
 --> statement-breakpoint
 CREATE TABLE "skill_statuses" (
@@ -386,6 +431,15 @@ ALTER TABLE "levels" ADD CONSTRAINT "levels_academy_id_academies_id_fk" FOREIGN 
 ALTER TABLE "levels" ADD CONSTRAINT "levels_discipline_id_disciplines_id_fk" FOREIGN KEY ("discipline_id") REFERENCES "public"."disciplines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skills" ADD CONSTRAINT "skills_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skills" ADD CONSTRAINT "skills_level_id_levels_id_fk" FOREIGN KEY ("level_id") REFERENCES "public"."levels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drawings" ADD CONSTRAINT "drawings_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_coach_id_members_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_recipients" ADD CONSTRAINT "feedback_recipients_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_recipients" ADD CONSTRAINT "feedback_recipients_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_views" ADD CONSTRAINT "feedback_views_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_views" ADD CONSTRAINT "feedback_views_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_notes" ADD CONSTRAINT "voice_notes_feedback_id_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."feedback"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skill_statuses" ADD CONSTRAINT "skill_statuses_academy_id_academies_id_fk" FOREIGN KEY ("academy_id") REFERENCES "public"."academies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skill_statuses" ADD CONSTRAINT "skill_statuses_athlete_id_members_id_fk" FOREIGN KEY ("athlete_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skill_statuses" ADD CONSTRAINT "skill_statuses_skill_id_skills_id_fk" FOREIGN KEY ("skill_id") REFERENCES "public"."skills"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -446,6 +500,13 @@ CREATE UNIQUE INDEX "levels_unique_name" ON "levels" USING btree ("discipline_id
 CREATE INDEX "skills_academy_id_version_index" ON "skills" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "skills_level_id_index" ON "skills" USING btree ("level_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "skills_unique_name" ON "skills" USING btree ("level_id","name_key") WHERE not "skills"."deleted";--> statement-breakpoint
+CREATE INDEX "drawings_feedback_id_index" ON "drawings" USING btree ("feedback_id");--> statement-breakpoint
+CREATE INDEX "feedback_academy_id_version_index" ON "feedback" USING btree ("academy_id","version");--> statement-breakpoint
+CREATE INDEX "feedback_video_id_index" ON "feedback" USING btree ("video_id");--> statement-breakpoint
+CREATE INDEX "feedback_coach_id_index" ON "feedback" USING btree ("coach_id");--> statement-breakpoint
+CREATE INDEX "feedback_recipients_athlete_id_index" ON "feedback_recipients" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "feedback_views_member_id_index" ON "feedback_views" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "voice_notes_feedback_id_index" ON "voice_notes" USING btree ("feedback_id");--> statement-breakpoint
 CREATE INDEX "skill_statuses_academy_id_version_index" ON "skill_statuses" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "skill_statuses_skill_id_index" ON "skill_statuses" USING btree ("skill_id");--> statement-breakpoint
 CREATE INDEX "state_changes_academy_id_version_index" ON "state_changes" USING btree ("academy_id","version");--> statement-breakpoint

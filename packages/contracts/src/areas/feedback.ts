@@ -1,7 +1,9 @@
 import { z } from "zod";
+import { collectionById } from "../collection";
 import { byId, type Endpoints, emptySchema, itemOf, listOf } from "../endpoint";
 import { idList, idSchema, wholeNumber } from "../fields";
 import { ROLES, STAFF } from "../roles";
+import { MAX_MEASURED_CLIP_MS, signedLinkQuery } from "./videos";
 
 export const FEEDBACK_STATES = ["draft", "sent"] as const;
 export const SHAPES = ["line", "arrow", "circle", "free"] as const;
@@ -17,7 +19,7 @@ export const CUE_SPACING_MS = 100;
 const MAX_CUES = (MAX_VOICE_SECONDS * 1000) / CUE_SPACING_MS + 2;
 const MAX_VOICE_BYTES = 5_000_000;
 
-const clipTimeSchema = wholeNumber("The time in the clip", 0, 200_000);
+const clipTimeSchema = wholeNumber("The time in the clip", 0, MAX_MEASURED_CLIP_MS);
 const fractionSchema = z.number().min(0, "Points run from 0 to 1.").max(1, "Points run from 0 to 1.");
 const pointSchema = z.object({ x: fractionSchema, y: fractionSchema });
 export type Point = z.infer<typeof pointSchema>;
@@ -69,7 +71,8 @@ export type NewVoiceNote = z.infer<typeof newVoiceNoteSchema>;
 
 const voiceNoteSchema = newVoiceNoteSchema.extend({
   id: z.string(),
-  audioUrl: z.string().optional().describe("A signed link, once the audio has arrived. Sync leaves it out"),
+  hasAudio: z.boolean().describe("Whether its audio has arrived"),
+  audioUrl: z.string().optional().describe("A signed link. Sync leaves it out"),
 });
 export type VoiceNote = z.infer<typeof voiceNoteSchema>;
 
@@ -87,31 +90,17 @@ const feedbackSummarySchema = z.object({
   seenBy: z.array(z.string()).describe("The members who have watched it. A family member gets only themselves"),
 });
 
-const feedbackSchema = feedbackSummarySchema
-  .extend(commentsSchema.partial().shape)
-  .describe("Sync carries the drawings and voice notes of drafts only");
+const feedbackSchema = feedbackSummarySchema.extend({
+  comments: commentsSchema.nullable().describe("Sync carries those of drafts only"),
+});
 export type Feedback = z.infer<typeof feedbackSchema>;
 
 const fullFeedbackSchema = feedbackSummarySchema.extend(commentsSchema.shape);
 export type FullFeedback = z.infer<typeof fullFeedbackSchema>;
 
-const clipMarksSchema = z.object({
-  id: z.string().describe("The clip's id"),
-  noFeedbackNeeded: z.boolean(),
-  syncPointMs: clipTimeSchema.nullable().describe("The moment that lines up with another clip's in a comparison"),
-});
-export type ClipMarks = z.infer<typeof clipMarksSchema>;
-
-const comparableClipSchema = z.object({
-  id: z.string(),
-  day: z.string().describe("When it was filmed, in the academy's time zone"),
-  syncPointMs: clipMarksSchema.shape.syncPointMs,
-});
-export type ComparableClip = z.infer<typeof comparableClipSchema>;
-
 const byVoiceNote = byId.extend({ noteId: idSchema });
 
-export const feedbackCollections = {};
+export const feedbackCollections = { feedback: collectionById(feedbackSchema) };
 
 export const feedbackEndpoints = {
   listFeedback: {
@@ -220,21 +209,13 @@ export const feedbackEndpoints = {
     params: byId,
     reply: emptySchema,
   },
-  markClip: {
-    method: "PATCH",
-    path: "/videos/:id/marks",
-    summary: "Set a clip's sync point, or that it needs no feedback",
-    access: STAFF,
-    params: byId,
-    body: clipMarksSchema.omit({ id: true }).partial(),
-    reply: emptySchema,
-  },
-  listComparableClips: {
+  playVoiceNote: {
     method: "GET",
-    path: "/athletes/:id/skills/:skillId/clips",
-    summary: "List an athlete's playable clips of a skill, oldest first",
-    access: ROLES,
-    params: byId.extend({ skillId: idSchema }),
-    reply: listOf(comparableClipSchema),
+    path: "/media/voice-notes/:id/audio.m4a",
+    summary: "Play a voice note from its signed link, with Range support",
+    access: "public",
+    params: byId,
+    query: signedLinkQuery,
+    reply: "audio/mp4",
   },
 } as const satisfies Endpoints;
