@@ -1,5 +1,9 @@
+import { isStaff } from "@rollaway/contracts";
 import type { RootState } from "..";
+import { selectMembership } from "../selectors";
+import { selectAwaitingFeedback, selectUnseenFeedback } from "./worklists";
 
-export function selectVideosBadge(_state: RootState): number {
-  return 0;
+export function selectVideosBadge(state: RootState): number {
+  const role = selectMembership(state)?.role;
+  return (role && isStaff(role) ? selectAwaitingFeedback(state) : selectUnseenFeedback(state)).length;
 }

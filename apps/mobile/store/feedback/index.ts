@@ -1,8 +1,10 @@
 import type { Services } from "../../services";
 import type { AppStore, BackgroundTask } from "..";
+import { recordingsSlice } from "./recordings";
+import { createVoiceUploader } from "./voiceUploader";
 
-export const feedbackReducers = {};
+export const feedbackReducers = { recordings: recordingsSlice.reducer };
 
-export function feedbackTasks(_store: AppStore, _services: Services): BackgroundTask[] {
-  return [];
+export function feedbackTasks(store: AppStore, services: Services): BackgroundTask[] {
+  return [createVoiceUploader(store, services)];
 }

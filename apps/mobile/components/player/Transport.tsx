@@ -1,0 +1,105 @@
+import { type ReactElement, useCallback, useMemo } from "react";
+import { View } from "react-native";
+import { unique } from "../../lib/lists";
+import type { Playback, Speed } from "../../lib/playback/playback";
+import { formatMoment, frameAt } from "../../lib/playback/timeline";
+import { IconButton } from "../ui/Button";
+import { Chip } from "../ui/Chip";
+import { Icon } from "../ui/Icon";
+import { Press } from "../ui/Press";
+import { Text } from "../ui/Text";
+import { Slider } from "./Slider";
+import { usePlaybackState } from "./usePlayback";
+
+const SPEEDS: Record<Speed, { label: string; next: Speed }> = {
+  1: { label: "1×", next: 0.5 },
+  0.5: { label: "½×", next: 0.25 },
+  0.25: { label: "¼×", next: 1 },
+};
+const NO_MARKERS: readonly number[] = [];
+/** A touch within this share of the track from a marker lands on it. */
+const MARKER_PULL = 0.025;
+
+interface TransportProps {
+  playback: Playback;
+  markersMs?: readonly number[];
+}
+
+function Scrubber({ playback, markersMs = NO_MARKERS }: TransportProps): ReactElement {
+  const positionMs = usePlaybackState(playback, (state) => state.positionMs);
+  const durationMs = usePlaybackState(playback, (state) => state.timeline.durationMs);
+  const scrub = useCallback(
+    (share: number, isFirstTouch: boolean) => {
+      const distance = (ms: number): number => Math.abs(ms / durationMs - share);
+      const near = isFirstTouch ? markersMs.filter((ms) => distance(ms) < MARKER_PULL) : [];
+      const [marker] = near.sort((a, b) => distance(a) - distance(b));
+      if (marker === undefined) playback.seek(share * durationMs);
+      else playback.jumpTo(marker);
+    },
+    [playback, markersMs, durationMs],
+  );
+  const markers = useMemo(
+    () =>
+      unique(markersMs).map((ms) => (
+        <View
+          key={ms}
+          testID="marker"
+          className="absolute -ml-0.5 h-7 w-1 rounded-full bg-ink"
+          style={{ left: `${Math.min(100, (ms * 100) / durationMs)}%` }}
+        />
+      )),
+    [markersMs, durationMs],
+  );
+  return (
+    <Slider
+      label="Position"
+      value={Math.min(1, positionMs / durationMs)}
+      valueText={`${formatMoment(positionMs)} of ${formatMoment(durationMs)}`}
+      onChange={scrub}
+      onStep={(direction) => playback.step(direction)}
+    >
+      {markers}
+    </Slider>
+  );
+}
+
+function Readout({ playback }: TransportProps): ReactElement {
+  const moment = usePlaybackState(playback, (state) => formatMoment(state.positionMs));
+  const frame = usePlaybackState(playback, (state) => frameAt(state.timeline, state.positionMs));
+  return (
+    <View className="flex-1">
+      <Text variant="row" className="tabular-nums" maxFontSizeMultiplier={1.2}>
+        {moment}
+      </Text>
+      <Text variant="small" tone="secondary" className="tabular-nums" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        Frame {frame + 1}
+      </Text>
+    </View>
+  );
+}
+
+/** The scrubber, frame steps, play and speed. */
+export function Transport({ playback, markersMs }: TransportProps): ReactElement {
+  const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
+  const speed = SPEEDS[usePlaybackState(playback, (state) => state.speed)];
+  return (
+    <View>
+      <Scrubber playback={playback} markersMs={markersMs} />
+      <View className="flex-row items-center gap-2">
+        <Readout playback={playback} />
+        <IconButton label="Previous frame" icon="play-skip-back" onPress={() => playback.step(-1)} />
+        <Press
+          aria-label={isPlaying ? "Pause" : "Play"}
+          className="size-14 items-center justify-center rounded-full bg-accent"
+          onPress={() => (isPlaying ? playback.pause() : playback.play())}
+        >
+          <Icon name={isPlaying ? "pause" : "play"} tone="on-accent" size={26} />
+        </Press>
+        <IconButton label="Next frame" icon="play-skip-forward" onPress={() => playback.step(1)} />
+        <View className="flex-1 items-end">
+          <Chip label={speed.label} aria-label={`Speed ${speed.label}`} onPress={() => playback.setSpeed(speed.next)} />
+        </View>
+      </View>
+    </View>
+  );
+}
