@@ -46,15 +46,24 @@ export function movableItems(items: readonly QueueItem[]): QueueItem[] {
 
 /** Saves attempts that a locked or cancelled session refused in a new session like it. Returns the copy's id. */
 export function moveIntoCopy(session: Session, refused: readonly QueueItem[]): Thunk<string> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const items = movableItems(refused);
+    const { queue, notSaved } = getState().replica;
+    // An undo may be listed apart from its tap, or still be queued, so each tap takes its own undo along.
+    const undoneIds = new Set(
+      [...queue, ...notSaved].flatMap(attemptsIn).flatMap(({ id, deleted }) => (deleted ? id : [])),
+    );
     const { title, startsAt, durationMin, location, blocks } = session;
     const athleteIds = [...new Set(items.flatMap(attemptsIn).map((attempt) => attempt.athleteId))];
     const body = { title, startsAt, durationMin, location, blocks, athleteIds };
     const sessionId = dispatch(enqueue("createSession", { body }, items[0]?.memberId));
     const moved = items.map((item) => ({
       ...item,
-      input: { body: { attempts: attemptsIn(item).map((attempt) => ({ ...attempt, sessionId })) } },
+      input: {
+        body: {
+          attempts: attemptsIn(item).map((attempt) => ({ ...attempt, sessionId, deleted: undoneIds.has(attempt.id) })),
+        },
+      },
     }));
     void dispatch(retryItems(moved));
     return sessionId;

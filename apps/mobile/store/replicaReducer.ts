@@ -104,7 +104,8 @@ export function replicaReducer(state: ReplicaState = EMPTY, action: UnknownActio
   }
   if (itemsDiscarded.match(action)) return { ...state, notSaved: without(state.notSaved, action.payload) };
   if (accountRefreshed.match(action)) return withinMemberships(state, action.payload);
-  if (accountOpened.match(action)) return withinMemberships(state, action.payload.account);
+  // What ended the last sign-in may have been a restore from a backup, which takes back acknowledged writes.
+  if (accountOpened.match(action)) return withinMemberships({ ...state, acknowledged: {} }, action.payload.account);
   if (replicaLoaded.match(action)) return withViews({ ...EMPTY, ...action.payload });
   return accountClosed.match(action) ? EMPTY : state;
 }

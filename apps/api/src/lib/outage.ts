@@ -1,3 +1,4 @@
+import { ApiError } from "@rollaway/contracts";
 import { isDatabaseAway } from "../db/errors";
 
 /** For an adapter to throw when its service is down, rather than unwilling to take this one thing. */
@@ -7,6 +8,7 @@ const DISK_FULL = /^E(NOSPC|DQUOT)$/;
 
 /** The fault isn't the request's or the job's own, so the same work will succeed later. */
 export function isOutage(error: unknown): boolean {
+  if (error instanceof ApiError) return error.code === "unavailable";
   if (error instanceof Outage || isDatabaseAway(error)) return true;
   return error instanceof Error && "code" in error && DISK_FULL.test(String(error.code));
 }

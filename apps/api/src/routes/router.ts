@@ -6,6 +6,7 @@ import {
   type Endpoint,
   endpoints,
   type ParsedInput,
+  type SentReply,
 } from "@rollaway/contracts";
 import type { Context, Scope, Write } from "../lib/context";
 import { keyedHash } from "../lib/secrets";
@@ -33,7 +34,7 @@ type Call<Name extends CallName> = ParsedInput<(typeof endpoints)[Name]> & {
 export interface Router {
   on<Name extends CallName>(
     name: Name,
-    handle: (standing: Standing<Name>, call: Call<Name>) => Promise<CallReply<Name>>,
+    handle: (standing: Standing<Name>, call: Call<Name>) => Promise<SentReply<Name>>,
   ): void;
 
   /**
@@ -86,7 +87,7 @@ export function createRouter(app: OpenAPIHono<HttpEnv>, context: Context): Route
         if (repeated && error instanceof ApiError) return { id };
         throw error;
       });
-      return { item: await read } as CallReply<typeof name>;
+      return { item: await read } as SentReply<typeof name>;
     });
 
   return { on, write };

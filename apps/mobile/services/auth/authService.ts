@@ -19,6 +19,8 @@ export interface Vault {
 // The account's id travels with the tokens, so one person's queue can never be sent as another.
 type HeldSignIn = Tokens & { accountId: string };
 
+const MAX_TRIES = 3;
+
 export function isSignedOut(error: unknown): boolean {
   return error instanceof ApiError && error.code === "signed_out";
 }
@@ -59,20 +61,22 @@ export function createAuthService(vault: Vault, sync: SyncService): AuthService 
       held = null;
       await vault.clear();
     },
+    // Only a refused refresh ends the sign-in. A new token can run out unused, while the app is in the background.
     async withAccessToken(accountId, use) {
-      const signIn = await current(accountId);
-      try {
-        return await use(signIn.accessToken);
-      } catch (error) {
-        if (!isSignedOut(error)) throw error;
-      }
-      if (held === signIn) {
+      for (let tries = 0; tries < MAX_TRIES; tries++) {
+        const signIn = await current(accountId);
+        try {
+          return await use(signIn.accessToken);
+        } catch (error) {
+          if (!isSignedOut(error)) throw error;
+        }
+        if (held !== signIn) continue;
         refreshing ??= refresh(signIn).finally(() => {
           refreshing = undefined;
         });
         await refreshing;
       }
-      return use((await current(accountId)).accessToken);
+      throw new ApiError("unavailable");
     },
   };
 }

@@ -1,4 +1,12 @@
-import { ApiError, type CallReply, type Endpoint, endpoints, errorReplySchema } from "@rollaway/contracts";
+import {
+  ApiError,
+  byId,
+  type CallReply,
+  type Endpoint,
+  endpoints,
+  errorReplySchema,
+  itemOf,
+} from "@rollaway/contracts";
 import { type SendOptions, type SyncService, Unreachable } from "./syncService";
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -35,11 +43,18 @@ function requestOf(endpoint: Endpoint, input: Input, options: SendOptions): Requ
   };
 }
 
+/** All that the repeat of a write says, when what the write made has been deleted since. */
+const goneSchema = itemOf(byId.partial().strict());
+
 // Replies are checked against their schemas, so a captive portal's page is never taken for the API's word.
-async function readReply({ reply }: Endpoint, response: Response): Promise<unknown> {
-  if (response.ok) return typeof reply === "string" ? response : reply.parse(await response.json());
-  const { code, error, issues } = errorReplySchema.parse(await response.json());
-  throw new ApiError(code, error, issues);
+async function readReply({ reply }: Endpoint, response: Response, mayBeRepeat: boolean): Promise<unknown> {
+  if (!response.ok) {
+    const { code, error, issues } = errorReplySchema.parse(await response.json());
+    throw new ApiError(code, error, issues);
+  }
+  if (typeof reply === "string") return response;
+  const json: unknown = await response.json();
+  return mayBeRepeat && goneSchema.safeParse(json).success ? json : reply.parse(json);
 }
 
 export function createHttpSync(apiUrl: string, fetchFrom: typeof fetch = fetch): SyncService {
@@ -54,7 +69,7 @@ export function createHttpSync(apiUrl: string, fetchFrom: typeof fetch = fetch):
       try {
         const request = { ...requestOf(endpoint, input as Input, options), signal: controller.signal };
         const response = await fetchFrom(apiUrl + addressOf(endpoint, input as Input), request);
-        return (await readReply(endpoint, response)) as CallReply<typeof name>;
+        return (await readReply(endpoint, response, options.idempotencyKey !== undefined)) as CallReply<typeof name>;
       } catch (error) {
         throw error instanceof ApiError ? error : new Unreachable();
       } finally {

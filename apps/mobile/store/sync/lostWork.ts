@@ -63,8 +63,10 @@ export function lostSessions(comparison: Comparison): Redo[] {
 
 /** The member's own taps, in order, and every undo: whose undo it was isn't recorded. */
 export function lostAttempts(comparison: Comparison): Attempt[] {
+  const formerIds = missing(comparison, "members").flatMap(({ id, status }) => (status === "removed" ? id : []));
   return rowsOf(comparison.held, "attempts")
     .filter((attempt) => {
+      if (formerIds.includes(attempt.athleteId)) return false;
       const stored = findRow(comparison.restored, "attempts", attempt.id, attemptGroup(attempt));
       return attempt.deleted ? !stored?.deleted : !stored && isOurs(comparison, attempt.loggedBy);
     })

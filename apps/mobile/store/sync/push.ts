@@ -46,7 +46,7 @@ export function send(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]
       return [];
     }
     const rows = run.map((item) => (item.input as { body: Record<string, unknown[]> }).body[field] ?? []);
-    const reply = await dispatch(call(name, { body: { [field]: rows.flat() } }, { memberId, signal }));
+    const reply: unknown = await dispatch(call(name, { body: { [field]: rows.flat() } }, { memberId, signal }));
     const results = [...(reply as { results: BatchResult[] }).results];
     return run.flatMap((item, index) => {
       const refused = results.splice(0, rows[index]?.length ?? 0).find((result) => result.status === "refused");
