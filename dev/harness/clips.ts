@@ -1,5 +1,6 @@
 import { execFile } from "node:child_process";
 import { readFile } from "node:fs/promises";
+import { Readable } from "node:stream";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 import type { CallInput, VideoDetail } from "@rollaway/contracts";
@@ -26,9 +27,11 @@ interface ClipOptions {
   args?: string[];
 }
 
-export async function runFfmpeg(args: string[]): Promise<Buffer> {
-  const options = { encoding: "buffer", maxBuffer: 2 ** 28 } as const;
-  return (await promisify(execFile)("ffmpeg", ["-v", "error", "-nostdin", "-y", ...args], options)).stdout;
+/** Resolves to what it wrote to its standard output. */
+export async function runFfmpeg(args: string[], input: Iterable<Buffer> = []): Promise<Buffer> {
+  const run = promisify(execFile)("ffmpeg", ["-v", "error", "-y", ...args], { encoding: "buffer", maxBuffer: 2 ** 28 });
+  if (run.child.stdin) Readable.from(input).pipe(run.child.stdin);
+  return (await run).stdout;
 }
 
 function numberFilters(): string[] {

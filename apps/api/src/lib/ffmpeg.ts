@@ -53,7 +53,7 @@ function run(program: string, input: string, args: string[], timeout: number): P
       },
     );
     // Coaches' taps come before conversions.
-    if (pid) setPriority(pid, constants.priority.PRIORITY_LOW);
+    if (pid) setPriority(pid, constants.priority.PRIORITY_BELOW_NORMAL);
   });
 }
 
