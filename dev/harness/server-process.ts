@@ -25,11 +25,12 @@ export async function freePort(): Promise<number> {
 /** The production entry in a process of its own, as `npm start` runs it. Rejects with what it printed if it won't start. */
 export async function startServerProcess(
   environment: Record<string, string>,
-  { part, port }: { part?: Part; port?: number } = {},
+  { part, port, wrapper = [] }: { part?: Part; port?: number; wrapper?: string[] } = {},
 ): Promise<ServerProcess> {
   const PORT = String(port ?? (await freePort()));
   const url = `http://127.0.0.1:${PORT}`;
-  const child = spawn(process.execPath, ["--import", "tsx", "apps/api/src/index.ts", ...(part ? [part] : [])], {
+  const [program = "", ...args] = [...wrapper, process.execPath, "--import", "tsx", "apps/api/src/index.ts"];
+  const child = spawn(program, part ? [...args, part] : args, {
     cwd: ROOT,
     env: { PATH: process.env.PATH, ...environment, PORT, PUBLIC_URL: url },
   });

@@ -34,7 +34,7 @@ type Call<Name extends CallName> = ParsedInput<(typeof endpoints)[Name]> & {
 export interface Router {
   on<Name extends CallName>(
     name: Name,
-    handle: (standing: Standing<Name>, call: Call<Name>) => Promise<SentReply<Name>>,
+    handle: (standing: Standing<Name>, call: Call<Name>) => Promise<SentReply<Name> | CallReply<Name>>,
   ): void;
 
   /**
