@@ -536,6 +536,7 @@ CREATE INDEX "session_athletes_athlete_id_index" ON "session_athletes" USING btr
 CREATE INDEX "session_blocks_session_id_index" ON "session_blocks" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_academy_id_version_index" ON "sessions" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "sessions_academy_id_day_index" ON "sessions" USING btree ("academy_id","day");--> statement-breakpoint
+CREATE INDEX "sessions_academy_id_finished_at_index" ON "sessions" USING btree ("academy_id","finished_at");--> statement-breakpoint
 CREATE INDEX "sessions_coach_id_index" ON "sessions" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "video_tags_athlete_id_skill_id_index" ON "video_tags" USING btree ("athlete_id","skill_id");--> statement-breakpoint
 CREATE INDEX "video_tags_skill_id_index" ON "video_tags" USING btree ("skill_id");--> statement-breakpoint

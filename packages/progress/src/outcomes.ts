@@ -5,8 +5,8 @@ export type Outcomes = string;
 
 export const MAX_MASTERY_WINDOW = 50;
 
-/** How many outcomes the server keeps: the widest window, and as many again for a phone to undo offline. */
-export const KEPT_OUTCOMES = 2 * MAX_MASTERY_WINDOW;
+/** How many outcomes the server keeps: the widest window, and some to spare for a phone to undo offline. */
+export const KEPT_OUTCOMES = MAX_MASTERY_WINDOW + 20;
 
 export interface OutcomeWindow extends Counts {
   /** Oldest first. */

@@ -5,6 +5,7 @@ import { users } from "../db/schema/accounts";
 import { athleteProfiles, members, parentLinks } from "../db/schema/members";
 import type { Write } from "../lib/context";
 import { requireAthletes, resetScopes } from "./access.service";
+import { wasErased } from "./erased-id.service";
 import { NO_INVITE, sendInvite } from "./invite.service";
 import { findCurrentMember } from "./member-read.service";
 import { requireAnotherAdmin, requireFreeAddress, requireNoSelfLink } from "./member-rules.service";
@@ -21,6 +22,7 @@ async function linkChildren(write: Write, parentId: string, athleteIds: string[]
 
 export async function createMember(write: Write, input: NewMember): Promise<string> {
   const { id = randomUUID(), role, displayName, email, athleteIds, ...profile } = input;
+  if (input.id && (await wasErased(write.db, input.id))) throw new ApiError("conflict", "This athlete was erased.");
   if (role !== "parent" && athleteIds.length > 0) {
     throw fieldError("bad_input", "athleteIds", "Only a parent can be linked to athletes.");
   }

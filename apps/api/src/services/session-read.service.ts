@@ -1,6 +1,6 @@
 import { ApiError, daySchema, idSchema, instantSchema, isStaff, type Page, type Session } from "@rollaway/contracts";
 import { type Day, EDIT_WINDOW_MS } from "@rollaway/progress";
-import { and, desc, eq, gt, gte, lt, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, gt, gte, isNull, lt, or, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import { sessions } from "../db/schema/sessions";
 import type { Scope } from "../lib/context";
@@ -68,7 +68,7 @@ export async function listSessions(
 /** Sessions that have attempts and still take changes. */
 function isOpenForEdits({ clock }: Scope): SQL | undefined {
   const lockedBefore = new Date(clock().getTime() - EDIT_WINDOW_MS).toISOString();
-  return or(eq(sessions.state, "in_progress"), gt(sessions.finishedAt, lockedBefore));
+  return or(and(isNull(sessions.finishedAt), eq(sessions.state, "in_progress")), gt(sessions.finishedAt, lockedBefore));
 }
 
 /** The ids of those sessions, as an SQL array. */

@@ -25,6 +25,7 @@ export const sessions = pgTable(
   (table) => [
     syncIndex(table),
     index().on(table.academyId, table.day),
+    index().on(table.academyId, table.finishedAt),
     index().on(table.coachId),
     check("sessions_title_length", sql`char_length(${table.title}) between 1 and 80`),
     check("sessions_duration", sql`${table.durationMin} between 15 and 480`),
