@@ -22,7 +22,12 @@ export async function listen(
   const { signal } = stopping;
 
   async function connect(): Promise<pg.Client> {
-    const client = new pg.Client({ connectionString, connectionTimeoutMillis: PROBE_MS, query_timeout: PROBE_MS });
+    const client = new pg.Client({
+      connectionString,
+      application_name: "rollaway-listen",
+      connectionTimeoutMillis: PROBE_MS,
+      query_timeout: PROBE_MS,
+    });
     client.on("error", (error) => log.warn({ err: error }, "database notifications lost"));
     client.on("notification", ({ channel, payload = "" }) => channels[channel]?.(payload));
     try {

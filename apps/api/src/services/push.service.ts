@@ -15,7 +15,7 @@ const WORDING: Record<NoticeKind, Pick<Push, "title" | "body">> = {
   feedback: { title: "New video feedback", body: "A coach has reviewed a clip. Tap to watch." },
   message: { title: "New message", body: "Tap to read it." },
   result: { title: "Session result", body: "See how the session went." },
-  mastery: { title: "Skill progress", body: "A skill has moved up. Tap to see which." },
+  mastery: { title: "Skill mastered", body: "Tap to see which one." },
   cancellation: { title: "Session cancelled", body: "Tap to see which one." },
 };
 

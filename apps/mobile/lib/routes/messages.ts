@@ -1,5 +1,6 @@
 export type MessageRoutes = {
-  Thread: { threadId: string };
+  /** `withId` is the coach or parent at the other end. */
+  Thread: { athleteId: string; withId: string };
   NewThread: { athleteId?: string } | undefined;
   Inbox: undefined;
   NotificationSettings: undefined;

@@ -1,6 +1,7 @@
 import type { CoreServices } from "..";
-import type { ChatServices } from "./chatServices";
+import { type ChatServices, NO_PUSH } from "./chatServices";
+import { createSocketChat } from "./socketChat";
 
-export function createBrowserChat(_core: CoreServices): ChatServices {
-  return {};
+export function createBrowserChat(core: CoreServices): ChatServices {
+  return { chat: createSocketChat(core), push: NO_PUSH };
 }

@@ -1,6 +1,14 @@
+import { isRunningInExpoGo } from "expo";
+import Constants from "expo-constants";
 import type { CoreServices } from "..";
-import type { ChatServices } from "./chatServices";
+import { type ChatServices, NO_PUSH } from "./chatServices";
+import { createExpoPush } from "./expoPush";
+import { createSocketChat } from "./socketChat";
 
-export function createPhoneChat(_core: CoreServices): ChatServices {
-  return {};
+export function createPhoneChat(core: CoreServices): ChatServices {
+  const projectId: string | undefined = Constants.expoConfig?.extra?.pushProjectId;
+  return {
+    chat: createSocketChat(core),
+    push: projectId && !isRunningInExpoGo() ? createExpoPush(projectId) : NO_PUSH,
+  };
 }

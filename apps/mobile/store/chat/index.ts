@@ -1,8 +1,11 @@
 import type { Services } from "../../services";
 import type { AppStore, BackgroundTask } from "..";
+import { chatSlice } from "./chatSlice";
+import { createPushTask } from "./pushTask";
+import { createSocketTask } from "./socketTask";
 
-export const chatReducers = {};
+export const chatReducers = { chat: chatSlice.reducer };
 
-export function chatTasks(_store: AppStore, _services: Services): BackgroundTask[] {
-  return [];
+export function chatTasks(store: AppStore, services: Services): BackgroundTask[] {
+  return [createSocketTask(store, services), createPushTask(store, services)];
 }

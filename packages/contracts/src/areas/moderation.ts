@@ -10,11 +10,11 @@ export const CONCERN_OUTCOMES = ["removed", "kept"] as const;
 export type ConcernOutcome = (typeof CONCERN_OUTCOMES)[number];
 
 export const CONCERN_REASON_LABELS: Record<(typeof CONCERN_REASONS)[number], string> = {
-  safety: "A child may be at risk",
+  safety: "Child safety",
   harassment: "Bullying or harassment",
-  inappropriate: "Inappropriate content",
-  privacy: "Shared without consent",
-  other: "Something else",
+  inappropriate: "Inappropriate",
+  privacy: "No consent",
+  other: "Other",
 };
 
 export const concernDetailsSchema = z.object({

@@ -1,0 +1,43 @@
+import type { Video } from "@rollaway/contracts";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useClip } from "../../hooks/useClips";
+import { isDenial } from "../../store/replies";
+import { Row } from "../ui/Row";
+import { ClipThumbnail } from "../video/ClipThumbnail";
+import { useClipWords } from "../video/useClipWords";
+import { useOpenClip } from "../video/useOpenClip";
+
+function KnownClip({ video, action }: { video: Video; action?: ReactNode }): ReactElement {
+  const openClip = useOpenClip();
+  const { title, when } = useClipWords(video);
+  return (
+    <Row
+      bare
+      leading={<ClipThumbnail videoId={video.id} className="h-16 w-24 rounded-small" />}
+      title={title}
+      detail={when}
+      action={action}
+      onPress={() => openClip(video.id)}
+    />
+  );
+}
+
+export function AttachedClip({ videoId, action }: { videoId: string; action?: ReactNode }): ReactElement {
+  const { data, error, retry } = useClip(videoId);
+  const unknown = isDenial(error)
+    ? { title: "Clip no longer available" }
+    : {
+        title: "Clip",
+        ...(error ? { detail: "Can't load it. Tap to try again.", onPress: retry } : { detail: "Loading…" }),
+      };
+  return (
+    <View className="rounded-tile bg-field p-1.5">
+      {data ? (
+        <KnownClip video={data} action={action} />
+      ) : (
+        <Row bare icon="film-outline" tone="muted" action={action} {...unknown} />
+      )}
+    </View>
+  );
+}

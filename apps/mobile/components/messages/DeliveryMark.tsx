@@ -1,0 +1,22 @@
+import type { Message } from "@rollaway/contracts";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { isQueued } from "../../store/chat/threads";
+import type { Tone } from "../../theme/tones";
+import { Icon } from "../ui/Icon";
+
+const ICONS = { Queued: "time-outline", Sent: "checkmark", Read: "checkmark-done" } as const;
+
+function deliveryOf(message: Message): keyof typeof ICONS {
+  if (isQueued(message)) return "Queued";
+  return message.readAt ? "Read" : "Sent";
+}
+
+export function DeliveryMark({ message, tone }: { message: Message; tone: Tone }): ReactElement {
+  const delivery = deliveryOf(message);
+  return (
+    <View accessible role="img" aria-label={delivery}>
+      <Icon name={ICONS[delivery]} tone={tone} size={16} />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Notice } from "@rollaway/contracts";
+import { formatDay } from "@rollaway/progress";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { namesIn } from "../../hooks/useNames";
+import { useTables } from "../../hooks/useRows";
+import { useAppDispatch } from "../../hooks/useStore";
+import { useWhen } from "../../hooks/useWhen";
+import { dotted } from "../../lib/text";
+import { readNotices } from "../../store/chat/notices";
+import { findRow, type Tables } from "../../store/tables";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
+import { NOTICE_LOOKS } from "./noticeLooks";
+import { useOpenNotice } from "./useOpenNotice";
+
+function wordsFor({ kind, athleteId, subjectId }: Notice, tables: Tables): { title: string; detail: string } {
+  const names = namesIn(tables);
+  const athlete = names.member(athleteId);
+  if (kind === "message") return { title: `Message from ${names.member(subjectId)}`, detail: `About ${athlete}` };
+  if (kind === "mastery") return { title: `${names.skill(subjectId)} mastered`, detail: athlete };
+  if (kind === "feedback") {
+    const coachId = findRow(tables, "feedback", subjectId)?.coachId;
+    return { title: coachId ? `Feedback from ${names.member(coachId)}` : "Video feedback", detail: `For ${athlete}` };
+  }
+  const session = findRow(tables, "sessions", subjectId);
+  return {
+    title: kind === "result" ? `${athlete}'s result` : `${athlete}'s session is cancelled`,
+    detail: dotted(session?.title, session && formatDay(session.day, "EEE d MMM")),
+  };
+}
+
+export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
+  const dispatch = useAppDispatch();
+  const open = useOpenNotice();
+  const when = useWhen(notice.createdAt);
+  return (
+    <Row
+      {...NOTICE_LOOKS[notice.kind]}
+      {...wordsFor(notice, useTables())}
+      trailing={
+        <View className="items-end gap-2">
+          <Text variant="small" tone={notice.readAt ? "muted" : "accent"}>
+            {when}
+          </Text>
+          {!notice.readAt && <View role="img" aria-label="New" className="size-2.5 rounded-full bg-danger" />}
+        </View>
+      }
+      onPress={() => {
+        dispatch(readNotices([notice]));
+        void open(notice);
+      }}
+    />
+  );
+}
