@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 import {
   type CompetitionEntry,
   type CompetitionFields,
-  fieldError,
   type NewCompetition,
-  placingProblem,
+  requirePlacingWithin,
+  requireRoomFor,
 } from "@rollaway/contracts";
 import { eq } from "drizzle-orm";
 import { competitionEntries, competitions } from "../db/schema/competitions";
@@ -23,17 +23,10 @@ export async function createCompetition(
   return id;
 }
 
-async function requireRoomForPlacings(write: Write, id: string, fieldSize: number): Promise<void> {
-  const last = (await entriesOf(write, id)).findLast((entry) => placingProblem(entry.placing, fieldSize));
-  if (last) {
-    throw fieldError("conflict", "fieldSize", `Field size must be at least ${last.placing}, the lowest placing here.`);
-  }
-}
-
 export async function updateCompetition(write: Write, id: string, changes: Partial<CompetitionFields>): Promise<void> {
   await getCompetition(write, id);
   if (changes.disciplineId) await unhide(write, DISCIPLINE, changes.disciplineId);
-  if (changes.fieldSize) await requireRoomForPlacings(write, id, changes.fieldSize);
+  if (changes.fieldSize) requireRoomFor(await entriesOf(write, id), changes.fieldSize);
   await write.db
     .update(competitions)
     .set({ ...write.stamp, ...changes })
@@ -62,8 +55,7 @@ export async function deleteCompetition(write: Write, id: string): Promise<void>
 export async function saveEntry(write: Write, entry: CompetitionEntry): Promise<void> {
   const { fieldSize } = await getCompetition(write, entry.competitionId);
   await requireAthlete(write, entry.athleteId);
-  const problem = placingProblem(entry.placing, fieldSize);
-  if (problem) throw fieldError("bad_input", "placing", problem);
+  requirePlacingWithin(entry, fieldSize);
   const row = { ...write.stamp, ...entry };
   await write.db
     .insert(competitionEntries)

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { collectionById, groupedCollection } from "../collection";
 import { byId, type Endpoints, emptySchema, itemOf, listOf } from "../endpoint";
+import { fieldError } from "../errors";
 import { daySchema, idSchema, nameText, optionalText, wholeNumber } from "../fields";
 import { ROLES, STAFF } from "../roles";
 
@@ -11,7 +12,7 @@ const SCORE_MESSAGE = "Score must be a number from 0 to 1,000,000.";
 export const competitionFieldsSchema = z.object({
   name: nameText("Name", 120),
   date: daySchema,
-  disciplineId: idSchema,
+  disciplineId: z.string("Choose a discipline.").min(1, "Choose a discipline.").pipe(idSchema),
   location: optionalText("Location", 200),
   fieldSize: wholeNumber("Field size", 1, MAX_FIELD_SIZE).nullable(),
 });
@@ -42,6 +43,18 @@ export function placingProblem(placing: number | null, fieldSize: number | null)
   return placing && fieldSize && placing > fieldSize
     ? `Placing can be at most ${fieldSize}, the size of the field.`
     : undefined;
+}
+
+export function requirePlacingWithin({ placing }: EntryFields, fieldSize: number | null): void {
+  const problem = placingProblem(placing, fieldSize);
+  if (problem) throw fieldError("bad_input", "placing", problem);
+}
+
+export function requireRoomFor(entries: readonly EntryFields[], fieldSize: number | null): void {
+  const lowest = entries.reduce((place, entry) => Math.max(place, entry.placing ?? 0), 0);
+  if (fieldSize && fieldSize < lowest) {
+    throw fieldError("conflict", "fieldSize", `Field size must be at least ${lowest}, the lowest placing here.`);
+  }
 }
 
 const competitionSchema = z.object({
