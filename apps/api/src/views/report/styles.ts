@@ -1,0 +1,89 @@
+/** The app's light theme under a band of its dark one. The app adds the Outfit typeface from its own assets. */
+export const STYLES = `
+:root { --ink: #142016; --secondary: #4a5f4e; --accent: #1f7a2b; --soft: #e4efe6; --field: #f0f7ee; --track: #dee0de; }
+@page { margin: 12mm; }
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
+body { font: 12.5px/1.35 Outfit, system-ui, sans-serif; color: var(--ink); overflow-wrap: anywhere; }
+article + article { break-before: page; }
+ul { list-style: none; }
+li, tr, .pair { break-inside: avoid; }
+small, .key, footer { font-size: .86em; font-weight: 400; color: var(--secondary); }
+section, .nothing { margin-top: 1.3em; }
+h2 { font-size: 1.3em; margin-bottom: .35em; break-after: avoid; }
+.label { font-size: .8em; font-weight: 700; letter-spacing: .06em; text-transform: uppercase; }
+.key { margin-top: .6em; break-before: avoid; }
+.typed { white-space: pre-wrap; }
+.good { color: var(--accent); }
+.steady { color: var(--secondary); }
+.nothing { padding: 2.5em; border-radius: 16px; background: var(--field); color: var(--secondary); text-align: center; }
+
+header { display: flex; align-items: center; border-radius: 24px; overflow: hidden; background: #0c0a09; color: #e8f2ea; }
+header div { flex: 1; padding: 1.4em 0 1.4em 2em; }
+header .label, header svg { color: #9ef700; }
+header svg { width: 25%; }
+h1 { font-size: 2.8em; line-height: 1.1; margin: .08em 0; }
+
+.headlines { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; margin-top: 8px; }
+.headlines div { display: flex; flex-direction: column-reverse; padding: .7em 1.3em .9em; border-radius: 16px; background: var(--field); }
+dd { font-size: 2.1em; font-weight: 700; line-height: 1.2; color: var(--accent); }
+dt { color: var(--secondary); }
+
+.levels { display: grid; grid-template-columns: repeat(3, 1fr); gap: .7em 2em; }
+.meter { height: 6px; margin: 4px 0 2px; border-radius: 3px; overflow: hidden; background: var(--track); }
+.meter i { display: block; height: 100%; border-radius: 3px; background: var(--accent); }
+
+table { width: 100%; border-collapse: collapse; }
+thead { color: var(--secondary); white-space: nowrap; }
+th, td { padding: .3em .9em .3em 0; text-align: left; }
+tr > :last-child { padding-right: 0; text-align: right; }
+tbody tr, .lines li { border-top: 1px solid var(--soft); }
+tr > .too-few { text-align: left; }
+.rate { white-space: nowrap; }
+.drawn { width: 15%; padding-right: 1.4em; }
+.shift { display: block; width: 100%; height: 12px; overflow: visible; fill: currentColor; stroke: currentColor; stroke-width: 3; stroke-linecap: round; }
+.shift .track { stroke: var(--soft); }
+.shift circle { stroke-width: 1.5; }
+.shift .before { fill: #fff; }
+
+.pill { display: inline-block; padding: .15em .8em; border-radius: 1em; font-size: .86em; font-weight: 700; white-space: nowrap; background: var(--field); color: var(--secondary); }
+.learning { background: #f1ebe0; color: #8a5a00; }
+.consistent { background: #e6edf0; color: #2b6580; }
+.mastered { background: var(--soft); color: var(--accent); }
+.podium { background: var(--accent); color: #fff; }
+
+.pair { display: flex; column-gap: 2em; }
+.pair section { flex: 1; }
+.lines li { display: flex; justify-content: space-between; align-items: baseline; gap: 1em; padding: .25em 0; }
+.lines li > small { flex: none; }
+.days { display: flex; flex-wrap: wrap; gap: 5px; }
+.days li { width: 3.6em; padding: .35em 0; border: 1px solid var(--soft); border-radius: 12px; background: var(--soft); color: var(--accent); font-size: .86em; line-height: 1.1; text-align: center; }
+.days b { display: block; font-size: 1.35em; }
+.days .missed { border: 1px dashed var(--secondary); background: none; color: var(--secondary); }
+.notes { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
+.notes li { padding: .7em 1.2em; border-radius: 16px; background: var(--field); }
+footer { display: flex; justify-content: space-between; gap: 1em; margin-top: 1.4em; break-before: avoid; }
+footer b { flex: none; color: var(--accent); }
+
+@media screen {
+  body { font-size: 14px; }
+  article { max-width: 860px; margin: auto; padding: 24px; }
+}
+@media screen and (max-width: 700px) {
+  article { padding: 12px 12px 20px; }
+  section, footer { padding: 0 8px; }
+  header div { padding-left: 1.3em; }
+  h1 { font-size: 2em; }
+  dd { font-size: 1.8em; }
+  .headlines, .levels { grid-template-columns: 1fr 1fr; }
+  .notes { grid-template-columns: 1fr; }
+  .pair { display: block; }
+  thead { position: absolute; clip-path: inset(50%); }
+  tr { display: grid; grid-template-columns: 4.6em 1fr 4.6em 4.6em; align-items: center; padding: .4em 0; }
+  tbody th { grid-area: 1 / 1 / 2 / 3; }
+  tbody th small, .rate small { display: block; }
+  .state { grid-area: 1 / 3 / 2 / 5; padding-right: 0; text-align: right; }
+  .drawn { width: auto; }
+  .overall:has(+ .rate) { display: none; }
+  .too-few { grid-column: span 3; }
+}`;
