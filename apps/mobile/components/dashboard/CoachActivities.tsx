@@ -1,0 +1,56 @@
+import { type CoachActivity, type Dashboard, isStaff } from "@rollaway/contracts";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useMembers } from "../../hooks/useMembers";
+import { useNames } from "../../hooks/useNames";
+import { formatNumber, sortedByText } from "../../lib/text";
+import { Text } from "../ui/Text";
+import { Panel } from "./Panel";
+
+function Activity({ name, activity }: { name: string; activity: CoachActivity }): ReactElement {
+  const { sessions, attempts, clips, feedback } = activity;
+  const figures = { Sessions: sessions, Attempts: attempts, Clips: clips, Feedback: feedback };
+  return (
+    <View role="group" aria-label={name} className="gap-1 rounded-field bg-field px-4 py-3">
+      <Text variant="strong" numberOfLines={2}>
+        {name}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-1">
+        {Object.entries(figures).map(([label, value]) => (
+          <View key={label} className="min-w-14 flex-1">
+            <Text variant="section" tone={value > 0 ? "accent" : "secondary"} numberOfLines={1} adjustsFontSizeToFit>
+              {formatNumber(value)}
+            </Text>
+            <Text variant="small" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function CoachActivities({ coaches }: Pick<Dashboard, "coaches">): ReactElement {
+  const names = useNames();
+  const idle = useMembers().filter(
+    ({ id, role, hasLogin }) => isStaff(role) && hasLogin && !coaches.some(({ coachId }) => coachId === id),
+  );
+  const busiestFirst = sortedByText(coaches, ({ coachId }) => names.member(coachId)).sort(
+    (a, b) => b.sessions - a.sessions,
+  );
+  return (
+    <Panel title="Coach activity">
+      {coaches.length > 0 && (
+        <View className="gap-2">
+          {busiestFirst.map((activity) => (
+            <Activity key={activity.coachId} name={names.member(activity.coachId)} activity={activity} />
+          ))}
+        </View>
+      )}
+      {idle.length > 0 && (
+        <Text tone="secondary">No activity here from {idle.map((coach) => coach.displayName).join(", ")}.</Text>
+      )}
+    </Panel>
+  );
+}

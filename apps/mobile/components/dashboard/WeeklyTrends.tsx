@@ -1,0 +1,55 @@
+import type { Dashboard } from "@rollaway/contracts";
+import { type Day, formatCounts, formatDay, landingRate, lastDaySoFar, periodsOf } from "@rollaway/progress";
+import { type ReactElement, useMemo } from "react";
+import { useCalendar } from "../../hooks/useCalendar";
+import { formatNumber, nounFor } from "../../lib/text";
+import { BarChart } from "../charts/BarChart";
+import { LineChart } from "../charts/LineChart";
+import { PERCENT_AXIS } from "../charts/scales";
+import { Panel, Panels } from "./Panel";
+
+type Week = Dashboard["weeks"][number] & { tick: string; label: string };
+
+/** Every week from the first with any training to the latest that has begun, idle ones included. */
+function unbrokenWeeks({ weeks, period }: Dashboard, today: Day): Week[] {
+  const [first, last] = [weeks[0], weeks.at(-1)];
+  if (!first || !last) return [];
+  const to = last.week > today ? last.week : lastDaySoFar(period, today);
+  const byMonday = new Map(weeks.map((counts) => [counts.week, counts]));
+  return periodsOf({ from: first.week, to }, "week").map(({ from: week }) => ({
+    ...(byMonday.get(week) ?? { week, sessions: 0, attempts: 0, landings: 0 }),
+    tick: formatDay(week, "d MMM"),
+    label: `Week of ${formatDay(week)}`,
+  }));
+}
+
+export function WeeklyTrends({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { today } = useCalendar();
+  const weeks = useMemo(() => unbrokenWeeks(dashboard, today), [dashboard, today]);
+  const points = weeks.map((week) => ({
+    day: week.week,
+    label: week.label,
+    value: landingRate(week),
+    detail: week.attempts > 0 ? formatCounts(week) : "No attempts",
+  }));
+  return (
+    <Panels>
+      <Panel title="Sessions by week">
+        <BarChart
+          label="Completed sessions by week"
+          bars={weeks.map((week) => ({ ...week, value: week.sessions, detail: nounFor(week.sessions, "session") }))}
+          format={formatNumber}
+          empty="Sessions show here once they are finished."
+        />
+      </Panel>
+      <Panel title="Landing rate by week">
+        <LineChart
+          label="Landing rate by week"
+          series={[{ name: "Landing rate", points }]}
+          {...PERCENT_AXIS}
+          empty="The rate shows here once attempts are logged."
+        />
+      </Panel>
+    </Panels>
+  );
+}
