@@ -149,6 +149,12 @@ test("one tap gives a parent their child's report, in the app's typeface, with H
     /Mastered.*30% 3 of 10.*80% 8 of 10.*\+50 pts/s,
   );
   await expect(report.locator("body")).not.toContainText("Ben");
+  // Axe is a script, which the frame's sandbox would stop.
+  await page.locator("iframe[sandbox=allow-same-origin]").evaluate((frame) => {
+    frame.removeAttribute("sandbox");
+    frame.srcdoc += " ";
+    return new Promise((loaded) => frame.addEventListener("load", loaded));
+  });
   await inspect(page, "term-report");
   expect(await print(page)).toEqual({
     fonts: ["Outfit loaded", "Outfit loaded"],
