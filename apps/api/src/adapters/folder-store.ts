@@ -46,7 +46,7 @@ export async function createFolderStore(mediaDir: string): Promise<MediaStore> {
       }
     },
     putFile: async (key, path) => moveInto(pathOf(key), path),
-    size: (key) => stat(pathOf(key)).then(({ size }) => size, ifMissing(undefined)),
+    size: async (key) => stat(pathOf(key)).then(({ size }) => size, ifMissing(undefined)),
     read: async (key, range) => (await open(pathOf(key))).createReadStream(range),
     async list(prefix) {
       const entries = await readdir(pathOf(prefix), { recursive: true, withFileTypes: true }).catch(ifMissing([]));

@@ -8,6 +8,7 @@ import { deleteClip } from "../../store/video/clips";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { useConfirm } from "../ui/Confirm";
 import { Menu } from "../ui/Menu";
+import { RetagSheet } from "./RetagSheet";
 import { useClipWords } from "./useClipWords";
 
 const DELETING = {
@@ -43,6 +44,7 @@ export function ClipMenu({ video, onDeleted }: { video: Video; onDeleted?(): voi
       <Menu
         title={dotted(title, athletes)}
         items={[
+          me.isStaff && { title: "Retag", icon: "pricetags-outline", onPress: () => setOpenSheet("retag") },
           video.status === "ready" &&
             video.uploaderId !== me.id && {
               title: "Report",
@@ -52,6 +54,7 @@ export function ClipMenu({ video, onDeleted }: { video: Video; onDeleted?(): voi
           me.isStaff && { title: question.action, icon: "trash-outline", tone: "danger", onPress: remove },
         ]}
       />
+      {openSheet === "retag" && <RetagSheet video={video} onClose={close} />}
       {openSheet === "report" && <ReportSheet target={{ videoId: video.id }} onClose={close} />}
     </>
   );

@@ -1,4 +1,6 @@
+import type { VideoFilter } from "@rollaway/contracts";
+
 export type VideoRoutes = {
-  Record: { athleteId?: string; skillId?: string; sessionId?: string } | undefined;
-  VideoLibrary: { athleteId?: string; skillId?: string } | undefined;
+  Record: VideoFilter | undefined;
+  VideoLibrary: VideoFilter | undefined;
 };

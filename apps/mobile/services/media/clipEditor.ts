@@ -17,6 +17,7 @@ import {
   StreamTarget,
   WEBM,
 } from "mediabunny";
+import type { Span } from "../../lib/clips";
 import type { DeviceFile, DeviceFiles } from "./mediaServices";
 
 // mediabunny is large, so load this module with `import()` when it is needed.
@@ -27,11 +28,6 @@ export interface ClipFacts {
   height: number;
   durationMs: number;
   frameTimesMs: number[];
-}
-
-export interface Span {
-  startMs: number;
-  endMs: number;
 }
 
 const INDEX_ONLY = { metadataOnly: true };

@@ -35,9 +35,13 @@ export interface Recording {
   stop(): void;
 }
 
+export interface Recorder {
+  start(): Recording;
+}
+
 export interface ViewfinderProps {
   facing: "back" | "front";
-  onReady(recorder: { start(): Recording }): void;
+  onReady(recorder: Recorder): void;
   onFailure(): void;
 }
 

@@ -1,12 +1,11 @@
 import { ApiError, type NewVideo } from "@rollaway/contracts";
+import type { ClipLabels } from "../../lib/clips";
 import type { Thunk } from "..";
 import { discardItems, enqueue, retryItems } from "../queue";
 import { dependentsOf } from "../queueItem";
 import { selectRefusedCreation } from "./selectors";
 import { amendUpload, eraseUpload, storeUpload } from "./uploadStorage";
 import { clipDeleted, type StoredUpload, UPLOAD_FORMAT, uploadsAdded } from "./uploadsSlice";
-
-export type ClipLabels = Pick<NewVideo, "tags" | "sessionId">;
 
 /** Takes a temporary file into the upload queue, with or without a connection. Resolves to the clip's id. */
 export function addClip(uri: string, fields: Omit<NewVideo, "id" | "sizeBytes">): Thunk<Promise<string>> {

@@ -1,3 +1,4 @@
+import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "..";
 import { createdId, type RefusedItem } from "../queueItem";
 
@@ -5,6 +6,14 @@ import { createdId, type RefusedItem } from "../queueItem";
 export function selectUnsentClipCount({ uploads }: RootState): number {
   return Object.values(uploads).filter((upload) => upload.stage !== "ready").length;
 }
+
+/** The unfinished uploads of the member on screen, oldest first. */
+export const selectOwnUploads = createSelector(
+  (state: RootState) => state.uploads,
+  (state: RootState) => state.account.memberId,
+  (uploads, memberId) =>
+    Object.values(uploads).filter((upload) => upload.memberId === memberId && upload.stage !== "ready"),
+);
 
 /** The clip's own `createVideo`, where that is in "Not saved". */
 export function selectRefusedCreation({ replica }: RootState, videoId: string): RefusedItem | undefined {

@@ -1,3 +1,4 @@
+import { ApiError } from "@rollaway/contracts";
 import { backoffMs } from "../../lib/backoff";
 import { describeFailure } from "../../lib/failure";
 import type { Services } from "../../services";
@@ -40,7 +41,9 @@ export function createUploader(
     const last = setbacks.get(id);
     const count = last && sentBytes <= last.sentBytes ? last.count + 1 : 1;
     setbacks.set(id, { count, sentBytes });
-    if (count <= RETRIES) return rest(id, backoffMs(count + 1));
+    // A server that says "later" is waited for like a connection.
+    const isServerAway = error instanceof ApiError && error.code === "unavailable";
+    if (count <= RETRIES || isServerAway) return rest(id, backoffMs(count + 1));
     setbacks.delete(id);
     const failure = error instanceof Unreachable ? KEPT_DROPPING : describeFailure(error).title;
     await dispatch(amendUpload(id, { failure }));

@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from "react";
+import { useCalendar } from "../../hooks/useCalendar";
+import { useAthletes } from "../../hooks/useMembers";
+import { useNames } from "../../hooks/useNames";
+import { useRow } from "../../hooks/useRows";
+import { useSessions } from "../../hooks/useSessions";
+import type { Tagging } from "../../lib/clips";
+import { friendlyDay, sessionHours } from "../../lib/dates";
+import { athleteDetail } from "../../lib/members";
+import { SkillPicker } from "../curriculum/SkillPicker";
+import { Chip, ChipWrap } from "../ui/Chip";
+import { type PickerProps, PickerSheet } from "../ui/PickerSheet";
+import { Row } from "../ui/Row";
+
+const NO_SESSION = "";
+
+function FilmablePicker({ sessionId, ...picker }: PickerProps & Pick<Tagging, "sessionId">): ReactElement {
+  const roster = useRow("sessions", sessionId)?.roster;
+  const options = useAthletes().map((athlete) => ({
+    id: athlete.id,
+    title: athlete.displayName,
+    detail: athlete.doNotFilm ? "Do not film" : athleteDetail(athlete),
+    disabled: athlete.doNotFilm && !picker.chosenIds?.includes(athlete.id),
+    heading: roster && (roster.some((entry) => entry.athleteId === athlete.id) ? "In this session" : "Others"),
+  }));
+  options.sort((a, b) => Number(a.heading === "Others") - Number(b.heading === "Others"));
+  return <PickerSheet {...picker} options={options} empty="There are no athletes yet. An admin can add them." />;
+}
+
+function SessionPicker(picker: PickerProps): ReactElement {
+  const { today, timezone } = useCalendar();
+  const options = useSessions()
+    .filter((session) => session.day <= today && session.state !== "cancelled")
+    .reverse()
+    .map((session) => ({
+      id: session.id,
+      title: session.title,
+      detail: sessionHours(session, timezone),
+      heading: friendlyDay(session.day, today),
+    }));
+  return <PickerSheet {...picker} options={[{ id: NO_SESSION, title: "No session" }, ...options]} empty="" />;
+}
+
+interface TagFieldsProps {
+  value: Tagging;
+  onChange(value: Tagging): void;
+  /** Chips in place of rows, which leave room for the picture. */
+  compact?: boolean;
+}
+
+export function TagFields({ value, onChange, compact }: TagFieldsProps): ReactElement {
+  const { athleteIds, skillId, sessionId } = value;
+  const names = useNames();
+  const session = useRow("sessions", sessionId);
+  const fields = [
+    { label: "Athletes", icon: "people-outline", chosen: athleteIds.map(names.member).join(", ") },
+    { label: "Skill", icon: "flash-outline", chosen: skillId && names.skill(skillId) },
+    { label: "Session", icon: "calendar-outline", chosen: sessionId && (session?.title ?? "An earlier session") },
+  ] as const;
+  const [picking, setPicking] = useState<(typeof fields)[number]["label"]>();
+  const picker = { title: picking ?? "", onClose: () => setPicking(undefined) };
+
+  const controls = fields.map(({ label, icon, chosen }) => {
+    const control = { icon, onPress: () => setPicking(label) };
+    return compact ? (
+      <Chip key={label} {...control} label={chosen || label} aria-label={chosen ? `${label}: ${chosen}` : label} />
+    ) : (
+      <Row key={label} {...control} bare title={label} detail={chosen || "None chosen"} />
+    );
+  });
+
+  return (
+    <>
+      {compact ? <ChipWrap>{controls}</ChipWrap> : controls}
+      {picking === "Athletes" && (
+        <FilmablePicker
+          {...picker}
+          sessionId={sessionId}
+          chosenIds={athleteIds}
+          onChange={(ids) => onChange({ ...value, athleteIds: ids })}
+        />
+      )}
+      {picking === "Skill" && (
+        <SkillPicker
+          {...picker}
+          chosenIds={skillId ? [skillId] : []}
+          onPick={(id) => onChange({ ...value, skillId: id === skillId ? null : id })}
+        />
+      )}
+      {picking === "Session" && (
+        <SessionPicker
+          {...picker}
+          chosenIds={[sessionId ?? NO_SESSION]}
+          onPick={(id) => onChange({ ...value, sessionId: id || null })}
+        />
+      )}
+    </>
+  );
+}
