@@ -51,10 +51,14 @@ export function dayAxis(days: Day[], width: number): Axis<Day> {
   const scale = scaleUtc([first, last], [PLOT.left + SIDE_ROOM, width - SIDE_ROOM]);
   const room = Math.max(1, Math.floor((width - PLOT.left) / LABEL_WIDTH));
   const dates = scale.ticks(room).filter((date) => date.getTime() % millisecondsInDay === 0);
-  const pattern = dates.length > 1 && dates.every((date) => date.getUTCDate() === 1) ? "MMM ’yy" : "d MMM";
+  const areMonths = dates.length > 1 && dates.every((date) => date.getUTCDate() === 1);
+  const monthPattern = (date: Date): string => (date.getUTCMonth() === 0 ? "MMM yyyy" : "MMM");
   return {
     place: (day) => scale(Date.parse(day)),
-    ticks: thinned(dates, room).map((date) => ({ at: scale(date), label: formatDay(date.toISOString(), pattern) })),
+    ticks: thinned(dates, room).map((date) => ({
+      at: scale(date),
+      label: formatDay(date.toISOString(), areMonths ? monthPattern(date) : "d MMM"),
+    })),
   };
 }
 

@@ -79,7 +79,7 @@ export function Improving({ athleteId, trends }: { athleteId: string; trends: Sk
         <Row
           icon="trending-up"
           title="No clear rise yet"
-          detail="A skill shows here once there are enough attempts to be sure that its landing rate is rising."
+          detail="A skill shows here once there are enough attempts to say that its landing rate is rising."
         />
       )}
       {others.map((trend) => (

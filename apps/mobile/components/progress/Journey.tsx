@@ -7,11 +7,11 @@ import type { HistoryStatus } from "../../hooks/useHistory";
 import { useNames } from "../../hooks/useNames";
 import { useNav } from "../../hooks/useNav";
 import { friendlyDay } from "../../lib/dates";
-import { dotted } from "../../lib/text";
 import { MASTERY_LOOKS } from "../mastery/MasteryPill";
 import { Card, Section } from "../ui/Card";
 import type { PillLook } from "../ui/Pill";
 import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
 import { describeSource, ProofSheet } from "./ProofSheet";
 
 interface Step extends PillLook {
@@ -59,10 +59,14 @@ export function Journey({
     <Section title="Journey">
       <Card>
         <View role="list">
-          {steps.map(({ key, label, day, detail, ...row }, index) => (
+          {steps.map(({ key, label, day, ...row }, index) => (
             <View key={key} role="listitem">
-              {index > 0 && <View className="-my-0.5 ml-[21px] h-4 w-0.5 rounded-full bg-track" />}
-              <Row bare {...row} title={label} detail={dotted(friendlyDay(day, today), detail)} />
+              {index > 0 && <View className="-my-1.5 ml-[21px] h-6 w-0.5 rounded-full bg-track" />}
+              <Row bare {...row} title={label}>
+                <Text variant="caption" tone="muted">
+                  {friendlyDay(day, today)}
+                </Text>
+              </Row>
             </View>
           ))}
         </View>

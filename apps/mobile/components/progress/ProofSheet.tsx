@@ -68,7 +68,7 @@ export function ProofSheet({ change, onClose }: { change: StateChange; onClose()
         <Grounds change={change} />
       </View>
       {clip && (
-        <View role="group" aria-label="Nearest clip" className="gap-1">
+        <View role="group" aria-label="Nearest clip" className="gap-2">
           <Text variant="label" tone="secondary">
             Nearest clip
           </Text>

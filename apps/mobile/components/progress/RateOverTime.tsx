@@ -53,6 +53,7 @@ export function RateOverTime({ athleteId }: { athleteId: string }): ReactElement
       {span === "recent" || history.isWhole ? (
         <Card>
           <LineChart
+            key={span}
             {...PERCENT_AXIS}
             label={`Landing rate by ${unit}`}
             series={[{ name: "All skills", points }]}

@@ -4,15 +4,25 @@ import { formatNumber, nounFor } from "../../lib/text";
 import { achievementsOf } from "../../store/figures";
 import type { IconName } from "../ui/Icon";
 
-/** An athlete's headline figures, for a hero's pills or for stat tiles. */
-export function useAchievements(athleteId: string | undefined): { icon: IconName; value: string; label: string }[] {
+interface Achievement {
+  icon: IconName;
+  value: string;
+  label: string;
+}
+
+function ifAny(count: number, icon: IconName, noun: string, state: string): Achievement[] {
+  return count > 0 ? [{ icon, value: formatNumber(count), label: `${nounFor(count, noun)} ${state}` }] : [];
+}
+
+/** An athlete's headline figures, for a hero's pills or for stat tiles. A beginner isn't greeted with zeros. */
+export function useAchievements(athleteId: string | undefined): Achievement[] {
   const tables = useTables();
   return useMemo(() => {
     if (!athleteId) return [];
     const { skills, levels } = achievementsOf(tables, athleteId);
     return [
-      { icon: "ribbon-outline", value: formatNumber(skills), label: `${nounFor(skills, "skill")} mastered` },
-      { icon: "layers-outline", value: formatNumber(levels), label: `${nounFor(levels, "level")} complete` },
+      ...ifAny(skills, "ribbon-outline", "skill", "mastered"),
+      ...ifAny(levels, "layers-outline", "level", "complete"),
     ];
   }, [tables, athleteId]);
 }

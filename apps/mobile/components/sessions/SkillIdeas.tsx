@@ -48,6 +48,7 @@ function IdeaRow({ idea, athleteIds, plannedSkillIds, onAdd }: SkillIdeasProps &
   const [strongest] = idea;
   const { label, tone, icon } = LOOKS[strongest.kind];
   const name = names.skill(strongest.skillId);
+  const isGroup = athleteIds.length > 1;
   // An added skill keeps its row, so that the next one doesn't slide under the thumb.
   const isPlanned = plannedSkillIds.includes(strongest.skillId);
   const add = (
@@ -62,10 +63,11 @@ function IdeaRow({ idea, athleteIds, plannedSkillIds, onAdd }: SkillIdeasProps &
   return (
     <Row bare icon={icon} tone={tone} title={name} action={add}>
       <Text variant="small" tone={tone}>
-        {dotted(label, athleteIds.length > 1 && `${idea.length} of ${athleteIds.length} athletes`)}
+        {dotted(label, isGroup && `${idea.length} of ${athleteIds.length} athletes`)}
       </Text>
       <Text variant="caption" tone="secondary">
-        {names.member(strongest.athleteId)}: {inCounts(strongest, today)}
+        {isGroup && `${names.member(strongest.athleteId)}: `}
+        {inCounts(strongest, today)}
       </Text>
     </Row>
   );
