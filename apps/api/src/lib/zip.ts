@@ -9,15 +9,15 @@ export interface ZipEntry {
   stored?: boolean;
 }
 
-/** Asks for each entry only once the reader has taken the one before. A failure ends the stream with that error. */
-export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
+/** Asks for each entry only once the reader has taken the one before. A failure ends the stream with an error. */
+export function zipStream(entries: AsyncIterable<ZipEntry>, report = (error: Error): Error => error): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as PassThrough;
   let source: Readable | undefined;
 
   async function pump(): Promise<void> {
     for await (const { name, content, stored } of entries) {
-      source = content instanceof Readable ? content : Readable.from(content, { objectMode: false });
+      source = Readable.from(content, { objectMode: false });
       if (output.destroyed) source.destroy();
       else zip.addReadStream(source, name, { compress: !stored });
       await finished(source);
@@ -25,7 +25,10 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
     zip.end();
   }
 
-  const fail = (error: Error): void => void output.destroy(error);
+  function fail(error: Error): void {
+    if (!output.destroyed) output.destroy(report(error));
+  }
+
   output.once("close", () => source?.destroy());
   zip.on("error", fail);
   pump().catch(fail);

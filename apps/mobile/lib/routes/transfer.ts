@@ -1,5 +1,7 @@
+import type { ImportKind } from "@rollaway/contracts";
+
 export type TransferRoutes = {
-  Import: { kind?: "roster" | "curriculum" | "states" | "results" } | undefined;
+  Import: { kind?: ImportKind } | undefined;
   Export: undefined;
   StarterCurricula: undefined;
 };

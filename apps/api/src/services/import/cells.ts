@@ -4,10 +4,13 @@ import type { GridRow } from "../../lib/sheets/grid";
 import { quoted, RowProblem } from "./review";
 
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!)$/;
-const NOT_KNOWN = /^([\p{Pd}?]+|n\/?a|none|null|unknown|tb[acd])$/iu;
 const UNPRINTABLE = /[^\P{Cc}\s]|\uFFFD/u;
 
 const YES_OR_NO = keywords({ yes: ["y", "true", "1", "x", "✓", "✔"], no: ["n", "false", "0"] });
+
+export function meansNothing(text: string): boolean {
+  return /^([\p{Pd}?]+|n\/?a|none|null|unknown|tb[acd])$/iu.test(text);
+}
 
 function wordKey(text: string): string {
   return text
@@ -23,7 +26,7 @@ export function keywords<Word extends string>(spellings: Record<Word, string[]>)
   return (text) => known.get(wordKey(text));
 }
 
-export interface Layout {
+interface Layout {
   /** Each field's column. */
   columns: Map<string, number>;
   labels: Record<string, string>;
@@ -68,12 +71,12 @@ export class Cells<in Field extends string> {
 
   /** For a field where a dash or "n/a" is a way of leaving it empty. */
   known<Value>(field: Field, schema: z.ZodType<Value>, convert?: (text: string) => unknown): Value | undefined {
-    return NOT_KNOWN.test(this.written(field)) ? undefined : this.text(field, schema, convert);
+    return meansNothing(this.written(field)) ? undefined : this.text(field, schema, convert);
   }
 
   flag(field: Field): boolean | undefined {
     const text = this.written(field);
-    if (!text || NOT_KNOWN.test(text)) return undefined;
+    if (!text || meansNothing(text)) return undefined;
     return (YES_OR_NO(text) ?? this.refuse(field, "Write yes or no.")) === "yes";
   }
 }

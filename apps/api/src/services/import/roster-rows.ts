@@ -1,6 +1,6 @@
 import { athleteProfileSchema, emailSchema, type ImportField, type Stance } from "@rollaway/contracts";
 import { type AthleteMention, joinNames, personNameSchema, readMention, requireSameName } from "./athletes";
-import { type Cells, keywords } from "./cells";
+import { type Cells, keywords, meansNothing } from "./cells";
 import { merge, type Review, RowProblem } from "./review";
 
 type RosterCells = Cells<ImportField<"roster">>;
@@ -43,7 +43,9 @@ function splitGroups(text: string): string[] {
 
 /** The cell that reads back as these groups. */
 export function joinGroups(groups: string[]): string {
-  return groups.map((group) => (/[;,|"]/.test(group) ? `"${group.replaceAll('"', '""')}"` : group)).join("; ");
+  return groups
+    .map((group) => (/[;,|"]/.test(group) || meansNothing(group) ? `"${group.replaceAll('"', '""')}"` : group))
+    .join("; ");
 }
 
 function readParents(cells: RosterCells, review: Review): ParentMention[] {
@@ -51,10 +53,10 @@ function readParents(cells: RosterCells, review: Review): ParentMention[] {
   return (["parent", "secondParent"] as const).flatMap((field) => {
     const email = cells.known(`${field}Email`, emailSchema);
     const displayName = joinNames(
-      cells.known(field, personNameSchema),
-      cells.known(`${field}LastName`, personNameSchema),
+      cells.name(field, personNameSchema),
+      cells.name(`${field}LastName`, personNameSchema),
     );
-    if (displayName && !email) {
+    if (displayName && !email && !meansNothing(displayName)) {
       review.note(
         { row, noun: "parent", outcome: "skipped", title: displayName },
         "No e-mail address to invite them at",

@@ -51,7 +51,7 @@ function chosenFields(columns: string, { labels }: Shape): string[] {
 /** Leaves out a header that is repeated further down, and a total at the end. */
 function dataRows({ header, rows }: Table): GridRow[] {
   const headerText = header.cells.join();
-  const hasTotal = /^(grand )?totals?:?( \d+)?$/i.test(rows.at(-1)?.cells.find(Boolean) ?? "");
+  const hasTotal = /^(grand )?totals?[\d\s:.,]*$/i.test(rows.at(-1)?.cells.join("") ?? "");
   return rows.slice(0, hasTotal ? -1 : undefined).filter(({ cells }) => cells.join() !== headerText);
 }
 

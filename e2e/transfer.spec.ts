@@ -1,0 +1,143 @@
+import { readFile } from "node:fs/promises";
+import { newEmail } from "../dev/harness/person";
+import { makeRoster, unzip } from "../dev/harness/sheets";
+import { button, field, group, heading, sheet, tapMarks, text } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { inspect } from "./support/inspect";
+
+const radio = (scope, name) => scope.getByRole("radio", { name, exact: typeof name === "string" });
+
+async function chooseFile(page, content, name = "Spring term.csv") {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    button(page, /^Choose (a file|again)/).click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
+}
+
+async function download(page, label) {
+  const [file] = await Promise.all([page.waitForEvent("download"), button(page, label).click()]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
+
+test("from sign-up to a logged first attempt, by way of a starter curriculum and a 120-row roster", async ({
+  phone,
+  backend,
+}) => {
+  const page = await phone();
+  await button(page, "Start an academy").click();
+  for (const [label, value] of Object.entries({
+    "Your name": "Olive Owner",
+    "E-mail": newEmail(),
+    Password: "a long password",
+  }))
+    await field(page, label).fill(value);
+  await button(page, "Create account").click();
+  await field(page, "Academy name").fill("Moving In Academy");
+  await button(page, "Create academy").click();
+
+  await expect(heading(page, "Add your first skill")).toBeVisible();
+  await button(page, "Use a starter curriculum").click();
+  await radio(page, "BMX").click();
+  await expect(group(page, "Level 1: Safe start")).toContainText("Bike check");
+  await inspect(page, "starter-curricula");
+  await button(page, "Add BMX").click();
+
+  await expect(heading(page, "Add your first athlete")).toBeVisible();
+  await button(page, "Import a spreadsheet").click();
+  await chooseFile(page, makeRoster(120));
+  await expect(text(page, "Adds 120 athletes, 60 parents.")).toBeVisible();
+  await inspect(page, "import-preview");
+  await button(page, "Save import").click();
+  await expect(heading(page, "Roster imported")).toBeVisible();
+  await expect(text(page, "60 invites not sent yet")).toBeVisible();
+  await inspect(page, "import-done");
+  await button(page, "Done").click();
+
+  await button(page, "Plan a session").click();
+  await field(page, "Title").fill("First Saturday");
+  for (const [picker, search, title] of [
+    ["Choose athletes", "Zoë Lund", "Athletes"],
+    ["Choose skills", "Bike check", "Skills"],
+  ]) {
+    await button(page, picker).click();
+    await field(sheet(page, title), "Search").fill(search);
+    await sheet(page, title).getByRole("checkbox", { name: search }).click();
+    await button(sheet(page, title), "Done").click();
+  }
+  await button(page, "Save session").click();
+  await button(page, "Start logging").click();
+  await tapMarks(page, "Zoë Lund", "1");
+  const logged = `select display_name, skills.name, landed from attempts join members on members.id = athlete_id
+    join skills on skills.id = skill_id where display_name = 'Zoë Lund'`;
+  await expect
+    .poll(async () => (await backend.context.pool.query(logged)).rows)
+    .toEqual([{ display_name: "Zoë Lund", name: "Bike check", landed: true }]);
+});
+
+test("on a laptop, a column is corrected and questions are answered before results are saved", async ({
+  phone,
+  world,
+}) => {
+  const page = await phone(world.admin, { viewport: { width: 1280, height: 900 }, isMobile: false });
+  await page.goto("/app/import");
+  await radio(page, /^Competition results/).click();
+  await chooseFile(page, "Event;Date;Rider;Rang\nJam;01/02/2026;Ava Stone;2\nJam;01/02/2026;Rival Rider;1");
+  await button(page, /^Rang/).click();
+  await field(sheet(page), "Search").fill("plac");
+  await radio(sheet(page), "Placing").click();
+  await expect(button(page, /^Rang/)).toContainText("Placing");
+  await expect(button(page, "Save import")).toBeHidden();
+  await radio(page, "1 February 2026").click();
+  await radio(page, "Leave their rows out").click();
+  await expect(text(page, "Adds 1 competition, 1 result. Leaves out 1 result.")).toBeVisible();
+  await inspect(page, "import-laptop");
+  await radio(page, "Left out · 1").click();
+  await expect(text(page, "Rival Rider: Jam")).toBeVisible();
+  await button(page, "Save import").click();
+  await expect(heading(page, "Competition results imported")).toBeVisible();
+  const { items } = await world.parent.call("listAthleteCompetitions", { params: world.athlete });
+  expect(items).toMatchObject([{ date: "2026-02-01", placing: 2 }]);
+});
+
+test("a large file, a bad row and a lost connection each say so, and lose nothing", async ({ phone, world }) => {
+  const page = await phone(world.admin, { viewport: { width: 360, height: 740 } });
+  await page.goto("/app/import/curriculum");
+  const template = await download(page, "Download a template");
+  expect(template.name).toBe("rollaway-curriculum.csv");
+  await inspect(page, "import-start");
+
+  await chooseFile(page, Buffer.alloc(5.3e6, "a"));
+  await expect(text(page, /This file is over 5 MB/)).toBeVisible();
+  await chooseFile(
+    page,
+    `${template.bytes}BMX,Level 1,Hop,Front, then back,8,10`,
+    "Curriculum for the spring term (final, with Cal's changes).csv",
+  );
+  await expect(group(page, "Problems")).toContainText("Row 4: There is an extra cell, “10”");
+  await expect(button(page, "Save import")).toBeHidden();
+  await inspect(page, "import-problem");
+
+  await chooseFile(page, template.bytes);
+  await expect(text(page, "Ready to import")).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, "Save import").click();
+  await expect(text(page, "Can't connect")).toBeVisible();
+  await text(page, "Ollie").scrollIntoViewIfNeeded();
+  await inspect(page, "import-offline");
+  await page.context().setOffline(false);
+  await button(page, "Retry").click();
+  await expect(text(page, "Added 1 discipline, 2 levels, 2 skills.")).toBeVisible();
+});
+
+test("a parent downloads their own family's data", async ({ phone, world }) => {
+  const page = await phone(world.parent);
+  await page.goto("/app/export");
+  await page.getByRole("switch", { name: "Include clips" }).click();
+  await inspect(page, "export");
+  const { name, bytes } = await download(page, "Download");
+  expect(name).toMatch(/^rollaway-\d{4}-\d\d-\d\d\.zip$/);
+  const roster = (await unzip(bytes))["roster.csv"].toString();
+  expect(roster).toContain("Ava Stone");
+  expect(roster).not.toContain("Rivers");
+});
