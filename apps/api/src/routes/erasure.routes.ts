@@ -1,3 +1,17 @@
+import { deleteAcademy } from "../services/academy-deletion.service";
+import { wasErased } from "../services/erased-id.service";
+import { deleteAccount, eraseAthlete } from "../services/erasure.service";
 import type { Router } from "./router";
 
-export function erasureRoutes(_router: Router): void {}
+export function erasureRoutes({ on, write }: Router): void {
+  on("deleteAccount", async (context, { address, body }) => {
+    await deleteAccount(context, address, context.caller.userId, body.password);
+    return {};
+  });
+  on("getAccountDeletion", async ({ db }, { params }) => ({ item: { deleted: await wasErased(db, params.id) } }));
+  write("eraseAthlete", (tx, { params }) => eraseAthlete(tx, params.id));
+  on("deleteAcademy", async (scope, { address, body }) => {
+    await deleteAcademy(scope, address, body.password);
+    return {};
+  });
+}

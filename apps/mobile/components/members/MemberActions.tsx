@@ -1,9 +1,9 @@
-import { isStaff, type Member } from "@rollaway/contracts";
+import { adminMayErase, isErased, isStaff, type Member } from "@rollaway/contracts";
 import type { ReactElement } from "react";
 import { useAction } from "../../hooks/useAction";
-import { useBack } from "../../hooks/useNav";
+import { useBack, useNav } from "../../hooks/useNav";
 import { useAppDispatch } from "../../hooks/useStore";
-import { writeNow } from "../../store/calls";
+import { call, syncNow, writeNow } from "../../store/calls";
 import { Button } from "../ui/Button";
 import { useConfirm } from "../ui/Confirm";
 
@@ -15,9 +15,14 @@ const ROLE_CHANGES = {
   coach: { action: "Make coach", detail: "They keep coaching, and no longer manage the academy." },
 };
 
-export function MemberActions({ member }: { member: Member }): ReactElement | null {
+const REMOVAL = "They lose access at once. Their history stays with the academy.";
+const ERASURE =
+  "Their profile, coach notes, competition results, feedback, messages about them and clips of them alone are deleted for good. Their attempts stay in the academy's totals, with no name.";
+
+export function MemberActions({ member }: { member: Member }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const navigation = useNav();
   const goBack = useBack();
   const { busy, run } = useAction();
   const params = { id: member.id };
@@ -30,18 +35,32 @@ export function MemberActions({ member }: { member: Member }): ReactElement | nu
   }
 
   async function remove(): Promise<void> {
-    const detail = "They lose access at once. Their history stays with the academy.";
+    const detail = member.role === "athlete" ? `${REMOVAL} You can erase it later, under Removed in Members.` : REMOVAL;
     if (!(await confirm({ title: `Remove ${member.displayName}?`, detail, action: "Remove" }))) return;
     await run(() => dispatch(writeNow("removeMember", { params })).then(goBack), "Member removed");
   }
 
-  if (member.status === "removed") return null;
+  async function erase(): Promise<void> {
+    if (!(await confirm({ title: `Erase ${member.displayName}?`, detail: ERASURE, action: "Erase for good" }))) return;
+    await run(async () => {
+      await dispatch(syncNow());
+      await dispatch(call("eraseAthlete", { params }));
+      // Before the pull, which would leave this screen with nobody to show.
+      navigation.popTo("Members");
+      await dispatch(syncNow());
+    }, "Athlete erased");
+  }
+
+  const isCurrent = member.status !== "removed";
   return (
     <>
-      {isStaff(member.role) && member.hasLogin && (
+      {isCurrent && isStaff(member.role) && member.hasLogin && (
         <Button variant="soft" label={ROLE_CHANGES[role].action} disabled={busy} onPress={changeRole} />
       )}
-      <Button variant="danger" label="Remove from academy" disabled={busy} onPress={remove} />
+      {isCurrent && <Button variant="danger" label="Remove from academy" disabled={busy} onPress={remove} />}
+      {adminMayErase(member) && !isErased(member) && (
+        <Button variant="danger" icon="trash-outline" label="Erase athlete" disabled={busy} onPress={erase} />
+      )}
     </>
   );
 }

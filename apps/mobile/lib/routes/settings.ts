@@ -1,3 +1,8 @@
 export type SettingsRoutes = {
   Settings: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+  DeleteAcademy: undefined;
 };

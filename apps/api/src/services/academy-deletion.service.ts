@@ -1,0 +1,28 @@
+import { eq } from "drizzle-orm";
+import { academies } from "../db/schema/academies";
+import { members } from "../db/schema/members";
+import type { Scope } from "../lib/context";
+import { enqueue, type Job } from "../lib/job-queue";
+import { confirmPassword } from "./account.service";
+import { DETACHED } from "./erase-adult.service";
+import { writeAcademy } from "./write.service";
+
+export const purgeAcademyJob: Job<{ academyId: string }> = {
+  name: "purge_academy",
+  slow: true,
+  async run({ db, media }, { academyId }) {
+    await db.delete(academies).where(eq(academies.id, academyId));
+    await media.remove(`${academyId}/`);
+  },
+};
+
+/** Ends everyone's access now. Deleting years of rows takes longer than a request may, so a job does that. */
+export async function deleteAcademy(scope: Scope, address: string, password: string): Promise<void> {
+  const { userId, academyId } = scope.actor;
+  await confirmPassword(scope, address, { userId, password, field: "password" });
+  await writeAcademy(scope, academyId, async ({ db }) => {
+    await db.update(members).set(DETACHED).where(eq(members.academyId, academyId));
+    await db.update(academies).set({ ownerId: null }).where(eq(academies.id, academyId));
+    await enqueue(db, purgeAcademyJob, [{ academyId }]);
+  });
+}

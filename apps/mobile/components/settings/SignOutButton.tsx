@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useAction } from "../../hooks/useAction";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { signOut } from "../../store/account";
+import { selectUnsentWork } from "../../store/settings/unsentWork";
+import { Button } from "../ui/Button";
+import { useConfirm } from "../ui/Confirm";
+
+export function SignOutButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { busy, run } = useAction();
+  const unsentWork = useAppSelector(selectUnsentWork);
+
+  async function leave(): Promise<void> {
+    const question = {
+      title: "Sign out and lose unsent work?",
+      detail: `Only this device has ${unsentWork}. Signing out deletes that for good.`,
+      action: "Sign out anyway",
+      cancel: "Stay signed in",
+    };
+    if (!unsentWork || (await confirm(question))) await run(() => dispatch(signOut()));
+  }
+
+  return <Button variant="plain" size="main" icon="log-out-outline" label="Sign out" busy={busy} onPress={leave} />;
+}
