@@ -20,7 +20,10 @@ async function openComparison(page, world) {
   await page.goto(`/app/athletes/${world.athlete.id}/skills/${world.skill.id}/compare`);
 }
 
-test("then and now: clips of different frame rates stay within one frame after any scrub or step", async ({ phone, world }) => {
+test("then and now: clips of different frame rates stay within one frame after any scrub or step", async ({
+  phone,
+  world,
+}) => {
   const first = await practise(world, { daysAgo: 200, marks: "10000", fps: THEN_FPS, seconds: 3 });
   const coach = await phone(world.coach);
   await openComparison(coach, world);
@@ -39,7 +42,8 @@ test("then and now: clips of different frame rates stay within one frame after a
     if (syncFrames.length === 1) await inspect(coach, "sync-point");
     await button(coach, "Use this frame").click();
   }
-  const syncPoints = async () => (await world.coach.call("listVideos", { query: {} })).items.filter((clip) => clip.syncPointMs);
+  const syncPoints = async () =>
+    (await world.coach.call("listVideos", { query: {} })).items.filter((clip) => clip.syncPointMs);
   await expect.poll(syncPoints).toHaveLength(2);
 
   const page = await phone(world.parent);
@@ -82,6 +86,8 @@ test("then and now: clips of different frame rates stay within one frame after a
   await inspect(page, "compare-overlay");
 
   await chooseFromMenu(page, "Then", "Choose another clip");
-  await button(sheet(page), /Bunny hop/).first().click();
+  await button(sheet(page), /Bunny hop/)
+    .first()
+    .click();
   await expect(group(page, "Then")).toContainText(`${middle}50% · 1 of 2`);
 });

@@ -33,7 +33,10 @@ function arrowTip(page) {
   });
 }
 
-test("acceptance 8: the parent's playback shows the arrow at 5 s and plays the voice note at 6 s", async ({ phone, world }) => {
+test("acceptance 8: the parent's playback shows the arrow at 5 s and plays the voice note at 6 s", async ({
+  phone,
+  world,
+}) => {
   const clip = await film(world, { seconds: 8 });
   const coach = await phone(world.coach, MICROPHONE);
   await openFromHome(coach, "Awaiting feedback");
@@ -58,7 +61,11 @@ test("acceptance 8: the parent's playback shows the arrow at 5 s and plays the v
 
   await button(parent, "Arrow at 0:05.0").click();
   await inspect(parent, "watch");
-  for (const viewport of [{ width: 360, height: 640 }, { width: 844, height: 390 }, { width: 1440, height: 900 }]) {
+  for (const viewport of [
+    { width: 360, height: 640 },
+    { width: 844, height: 390 },
+    { width: 1440, height: 900 },
+  ]) {
     await parent.setViewportSize(viewport);
     await expect.poll(() => arrowTip(parent)).toEqual({ x: expect.closeTo(TIP.x, 2), y: expect.closeTo(TIP.y, 2) });
   }
@@ -83,7 +90,10 @@ test("stepping reaches every frame of a variable-rate clip, forwards and back", 
   expect(await walk("Next frame")).toEqual(kept);
   expect(await walk("Previous frame")).toEqual(kept.toReversed());
 
-  for (const [label, rate] of [["Speed 1×", 0.5], ["Speed ½×", 0.25]]) {
+  for (const [label, rate] of [
+    ["Speed 1×", 0.5],
+    ["Speed ½×", 0.25],
+  ]) {
     await scrubTo(page, 0);
     await button(page, label).click();
     await button(page, "Play").click();
@@ -91,14 +101,22 @@ test("stepping reaches every frame of a variable-rate clip, forwards and back", 
   }
 });
 
-test("feedback made offline outlasts a reload, and arrives with its audio and the coach's moves", async ({ phone, world }) => {
+test("feedback made offline outlasts a reload, and arrives with its audio and the coach's moves", async ({
+  phone,
+  world,
+}) => {
   const clip = await film(world, { seconds: 3, width: 180, height: 320 });
   const coach = await phone(world.coach, { ...MICROPHONE, viewport: { width: 360, height: 640 } });
   await whenInstalled(coach);
   await openFromHome(coach, "Awaiting feedback");
   await coach.context().setOffline(true);
   await scrubTo(coach, 0.5);
-  for (const [shape, colour] of [["Circle", "Red"], ["Line", "Yellow"], ["Freehand", "Blue"], ["Arrow", "Red"]]) {
+  for (const [shape, colour] of [
+    ["Circle", "Red"],
+    ["Line", "Yellow"],
+    ["Freehand", "Blue"],
+    ["Arrow", "Red"],
+  ]) {
     for (const name of [shape, colour]) await coach.getByRole("radio", { name }).click();
     await drawOn(coach, TIP, { x: 0.7, y: 0.6 });
   }
@@ -119,9 +137,17 @@ test("feedback made offline outlasts a reload, and arrives with its audio and th
   expect(await feedbackOn(world.coach, clip)).toEqual([]);
 
   await coach.context().setOffline(false);
-  await expect.poll(() => feedbackOn(world.parent, clip), { timeout: 60_000 }).toMatchObject([
-    { drawings: [{ shape: "circle", colour: "red" }, { shape: "free", colour: "blue" }], voiceNotes: [{ hasAudio: true }] },
-  ]);
+  await expect
+    .poll(() => feedbackOn(world.parent, clip), { timeout: 60_000 })
+    .toMatchObject([
+      {
+        drawings: [
+          { shape: "circle", colour: "red" },
+          { shape: "free", colour: "blue" },
+        ],
+        voiceNotes: [{ hasAudio: true }],
+      },
+    ]);
   const athlete = await phone(world.athlete);
   await openFromHome(athlete, "Recent feedback");
   const seen = await observePlayback(athlete);
@@ -135,7 +161,11 @@ test("an evening's clips: send and next, no feedback needed, and who is still wa
   const { athlete, otherAthleteId, skill, otherSkill } = world;
   await world.log("1", { sessionId: (await world.plan()).id });
   await film(world, {}, [{ athleteId: otherAthleteId, skillId: otherSkill.id }]);
-  const shared = await film(world, {}, [athlete.id, otherAthleteId].map((athleteId) => ({ athleteId, skillId: skill.id })));
+  const shared = await film(
+    world,
+    {},
+    [athlete.id, otherAthleteId].map((athleteId) => ({ athleteId, skillId: skill.id })),
+  );
   await draftFeedback(world.coach, shared.id);
   const page = await phone(world.coach);
   const overdue = group(page, "No feedback for a month");

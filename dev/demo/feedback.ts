@@ -18,9 +18,33 @@ const WALK_THROUGH: NewVoiceNote = {
 };
 
 const DRAWINGS: NewDrawing[] = [
-  { tMs: POP_MS, shape: "arrow", colour: "yellow", points: [{ x: 0.3, y: 0.42 }, { x: 0.42, y: 0.6 }] },
-  { tMs: PEAK_MS, shape: "circle", colour: "red", points: [{ x: 0.55, y: 0.4 }, { x: 0.64, y: 0.4 }] },
-  { tMs: LANDING_MS, shape: "line", colour: "blue", points: [{ x: 0.65, y: 0.45 }, { x: 0.65, y: 0.82 }] },
+  {
+    tMs: POP_MS,
+    shape: "arrow",
+    colour: "yellow",
+    points: [
+      { x: 0.3, y: 0.42 },
+      { x: 0.42, y: 0.6 },
+    ],
+  },
+  {
+    tMs: PEAK_MS,
+    shape: "circle",
+    colour: "red",
+    points: [
+      { x: 0.55, y: 0.4 },
+      { x: 0.64, y: 0.4 },
+    ],
+  },
+  {
+    tMs: LANDING_MS,
+    shape: "line",
+    colour: "blue",
+    points: [
+      { x: 0.65, y: 0.45 },
+      { x: 0.65, y: 0.82 },
+    ],
+  },
 ];
 
 const REMARKS = [

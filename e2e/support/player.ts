@@ -63,7 +63,8 @@ export async function observePlayback(page) {
       if (isShown !== (seen.arrow.length % 2 === 1)) note(seen.arrow)();
     }).observe(document.body, { childList: true, subtree: true });
     HTMLAudioElement.prototype.play = function () {
-      for (const event of ["playing", "ended"]) this.addEventListener(event, note(seen[event]), { once: true, capture: true });
+      for (const event of ["playing", "ended"])
+        this.addEventListener(event, note(seen[event]), { once: true, capture: true });
       return HTMLMediaElement.prototype.play.call(this);
     };
   });

@@ -58,7 +58,9 @@ describe("a clip comes out upright, as H.264, with every frame", () => {
 
   test("portrait 1080p HEVC with PCM sound", async () => {
     const args = [...HEVC, "-c:a", "pcm_s16le"];
-    const clip = await convert(await makeClip({ numbered: true, seconds: 0.2, width: 1080, height: 1920, extension: ".mov", args }));
+    const clip = await convert(
+      await makeClip({ numbered: true, seconds: 0.2, width: 1080, height: 1920, extension: ".mov", args }),
+    );
     expect(await streamsOf(clip.playback)).toMatchObject([
       { codec_name: "h264", pix_fmt: "yuv420p", width: 720, height: 1280 },
       { codec_name: "aac" },
@@ -79,7 +81,17 @@ describe("a clip comes out upright, as H.264, with every frame", () => {
     const args = [...HEVC, "-color_trc", transfer, "-color_primaries", "bt2020", "-colorspace", "bt2020nc"];
     const { playback } = await convert(await makeClip({ seconds: 0.2, filter, args }));
     expect((await streamsOf(playback))[0]).toMatchObject({ pix_fmt: "yuv420p", color_transfer: "bt709" });
-    const pixel = await runFfmpeg(["-i", playback, "-vf", "format=rgb24,crop=1:1", "-frames:v", "1", "-f", "rawvideo", "-"]);
+    const pixel = await runFfmpeg([
+      "-i",
+      playback,
+      "-vf",
+      "format=rgb24,crop=1:1",
+      "-frames:v",
+      "1",
+      "-f",
+      "rawvideo",
+      "-",
+    ]);
     for (const [channel, value] of clay.entries()) expect(Math.abs(pixel[channel] - value)).toBeLessThan(10);
   });
 
@@ -124,7 +136,8 @@ test("no served or kept file holds the clip's location", async () => {
   expect(keys.map((key) => basename(key))).toEqual(["full.mp4", "playback.mp4", "thumbnail.jpg"]);
   for (const key of keys) {
     const file = await buffer(await server.context.media.read(key));
-    for (const trace of ["11.1111", "loci", "location", "tmcd"]) expect(file.includes(trace), `${trace} in ${key}`).toBe(false);
+    for (const trace of ["11.1111", "loci", "location", "tmcd"])
+      expect(file.includes(trace), `${trace} in ${key}`).toBe(false);
   }
 });
 
@@ -150,7 +163,8 @@ describe("a bad file fails with a reason, and nothing of it is kept", () => {
     await truncate(path, Math.floor((await stat(path)).size * 0.7));
     return path;
   };
-  const playlist = async () => saved(`#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${await makeClip({ extension: ".ts" })}\n#EXT-X-ENDLIST\n`);
+  const playlist = async () =>
+    saved(`#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${await makeClip({ extension: ".ts" })}\n#EXT-X-ENDLIST\n`);
   const soundOnly = async () => saved(await runFfmpeg(["-f", "lavfi", "-i", "sine=d=0.2", "-f", "webm", "-"]));
 
   test.each([

@@ -94,7 +94,10 @@ test("clips from before the horizon are left out of sync, and listed in pages", 
   const { horizon: before } = await world.coach.call("pull", { query: {} });
 
   const first = await world.coach.call("listVideos", { query: { before } });
-  const ids = [...first.items.map(({ id }) => id), ...(await listed(world.coach, { before, cursor: first.nextCursor }))];
+  const ids = [
+    ...first.items.map(({ id }) => id),
+    ...(await listed(world.coach, { before, cursor: first.nextCursor })),
+  ];
   expect(new Set(ids).size).toBe(101);
   expect(heldIds(await pullAll(world.coach)).filter((id) => ids.includes(id))).toEqual([]);
 });
@@ -105,7 +108,12 @@ describe("a signed link", () => {
     const bytes = Buffer.from(await whole.arrayBuffer());
     const last = bytes.length - 1;
     expect(Object.fromEntries(whole.headers)).toMatchObject({ "content-type": "video/mp4", "accept-ranges": "bytes" });
-    for (const [range, start, end] of [["0-1", 0, 1], ["10-", 10, last], ["-5", last - 4, last], ["7-99999999999", 7, last]]) {
+    for (const [range, start, end] of [
+      ["0-1", 0, 1],
+      ["10-", 10, last],
+      ["-5", last - 4, last],
+      ["7-99999999999", 7, last],
+    ]) {
       const part = await fetch(shared.playbackUrl, { headers: { Range: `bytes=${range}` } });
       expect([part.status, part.headers.get("Content-Range")]).toEqual([206, `bytes ${start}-${end}/${bytes.length}`]);
       expect(Buffer.from(await part.arrayBuffer()).equals(bytes.subarray(start, end + 1))).toBe(true);

@@ -43,7 +43,10 @@ test("parts arrive in any order and any number of times, and complete may be rep
 
   await Promise.all([send(3), send(1), send(1)]);
   expect(await read(clip)).toMatchObject({ status: "uploading", receivedParts: [1, 3] });
-  await expect(coach.call("completeVideo", { params: clip })).rejects.toMatchObject({ status: 409, message: "Part 2 of this clip hasn't arrived yet." });
+  await expect(coach.call("completeVideo", { params: clip })).rejects.toMatchObject({
+    status: 409,
+    message: "Part 2 of this clip hasn't arrived yet.",
+  });
 
   await send(2);
   await Promise.all([1, 2].map(() => coach.call("completeVideo", { params: clip })));
@@ -62,7 +65,13 @@ test("the real bytes must be the ones declared", async () => {
   const clip = await start(100);
   await expect(put(clip, 1, new Uint8Array(101))).rejects.toMatchObject({ status: 413 });
   await expect(put(clip, 1, new Uint8Array(4 * MIB))).rejects.toMatchObject({ status: 413 });
-  for (const [n, size] of [[1, 99], [1, 0], [2, 100], [0, 100], ["x", 100]])
+  for (const [n, size] of [
+    [1, 99],
+    [1, 0],
+    [2, 100],
+    [0, 100],
+    ["x", 100],
+  ])
     await expect(put(clip, n, new Uint8Array(size))).rejects.toMatchObject({ status: 400 });
   expect((await stream(clip, new Blob([new Uint8Array(200)]).stream())).status).toBe(413);
   expect(await storedKeys(server, coach, clip.id)).toEqual([]);
@@ -94,7 +103,8 @@ test("a part that lands after its clip was deleted leaves no file", async () => 
 test("a conversion that ends after its clip was deleted leaves no file", async () => {
   const clip = await awaitingConversion();
   const { media, pool } = server.context;
-  const putFile = (...file) => pool.query("delete from videos where id = $1", [clip.id]).then(() => media.putFile(...file));
+  const putFile = (...file) =>
+    pool.query("delete from videos where id = $1", [clip.id]).then(() => media.putFile(...file));
   await convertVideoJob.run({ ...server.context, media: { ...media, putFile } }, clip);
   expect(await storedKeys(server, coach, clip.id)).toEqual([]);
 });
@@ -103,7 +113,9 @@ test("a conversion that is stopped once its parts are gone still ends ready, and
   const clip = await awaitingConversion();
   const { media } = server.context;
   const remove = (prefix) => media.remove(prefix).then(() => Promise.reject(new Error("stopped")));
-  await expect(convertVideoJob.run({ ...server.context, media: { ...media, remove } }, clip)).rejects.toThrow("stopped");
+  await expect(convertVideoJob.run({ ...server.context, media: { ...media, remove } }, clip)).rejects.toThrow(
+    "stopped",
+  );
   for (const _ of [1, 2]) await convertVideoJob.run(server.context, clip);
   expect((await fetch((await read(clip)).playbackUrl, { method: "HEAD" })).status).toBe(200);
 });
@@ -117,12 +129,19 @@ test("an upload whose parts were lost opens again for them", async () => {
 
 test("an abandoned upload is swept after 30 days, and can start over", async () => {
   const clip = await sendParts(coach, small, { tags: [] });
-  const sweepAfter = (days) => sweepAbandonedUploads({ ...server.context, clock: () => new Date(Date.now() + days * DAY) });
+  const sweepAfter = (days) =>
+    sweepAbandonedUploads({ ...server.context, clock: () => new Date(Date.now() + days * DAY) });
   await sweepAfter(29);
   expect(await read(clip)).toMatchObject({ status: "uploading", receivedParts: [1] });
   await sweepAfter(31);
   await expect.poll(() => read(clip)).toMatchObject({ status: "failed", receivedParts: [] });
-  await expect.poll(async () => (await server.context.pool.query("select from graphile_worker.jobs where task_identifier = 'remove_media'")).rowCount).toBe(0);
+  await expect
+    .poll(
+      async () =>
+        (await server.context.pool.query("select from graphile_worker.jobs where task_identifier = 'remove_media'"))
+          .rowCount,
+    )
+    .toBe(0);
 
   await put(clip, 1, await readFile(small));
   await coach.call("completeVideo", { params: clip });

@@ -23,20 +23,39 @@ beforeAll(async () => {
 test.each([
   [".mp4", ["-ar", "8000", "-bf", "2"]],
   [".mov", ["-ar", "8000", "-c:a", "pcm_s16le", "-c:v", "libx265", "-x265-params", "log-level=none:open-gop=0"]],
-  [".webm", ["-ar", "8000", "-compression_level", "0", "-c:v", "libvpx", "-deadline", "realtime", "-keyint_min", "10", "-live", "1"]],
-])("a long %s is trimmed from the keyframe before the span, with its sound and without its location", async (extension, codecs) => {
-  const args = ["-g", "10", "-metadata", "comment=at +11.1111", ...codecs];
-  const uri = await makeClip({ seconds: 200, fps: 2, width: 160, height: 90, numbered: true, extension, args });
-  const take = await device.dispatch(openTake(uri));
-  expect(needsTrimming(take)).toBe(true);
+  [
+    ".webm",
+    [
+      "-ar",
+      "8000",
+      "-compression_level",
+      "0",
+      "-c:v",
+      "libvpx",
+      "-deadline",
+      "realtime",
+      "-keyint_min",
+      "10",
+      "-live",
+      "1",
+    ],
+  ],
+])(
+  "a long %s is trimmed from the keyframe before the span, with its sound and without its location",
+  async (extension, codecs) => {
+    const args = ["-g", "10", "-metadata", "comment=at +11.1111", ...codecs];
+    const uri = await makeClip({ seconds: 200, fps: 2, width: 160, height: 90, numbered: true, extension, args });
+    const take = await device.dispatch(openTake(uri));
+    expect(needsTrimming(take)).toBe(true);
 
-  const trimmed = await device.dispatch(trimTake(take, { startMs: 12_000, endMs: 192_000 }));
-  expect(needsTrimming(trimmed)).toBe(false);
-  expect((await numbersShown(trimmed.uri)).slice(0, 355)).toEqual(upTo(355).map((frame) => frame + 20));
-  expect((await probeClip(trimmed.uri)).soundCodec).toBeDefined();
-  expect((await readFile(trimmed.uri)).includes("11.1111")).toBe(false);
-  expect(await uploadClip(coach, trimmed.uri, { tags: [] })).toMatchObject({ status: "ready" });
-});
+    const trimmed = await device.dispatch(trimTake(take, { startMs: 12_000, endMs: 192_000 }));
+    expect(needsTrimming(trimmed)).toBe(false);
+    expect((await numbersShown(trimmed.uri)).slice(0, 355)).toEqual(upTo(355).map((frame) => frame + 20));
+    expect((await probeClip(trimmed.uri)).soundCodec).toBeDefined();
+    expect((await readFile(trimmed.uri)).includes("11.1111")).toBe(false);
+    expect(await uploadClip(coach, trimmed.uri, { tags: [] })).toMatchObject({ status: "ready" });
+  },
+);
 
 test("a short clip over 500 MB needs trimming too", async () => {
   const take = await device.dispatch(openTake(await padded(await makeClip({ seconds: 4 }), 600_000_000)));

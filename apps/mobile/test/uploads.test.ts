@@ -35,7 +35,9 @@ async function openPhone({ url = server.url, person = world.coach, onPart = (_n,
     clock: { now: Date.now, after: (ms, run) => phone.waits.push(ms) && systemClock.after(ms / 100, run) },
     fetch(address, request) {
       const n = Number(/\/parts\/(\d+)$/.exec(address)?.[1]);
-      return n ? phone.sent.push(n) && onPart(n, () => fetch(address, request), request.signal) : fetch(address, request);
+      return n
+        ? phone.sent.push(n) && onPart(n, () => fetch(address, request), request.signal)
+        : fetch(address, request);
     },
   };
   Object.assign(phone, await (await openDevice(url, options)).signIn(person));
@@ -77,7 +79,13 @@ test("a clip filmed offline, in a session planned offline, outlasts a restart an
 
 test("an upload cut at any point resends at most one part", async () => {
   // The first byte, mid-part, either side of a part's last byte, and the file's very end.
-  const cuts = [[1, 1], [2, MIB], [3, 2 * MIB - 1], [3, "reply"], [4, "reply"]];
+  const cuts = [
+    [1, 1],
+    [2, MIB],
+    [3, 2 * MIB - 1],
+    [3, "reply"],
+    [4, "reply"],
+  ];
   const proxy = createServer((near) => {
     const far = connect(Number(new URL(server.url).port), "127.0.0.1");
     let [part, seen] = [0, 0];
@@ -102,7 +110,9 @@ test("an upload cut at any point resends at most one part", async () => {
 });
 
 test("an app that is closed mid-upload carries on from the part it was sending", async () => {
-  const phone = await openPhone({ onPart: (n, send, signal) => (phone.sent.length === 3 ? stall(n, send, signal) : send()) });
+  const phone = await openPhone({
+    onPart: (n, send, signal) => (phone.sent.length === 3 ? stall(n, send, signal) : send()),
+  });
   const id = await phone.film();
   await expect.poll(() => phone.sent).toHaveLength(3);
   expect(phone.upload(id)).toMatchObject({ stage: "uploading", sentBytes: 4 * MIB });
@@ -175,7 +185,11 @@ test("a stalled upload holds up no attempt, and cancelling it leaves nothing beh
 
   await phone.dispatch(deleteClip(id));
   await phone.sync();
-  expect([phone.upload(id), await phone.file(id), findRow(phone.tables(), "videos", id)]).toEqual([undefined, undefined, undefined]);
+  expect([phone.upload(id), await phone.file(id), findRow(phone.tables(), "videos", id)]).toEqual([
+    undefined,
+    undefined,
+    undefined,
+  ]);
   await expect.poll(() => storedKeys(server, world.coach, id)).toEqual([]);
 });
 
@@ -206,11 +220,15 @@ test("a queued clip of a child since marked Do not film is kept, to retag or del
   await world.otherParent.call("updateMember", { params: { id: world.otherAthleteId }, body: { doNotFilm: true } });
   phone.setOnline(true);
   await phone.sync();
-  expect(phone.getState().replica.notSaved.map(({ refusal }) => refusal.message)).toEqual(Array(2).fill(expect.stringContaining("Do not film")));
+  expect(phone.getState().replica.notSaved.map(({ refusal }) => refusal.message)).toEqual(
+    Array(2).fill(expect.stringContaining("Do not film")),
+  );
   expect(phone.sent).toEqual([]);
 
   await phone.dispatch(deleteClip(deleted));
-  await phone.dispatch(retagClip(retagged, { tags: [{ athleteId: world.athlete.id, skillId: null }], sessionId: null }));
+  await phone.dispatch(
+    retagClip(retagged, { tags: [{ athleteId: world.athlete.id, skillId: null }], sessionId: null }),
+  );
   await phone.whenReady(retagged);
   expect(await phone.file(deleted)).toBeUndefined();
   expect(phone.getState().replica.notSaved).toEqual([]);

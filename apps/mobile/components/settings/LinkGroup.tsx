@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useNav } from "../../hooks/useNav";
@@ -13,7 +14,15 @@ export function LinkGroup({ links }: { links: (Link | false | undefined)[] }): R
   return (
     <View className="rounded-card bg-card px-4 py-2">
       {links.map(
-        (link) => link && <Row key={link.screen} bare {...link} onPress={() => navigation.navigate(link.screen)} />,
+        (link) =>
+          link && (
+            <Row
+              key={link.screen}
+              bare
+              {...link}
+              onPress={() => navigation.dispatch(CommonActions.navigate(link.screen))}
+            />
+          ),
       )}
     </View>
   );

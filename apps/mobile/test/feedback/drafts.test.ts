@@ -1,4 +1,5 @@
 import { writeFile } from "node:fs/promises";
+import { dayOf, shiftDay } from "@rollaway/progress";
 import { expect, onTestFinished, test } from "vitest";
 import { makeClip, uploadClip } from "../../../../dev/harness/clips";
 import { openDevice } from "../../../../dev/harness/device";
@@ -14,7 +15,6 @@ import { selectAwaitingFeedback, selectOverdueAthletes } from "../../store/feedb
 import { enqueue } from "../../store/queue";
 import { rowsOf } from "../../store/tables";
 import { addClip } from "../../store/video/clips";
-import { dayOf, shiftDay } from "@rollaway/progress";
 
 const server = serverForFile();
 
@@ -58,7 +58,9 @@ test("a clip filmed, drawn on, talked over and sent offline reaches the family w
   onTestFinished(device.stop);
   await expect.poll(() => selectUnsentVoiceNoteCount(device.getState())).toBe(1);
   device.setOnline(true);
-  await expect.poll(() => received(world, videoId)).toMatchObject([{ drawings: [ARROW], voiceNotes: [{ hasAudio: true }] }]);
+  await expect
+    .poll(() => received(world, videoId))
+    .toMatchObject([{ drawings: [ARROW], voiceNotes: [{ hasAudio: true }] }]);
   await device.sync();
   await expect.poll(() => device.services.files.find(fileNameOf(recording))).toBeUndefined();
   expect(device.getState().replica.notSaved).toEqual([]);
@@ -68,7 +70,9 @@ test("audio that can't get through holds back its feedback, and no other write",
   const audio = { tries: 0, isBlocked: true };
   const { world, videoId, device } = await setStage({
     fetch: (url, request) =>
-      url.endsWith("/audio") && ++audio.tries && audio.isBlocked ? Promise.reject(new TypeError("cut")) : fetch(url, request),
+      url.endsWith("/audio") && ++audio.tries && audio.isBlocked
+        ? Promise.reject(new TypeError("cut"))
+        : fetch(url, request),
   });
   await speak(device, videoId);
   send(device, world);
@@ -105,7 +109,10 @@ test("signing out wipes voice notes from the device", async () => {
   const name = fileNameOf(await speak(device, videoId));
   expect(await device.services.files.find(name)).toBeDefined();
   await device.dispatch(signOut());
-  expect([await device.services.files.find(name), await device.services.storage.keys("work/")]).toEqual([undefined, []]);
+  expect([await device.services.files.find(name), await device.services.storage.keys("work/")]).toEqual([
+    undefined,
+    [],
+  ]);
 });
 
 test("a family's badge counts what they haven't seen, and a filmable athlete is overdue after 30 days", async () => {

@@ -12,7 +12,10 @@ jest.mock("expo-audio", () => ({
 }));
 
 const { voice } = createPhoneVoice();
-const withMethods = (fields, ...names) => ({ ...fields, ...Object.fromEntries(names.map((name) => [name, jest.fn()])) });
+const withMethods = (fields, ...names) => ({
+  ...fields,
+  ...Object.fromEntries(names.map((name) => [name, jest.fn()])),
+});
 const modes = () => Audio.setAudioModeAsync.mock.calls.flat();
 const RECORDING_THEN_NOT = [true, false].map((allowsRecording) => ({ allowsRecording, playsInSilentMode: true }));
 
