@@ -12,22 +12,26 @@ import { MIB } from "./support/clips";
 
 const MEDIA_DIR = temporaryPath();
 
-function keepsItsContract(open) {
+function testStoreContract(openStore) {
   let store = null;
-  const put = (key, content = "x") => store.put(key, [Buffer.from(content)]);
+  const putText = (key, content = "x") => store.put(key, [Buffer.from(content)]);
   beforeAll(async () => {
-    store = await open();
+    store = await openStore();
   });
 
-  test("reads back what was put, whole and by range", async () => {
+  test("reads back what was put", async () => {
     await store.put("one/a/file", [Buffer.from("roll"), Buffer.from("away")]);
     expect(await store.size("one/a/file")).toBe(8);
     expect(await text(await store.read("one/a/file"))).toBe("rollaway");
+  });
+
+  test("reads a range, both ends included", async () => {
+    await putText("one/a/file", "rollaway");
     expect(await text(await store.read("one/a/file", { start: 0, end: 0 }))).toBe("r");
     expect(await text(await store.read("one/a/file", { start: 4, end: 7 }))).toBe("away");
   });
 
-  test("knows a key that isn't there from an outage", async () => {
+  test("a missing key is not an outage", async () => {
     expect(await store.size("two/nothing")).toBeUndefined();
     expect(await store.list("two/")).toEqual([]);
     expect(await store.read("two/nothing").catch(isOutage)).toBe(false);
@@ -35,42 +39,51 @@ function keepsItsContract(open) {
     await store.remove("two/");
   });
 
-  test("a write is all or nothing, and the last one wins", async () => {
-    async function* cutOff() {
+  test("a failed write changes nothing", async () => {
+    async function* generateThenThrow() {
       yield Buffer.from("half");
       throw new Error("cut off");
     }
-    await put("three/old", "first");
-    for (const key of ["three/old", "three/new"]) await expect(store.put(key, cutOff())).rejects.toThrow("cut off");
+    await putText("three/old", "first");
+    for (const key of ["three/old", "three/new"])
+      await expect(store.put(key, generateThenThrow())).rejects.toThrow("cut off");
     expect(await store.list("three/")).toEqual(["three/old"]);
     expect(await text(await store.read("three/old"))).toBe("first");
-    await put("three/old", "next");
-    expect(await text(await store.read("three/old"))).toBe("next");
   });
 
-  test("takes a large file from a scratch folder", async () => {
+  test("a second write replaces the first", async () => {
+    await putText("replaced/file", "first");
+    await putText("replaced/file", "next");
+    expect(await text(await store.read("replaced/file"))).toBe("next");
+  });
+
+  test("stores a large file from a scratch directory", async () => {
     const content = randomBytes(17 * MIB);
-    await withScratch(MEDIA_DIR, async (folder) => {
-      await writeFile(join(folder, "clip"), content);
-      await store.putFile("four/clip", join(folder, "clip"));
+    await withScratch(MEDIA_DIR, async (directory) => {
+      await writeFile(join(directory, "clip"), content);
+      await store.putFile("four/clip", join(directory, "clip"));
     });
     expect((await buffer(await store.read("four/clip"))).equals(content)).toBe(true);
     expect(await readdir(scratchRoot(MEDIA_DIR))).toEqual([]);
   });
 
-  test("lists and removes by key or prefix, and leaves lookalikes alone", async () => {
-    for (const key of ["five/a/1", "five/a/10", "five/a/deep/2", "five/ab/1"]) await put(key);
-    await store.remove("five/a/1");
-    expect((await store.list("five/a/")).sort()).toEqual(["five/a/10", "five/a/deep/2"]);
-    await store.remove("five/a/");
-    expect(await store.list("five/")).toEqual(["five/ab/1"]);
+  test("removing a key keeps keys that start with it", async () => {
+    for (const key of ["five/1", "five/10"]) await putText(key);
+    await store.remove("five/1");
+    expect(await store.list("five/")).toEqual(["five/10"]);
+  });
+
+  test("removing a prefix removes every key under it and no other", async () => {
+    for (const key of ["six/a/1", "six/a/deep/2", "six/ab/1"]) await putText(key);
+    await store.remove("six/a/");
+    expect(await store.list("six/")).toEqual(["six/ab/1"]);
   });
 }
 
 describe("the folder store", () => {
-  keepsItsContract(() => createMediaStore({ MEDIA_DIR }));
+  testStoreContract(() => createMediaStore({ MEDIA_DIR }));
 
-  test("keeps to its folder", async () => {
+  test("refuses a key outside its directory", async () => {
     const store = await createMediaStore({ MEDIA_DIR: join(MEDIA_DIR, "inner") });
     await expect(store.put("../outside", [])).rejects.toThrow("inside the store");
     await expect(store.remove("")).rejects.toThrow("inside the store");
@@ -80,7 +93,7 @@ describe("the folder store", () => {
 describe.skipIf(!hasS3)("the S3 store", () => {
   let s3 = null;
   let S3_URL = "";
-  keepsItsContract(async () => {
+  testStoreContract(async () => {
     s3 = await startS3();
     S3_URL = await s3.newBucket();
     return createMediaStore({ MEDIA_DIR, S3_URL });
@@ -94,7 +107,7 @@ describe.skipIf(!hasS3)("the S3 store", () => {
     }
   });
 
-  test("reports an outage while its server is away", async () => {
+  test("reports an outage while its server is down", async () => {
     const store = await createMediaStore({ MEDIA_DIR, S3_URL });
     await s3.stop();
     const calls = [store.put("a/b", [Buffer.from("x")]), store.size("a/b"), store.list("a/"), store.remove("a/b")];

@@ -11,20 +11,22 @@ import { clamp } from "./playback/timeline";
 import { dotted } from "./text";
 
 /** A clip that was filmed or picked, and isn't saved yet. */
-export interface Take {
+export interface UnsavedClip {
   /** Of a temporary file. */
   uri: string;
-  size: number;
+  sizeBytes: number;
   durationMs: number;
   recordedAt: string;
 }
 
-export interface Span {
+export interface TimeRange {
   startMs: number;
   endMs: number;
 }
 
-/** What a coach says of a clip. */
+export type RangeEdge = keyof TimeRange;
+
+/** The tag form's value: one skill, applied to every athlete. */
 export interface Tagging {
   athleteIds: string[];
   skillId: string | null;
@@ -33,36 +35,36 @@ export interface Tagging {
 
 export type ClipLabels = Pick<NewVideo, "tags" | "sessionId">;
 
-const SHORTEST_SPAN_MS = 1000;
+const MIN_RANGE_MS = 1000;
 /** A clip's bytes aren't spread evenly over its length. */
 const SIZE_MARGIN = 0.9;
 
-export function labelsOf({ athleteIds, skillId, sessionId }: Tagging): ClipLabels {
+export function buildClipLabels({ athleteIds, skillId, sessionId }: Tagging): ClipLabels {
   return { sessionId, tags: athleteIds.map((athleteId) => ({ athleteId, skillId })) };
 }
 
-export function taggingOf({ tags, sessionId }: ClipLabels): Tagging {
+export function buildTagging({ tags, sessionId }: ClipLabels): Tagging {
   const skillId = tags.find((tag) => tag.skillId)?.skillId ?? null;
   return { athleteIds: unique(tags.map((tag) => tag.athleteId)), skillId, sessionId };
 }
 
-export function needsTrimming({ size, durationMs }: Take): boolean {
-  return size > MAX_CLIP_BYTES || durationMs > MAX_MEASURED_CLIP_MS;
+export function needsTrimming({ sizeBytes, durationMs }: UnsavedClip): boolean {
+  return sizeBytes > MAX_CLIP_BYTES || durationMs > MAX_MEASURED_CLIP_MS;
 }
 
-export function longestSpanMs({ size, durationMs }: Take): number {
-  return Math.floor(Math.min(MAX_CLIP_MS, (durationMs * SIZE_MARGIN * MAX_CLIP_BYTES) / size));
+export function getMaxRangeMs({ sizeBytes, durationMs }: UnsavedClip): number {
+  return Math.floor(Math.min(MAX_CLIP_MS, (durationMs * SIZE_MARGIN * MAX_CLIP_BYTES) / sizeBytes));
 }
 
-/** Moves one end of a span. The other follows where the span would otherwise be too long or too short. */
-export function withEdgeAt(span: Span, edge: keyof Span, ms: number, take: Take): Span {
-  const longest = longestSpanMs(take);
+/** Moves `edge` to `ms`. The other edge moves too where the range would otherwise be too long or too short. */
+export function moveRangeEdge(range: TimeRange, edge: RangeEdge, ms: number, clip: UnsavedClip): TimeRange {
+  const maxRangeMs = getMaxRangeMs(clip);
   if (edge === "startMs") {
-    const startMs = clamp(ms, 0, take.durationMs - SHORTEST_SPAN_MS);
-    return { startMs, endMs: clamp(span.endMs, startMs + SHORTEST_SPAN_MS, startMs + longest) };
+    const startMs = clamp(ms, 0, clip.durationMs - MIN_RANGE_MS);
+    return { startMs, endMs: clamp(range.endMs, startMs + MIN_RANGE_MS, startMs + maxRangeMs) };
   }
-  const endMs = clamp(ms, SHORTEST_SPAN_MS, take.durationMs);
-  return { startMs: clamp(span.startMs, endMs - longest, endMs - SHORTEST_SPAN_MS), endMs };
+  const endMs = clamp(ms, MIN_RANGE_MS, clip.durationMs);
+  return { startMs: clamp(range.startMs, endMs - maxRangeMs, endMs - MIN_RANGE_MS), endMs };
 }
 
 /** `0:07`, `3:00` */
@@ -72,8 +74,8 @@ export function clockTime(ms: number): string {
 }
 
 /** `3:05 · 212 MB` */
-export function takeFacts({ durationMs, size }: Take): string {
-  return dotted(clockTime(durationMs), `${Math.ceil(size / 1e6)} MB`);
+export function describeClip({ durationMs, sizeBytes }: UnsavedClip): string {
+  return dotted(clockTime(durationMs), `${Math.ceil(sizeBytes / 1e6)} MB`);
 }
 
 /** A signed link, on the address by which this device reaches the server. */

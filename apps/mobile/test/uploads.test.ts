@@ -9,7 +9,7 @@ import { foundAcademy } from "../../../dev/harness/person";
 import { startServerProcess } from "../../../dev/harness/server-process";
 import { temporaryPath } from "../../../dev/harness/temporary";
 import { createWorld } from "../../../dev/harness/world";
-import { MIB, padded, storedKeys } from "../../api/test/support/clips";
+import { listStoredKeys, MIB, padClip } from "../../api/test/support/clips";
 import { serverForFile } from "../../api/test/support/server";
 import { systemClock } from "../services/device/clock";
 import { signOut } from "../store/account";
@@ -19,44 +19,50 @@ import { addClip, deleteClip, retagClip, retryUpload } from "../store/video/clip
 import { selectUnsentClipCount } from "../store/video/selectors";
 import { viewersChanged } from "../store/video/uploadsSlice";
 
-const SIZE = 7 * MIB;
+const SIZE_BYTES = 7 * MIB;
 const server = serverForFile();
 let world = null;
-let original = null;
+let clipPath = null;
 beforeAll(async () => {
-  [world, original] = await Promise.all([createWorld(server), makeClip({ seconds: 0.2 })]);
+  [world, clipPath] = await Promise.all([createWorld(server), makeClip({ seconds: 0.2 })]);
 });
 afterEach(() => vi.restoreAllMocks());
 
-/** A coach's phone whose waits pass 100 times as fast. `onPart(n, send)` stands between it and the network. */
+/** A coach's device whose timers run 100 times as fast. `onPart(n, send, signal)` intercepts each part's request. */
 async function openPhone({ url = server.url, person = world.coach, onPart = (_n, send) => send() } = {}) {
-  const phone = { sent: [], waits: [] };
+  const phone = { sentParts: [], delaysMs: [] };
   const options = {
-    clock: { now: Date.now, after: (ms, run) => phone.waits.push(ms) && systemClock.after(ms / 100, run) },
+    clock: {
+      now: Date.now,
+      after(delayMs, callback) {
+        phone.delaysMs.push(delayMs);
+        return systemClock.after(delayMs / 100, callback);
+      },
+    },
     fetch(address, request) {
       const n = Number(/\/parts\/(\d+)$/.exec(address)?.[1]);
-      return n
-        ? phone.sent.push(n) && onPart(n, () => fetch(address, request), request.signal)
-        : fetch(address, request);
+      if (!n) return fetch(address, request);
+      phone.sentParts.push(n);
+      return onPart(n, () => fetch(address, request), request.signal);
     },
   };
   Object.assign(phone, await (await openDevice(url, options)).signIn(person));
   onTestFinished(() => phone.stop());
   return Object.assign(phone, {
-    upload: (id) => phone.getState().uploads[id],
-    file: (id) => phone.services.files.find(`${person.accountId}/clips/${id}.mp4`),
-    reopen: async () => void Object.assign(phone, await phone.restart()),
-    whenReady: (id) => expect.poll(() => phone.upload(id).stage, { timeout: 50_000 }).toBe("ready"),
-    async film(labels?, source = original) {
+    getUpload: (id) => phone.getState().uploads[id],
+    findFile: (id) => phone.services.files.find(`${person.accountId}/clips/${id}.mp4`),
+    restartApp: async () => void Object.assign(phone, await phone.restart()),
+    waitUntilReady: (id) => expect.poll(() => phone.getUpload(id).stage, { timeout: 50_000 }).toBe("ready"),
+    async queueClip(labels?, source = clipPath) {
       const uri = temporaryPath(".mp4");
       await copyFile(source, uri);
-      return phone.dispatch(addClip(await padded(uri, SIZE), { tags: [], sessionId: null, ...labels }));
+      return phone.dispatch(addClip(await padClip(uri, SIZE_BYTES), { tags: [], sessionId: null, ...labels }));
     },
   });
 }
 
-const drop = () => Promise.reject(new TypeError("dropped"));
-const stall = (_n, _send, signal) => once(signal, "abort").then(drop);
+const dropRequest = () => Promise.reject(new TypeError("dropped"));
+const stallRequest = (_n, _send, signal) => once(signal, "abort").then(dropRequest);
 
 test("a clip filmed offline, in a session planned offline, outlasts a restart and uploads by itself", async () => {
   const phone = await openPhone();
@@ -64,16 +70,16 @@ test("a clip filmed offline, in a session planned offline, outlasts a restart an
   const body = { title: "Pop-up", startsAt: new Date().toISOString(), durationMin: 30, athleteIds: [], blocks: [] };
   const sessionId = phone.dispatch(enqueue("createSession", { body }));
   const tags = [{ athleteId: world.athlete.id, skillId: world.skill.id }];
-  const id = await phone.film({ tags, sessionId });
-  await phone.reopen();
+  const id = await phone.queueClip({ tags, sessionId });
+  await phone.restartApp();
   expect(findRow(phone.tables(), "videos", id)).toMatchObject({ status: "queued", tags });
   await expect.poll(() => selectUnsentClipCount(phone.getState())).toBe(1);
 
   phone.setOnline(true);
-  await phone.whenReady(id);
-  expect(phone.sent).toEqual([1, 2, 3, 4]);
+  await phone.waitUntilReady(id);
+  expect(phone.sentParts).toEqual([1, 2, 3, 4]);
   expect((await world.parent.call("getVideo", { params: { id } })).item).toMatchObject({ tags, sessionId });
-  await expect.poll(() => phone.file(id)).toBeUndefined();
+  await expect.poll(() => phone.findFile(id)).toBeUndefined();
   await expect.poll(() => phone.services.storage.keys(`work/${world.coach.accountId}/upload/`)).toEqual([]);
 });
 
@@ -86,182 +92,189 @@ test("an upload cut at any point resends at most one part", async () => {
     [3, "reply"],
     [4, "reply"],
   ];
-  const proxy = createServer((near) => {
-    const far = connect(Number(new URL(server.url).port), "127.0.0.1");
-    let [part, seen] = [0, 0];
-    const isCut = (hasReached) => cuts[0]?.[0] === part && hasReached(cuts[0][1]) && cuts.shift() && near.destroy();
-    near.on("data", (chunk) => {
+  const proxy = createServer((client) => {
+    const upstream = connect(Number(new URL(server.url).port), "127.0.0.1");
+    let [part, receivedBytes] = [0, 0];
+    const isCut = (hasReached) => cuts[0]?.[0] === part && hasReached(cuts[0][1]) && cuts.shift() && client.destroy();
+    client.on("data", (chunk) => {
       const line = /^[A-Z]+ \/\S*?(?:\/parts\/(\d+))? HTTP/.exec(chunk.toString("latin1", 0, 600));
-      if (line) [part, seen] = [Number(line[1]), -(chunk.indexOf("\r\n\r\n") + 4)];
-      seen += chunk.length;
-      if (!isCut((at) => seen >= at)) far.write(chunk);
+      if (line) [part, receivedBytes] = [Number(line[1]), -(chunk.indexOf("\r\n\r\n") + 4)];
+      receivedBytes += chunk.length;
+      if (!isCut((at) => receivedBytes >= at)) upstream.write(chunk);
     });
-    far.on("data", (chunk) => isCut((at) => at === "reply") || near.write(chunk));
-    near.on("error", () => {}).on("close", () => far.destroy());
-    far.on("error", () => {}).on("close", () => near.destroy());
+    upstream.on("data", (chunk) => isCut((at) => at === "reply") || client.write(chunk));
+    client.on("error", () => {}).on("close", () => upstream.destroy());
+    upstream.on("error", () => {}).on("close", () => client.destroy());
   }).listen(0, "127.0.0.1");
   await once(proxy, "listening");
   onTestFinished(() => void proxy.close());
 
   const phone = await openPhone({ url: `http://127.0.0.1:${proxy.address().port}` });
-  await phone.whenReady(await phone.film());
+  await phone.waitUntilReady(await phone.queueClip());
   expect(cuts).toEqual([]);
-  expect(phone.sent).toEqual([1, 1, 2, 2, 3, 3, 4]);
+  expect(phone.sentParts).toEqual([1, 1, 2, 2, 3, 3, 4]);
 });
 
 test("an app that is closed mid-upload carries on from the part it was sending", async () => {
   const phone = await openPhone({
-    onPart: (n, send, signal) => (phone.sent.length === 3 ? stall(n, send, signal) : send()),
+    onPart: (n, send, signal) => (phone.sentParts.length === 3 ? stallRequest(n, send, signal) : send()),
   });
-  const id = await phone.film();
-  await expect.poll(() => phone.sent).toHaveLength(3);
-  expect(phone.upload(id)).toMatchObject({ stage: "uploading", sentBytes: 4 * MIB });
-  await phone.reopen();
-  await phone.whenReady(id);
-  expect(phone.sent).toEqual([1, 2, 3, 3, 4]);
+  const id = await phone.queueClip();
+  await expect.poll(() => phone.sentParts).toHaveLength(3);
+  expect(phone.getUpload(id)).toMatchObject({ stage: "uploading", sentBytes: 4 * MIB });
+  await phone.restartApp();
+  await phone.waitUntilReady(id);
+  expect(phone.sentParts).toEqual([1, 2, 3, 3, 4]);
 });
 
 test("a server that is killed mid-upload costs one part", async () => {
   const { environment, clear } = await prepareSurroundings();
-  let own = await startServerProcess(environment);
-  onTestFinished(() => own.stop().then(clear));
-  const onPart = (_n, send) => (phone.sent.length === 3 ? own.stop("SIGKILL").then(send) : send());
-  const phone = await openPhone({ url: own.url, person: await foundAcademy(own.url), onPart });
-  const id = await phone.film();
+  let serverProcess = await startServerProcess(environment);
+  onTestFinished(() => serverProcess.stop().then(clear));
+  const onPart = (_n, send) => (phone.sentParts.length === 3 ? serverProcess.stop("SIGKILL").then(send) : send());
+  const phone = await openPhone({ url: serverProcess.url, person: await foundAcademy(serverProcess.url), onPart });
+  const id = await phone.queueClip();
   await expect.poll(() => phone.getState().syncStatus.connection).toBe("offline");
-  own = await startServerProcess(environment, { port: Number(new URL(own.url).port) });
-  await phone.whenReady(id);
-  expect(phone.sent).toEqual([1, 2, 3, 3, 4]);
+  serverProcess = await startServerProcess(environment, { port: Number(new URL(serverProcess.url).port) });
+  await phone.waitUntilReady(id);
+  expect(phone.sentParts).toEqual([1, 2, 3, 3, 4]);
 });
 
-test("three retries with growing waits, then it stays failed until the coach retries", async () => {
+test("three retries with backoff, then it stays failed until the coach retries", async () => {
   let isBroken = true;
-  const phone = await openPhone({ onPart: (_n, send) => (isBroken ? drop() : send()) });
+  const phone = await openPhone({ onPart: (_n, send) => (isBroken ? dropRequest() : send()) });
   vi.spyOn(Math, "random").mockReturnValue(0.5);
-  const id = await phone.film();
-  await expect.poll(() => phone.upload(id).failure).toContain("connection kept dropping");
-  expect(phone.waits).toEqual(expect.arrayContaining([1500, 3000, 6000]));
+  const id = await phone.queueClip();
+  await expect.poll(() => phone.getUpload(id).failure).toContain("connection kept dropping");
+  expect(phone.delaysMs).toEqual(expect.arrayContaining([1500, 3000, 6000]));
 
   isBroken = false;
-  await phone.reopen();
+  await phone.restartApp();
   await phone.sync();
-  expect(phone.upload(id).failure).toBeDefined();
-  expect(phone.sent).toEqual([1, 1, 1, 1]);
+  expect(phone.getUpload(id).failure).toBeDefined();
+  expect(phone.sentParts).toEqual([1, 1, 1, 1]);
   await phone.dispatch(retryUpload(id));
-  await phone.whenReady(id);
+  await phone.waitUntilReady(id);
 });
 
 test("progress resets the count of retries", async () => {
-  const phone = await openPhone({ onPart: (_n, send) => (phone.sent.length % 4 ? drop() : send()) });
-  await phone.whenReady(await phone.film());
-  expect(phone.sent).toHaveLength(16);
+  const phone = await openPhone({ onPart: (_n, send) => (phone.sentParts.length % 4 ? dropRequest() : send()) });
+  await phone.waitUntilReady(await phone.queueClip());
+  expect(phone.sentParts).toHaveLength(16);
 });
 
 test("waiting for a connection uses no retries", async () => {
-  const loseSignal = () => {
+  const goOffline = () => {
     phone.setOnline(false);
-    return drop();
+    return dropRequest();
   };
-  const phone = await openPhone({ onPart: (_n, send) => (phone.sent.length <= 6 ? loseSignal() : send()) });
-  const id = await phone.film();
+  const phone = await openPhone({ onPart: (_n, send) => (phone.sentParts.length <= 6 ? goOffline() : send()) });
+  const id = await phone.queueClip();
   for (let losses = 1; losses <= 6; losses++) {
-    await expect.poll(() => phone.sent.length).toBe(losses);
+    await expect.poll(() => phone.sentParts.length).toBe(losses);
     await phone.sync();
     phone.setOnline(true);
   }
-  await phone.whenReady(id);
+  await phone.waitUntilReady(id);
 });
 
-test("a stalled upload holds up no attempt, and cancelling it leaves nothing behind", async () => {
-  const phone = await openPhone({ onPart: (n, send, signal) => (n === 2 ? stall(n, send, signal) : send()) });
-  const session = await world.plan();
-  const id = await phone.film();
-  await expect.poll(() => phone.sent).toEqual([1, 2]);
+async function startStalledUpload() {
+  const phone = await openPhone({ onPart: (n, send, signal) => (n === 2 ? stallRequest(n, send, signal) : send()) });
+  const id = await phone.queueClip();
+  await expect.poll(() => phone.sentParts).toEqual([1, 2]);
+  return { phone, id };
+}
 
+test("a stalled upload delays no attempt", async () => {
+  const session = await world.plan();
+  const { phone } = await startStalledUpload();
   phone.dispatch(enqueue("logAttempts", { body: { attempts: world.attempts("11", { sessionId: session.id }) } }));
   await phone.sync();
   const params = { id: session.id, athleteId: world.athlete.id };
   expect((await world.coach.call("getSessionResult", { params })).item.attempts).toBe(2);
+});
 
+test("cancelling an upload removes it from the device and the server", async () => {
+  const { phone, id } = await startStalledUpload();
   await phone.dispatch(deleteClip(id));
   await phone.sync();
-  expect([phone.upload(id), await phone.file(id), findRow(phone.tables(), "videos", id)]).toEqual([
-    undefined,
-    undefined,
-    undefined,
-  ]);
-  await expect.poll(() => storedKeys(server, world.coach, id)).toEqual([]);
+  expect(phone.getUpload(id)).toBeUndefined();
+  expect(await phone.findFile(id)).toBeUndefined();
+  expect(findRow(phone.tables(), "videos", id)).toBeUndefined();
+  await expect.poll(() => listStoredKeys(server, world.coach, id)).toEqual([]);
 });
 
 test("a full media disk is answered with a 503, and the upload goes on by itself once there is room", async () => {
   const statuses = [];
   const phone = await openPhone({ onPart: (_n, send) => send().then((reply) => statuses.push(reply.status) && reply) });
-  const full = vi.spyOn(server.context.media, "put").mockRejectedValue(Object.assign(new Error(), { code: "ENOSPC" }));
-  const id = await phone.film();
+  const putSpy = vi
+    .spyOn(server.context.media, "put")
+    .mockRejectedValue(Object.assign(new Error(), { code: "ENOSPC" }));
+  const id = await phone.queueClip();
   await expect.poll(() => statuses.length).toBeGreaterThan(5);
   expect(new Set(statuses)).toEqual(new Set([503]));
-  full.mockRestore();
-  await phone.whenReady(id);
+  putSpy.mockRestore();
+  await phone.waitUntilReady(id);
 });
 
 test("a clip that the server can't use shows the reason, and its file is kept", async () => {
   const phone = await openPhone();
-  const id = await phone.film({}, await makeClip({ seconds: 185, fps: 1, width: 64, height: 36, sound: false }));
-  await expect.poll(() => phone.upload(id).failure).toContain("longer than 3 minutes");
-  expect(await phone.file(id)).toMatchObject({ size: SIZE });
-  expect(phone.sent).toEqual([1, 2, 3, 4]);
+  const id = await phone.queueClip({}, await makeClip({ seconds: 185, fps: 1, width: 64, height: 36, sound: false }));
+  await expect.poll(() => phone.getUpload(id).failure).toContain("longer than 3 minutes");
+  expect(await phone.findFile(id)).toMatchObject({ size: SIZE_BYTES });
+  expect(phone.sentParts).toEqual([1, 2, 3, 4]);
 });
 
 test("a queued clip of a child since marked Do not film is kept, to retag or delete", async () => {
   const phone = await openPhone();
   phone.setOnline(false);
-  const ofBen = { tags: [{ athleteId: world.otherAthleteId, skillId: null }] };
-  const [retagged, deleted] = [await phone.film(ofBen), await phone.film(ofBen)];
+  const benLabels = { tags: [{ athleteId: world.otherAthleteId, skillId: null }] };
+  const [retagged, deleted] = [await phone.queueClip(benLabels), await phone.queueClip(benLabels)];
   await world.otherParent.call("updateMember", { params: { id: world.otherAthleteId }, body: { doNotFilm: true } });
   phone.setOnline(true);
   await phone.sync();
   expect(phone.getState().replica.notSaved.map(({ refusal }) => refusal.message)).toEqual(
     Array(2).fill(expect.stringContaining("Do not film")),
   );
-  expect(phone.sent).toEqual([]);
+  expect(phone.sentParts).toEqual([]);
 
   await phone.dispatch(deleteClip(deleted));
   await phone.dispatch(
     retagClip(retagged, { tags: [{ athleteId: world.athlete.id, skillId: null }], sessionId: null }),
   );
-  await phone.whenReady(retagged);
-  expect(await phone.file(deleted)).toBeUndefined();
+  await phone.waitUntilReady(retagged);
+  expect(await phone.findFile(deleted)).toBeUndefined();
   expect(phone.getState().replica.notSaved).toEqual([]);
 });
 
 test("a clip that the server no longer knows is kept, and a retry sends it afresh", async () => {
   const onPart = async (_n, send) => {
-    if (phone.sent.length === 2) await world.admin.call("deleteVideo", { params: { id } });
+    if (phone.sentParts.length === 2) await world.admin.call("deleteVideo", { params: { id } });
     return send();
   };
   const phone = await openPhone({ onPart });
-  const id = await phone.film();
-  await expect.poll(() => phone.upload(id).failure).toContain("removed from the server");
+  const id = await phone.queueClip();
+  await expect.poll(() => phone.getUpload(id).failure).toContain("removed from the server");
   await phone.dispatch(retryUpload(id));
-  await phone.whenReady(id);
+  await phone.waitUntilReady(id);
 });
 
 test("the file stays while a screen is playing it", async () => {
   const phone = await openPhone();
-  const id = await phone.film();
+  const id = await phone.queueClip();
   phone.dispatch(viewersChanged({ id, by: 1 }));
-  await phone.whenReady(id);
+  await phone.waitUntilReady(id);
   await phone.sync();
-  expect(await phone.file(id)).toBeDefined();
+  expect(await phone.findFile(id)).toBeDefined();
   phone.dispatch(viewersChanged({ id, by: -1 }));
-  await expect.poll(() => phone.file(id)).toBeUndefined();
+  await expect.poll(() => phone.findFile(id)).toBeUndefined();
 });
 
 test("signing out wipes clips that were never sent", async () => {
   const phone = await openPhone();
   phone.setOnline(false);
-  const id = await phone.film();
+  const id = await phone.queueClip();
   await phone.dispatch(signOut());
-  expect(await phone.file(id)).toBeUndefined();
+  expect(await phone.findFile(id)).toBeUndefined();
   expect(phone.getState().uploads).toEqual({});
 });

@@ -3,8 +3,8 @@ import { frameNumber, NUMBER_CELLS, runFfmpeg } from "../../../../dev/harness/cl
 
 export const MIB = 2 ** 20;
 
-/** The number that each frame of a numbered clip shows. They read true only where the picture is upright. */
-export async function numbersShown(path) {
+/** Decodes the number burned into each frame of a numbered clip. The result is correct only for an upright picture. */
+export async function readFrameNumbers(path) {
   const filter = `crop=iw:ih/8:0:ih/16,format=gray,scale=${NUMBER_CELLS}:1:flags=area`;
   const cells = await runFfmpeg(["-i", path, "-vf", filter, "-fps_mode", "passthrough", "-f", "rawvideo", "-"]);
   return Array.from({ length: cells.length / NUMBER_CELLS }, (_, index) =>
@@ -12,18 +12,19 @@ export async function numbersShown(path) {
   );
 }
 
-/** Grows an MP4 to an exact size with a box that players skip. */
-export async function padded(path, size) {
+/** Extends the MP4 at `path` to `sizeBytes` with a `free` box, which players skip. Returns `path`. */
+export async function padClip(path, sizeBytes) {
   const box = Buffer.from("....free");
-  box.writeUInt32BE(size - (await stat(path)).size);
+  box.writeUInt32BE(sizeBytes - (await stat(path)).size);
   await appendFile(path, box);
-  await truncate(path, size);
+  await truncate(path, sizeBytes);
   return path;
 }
 
-export async function storedKeys({ context }, person, videoId) {
+export async function listStoredKeys({ context }, person, videoId) {
   const academy = (await person.call("getAcademy", {})).item;
   return (await context.media.list(`${academy.id}/`)).filter((key) => key.includes(videoId)).sort();
 }
 
-export const upTo = (count) => Array.from({ length: count }, (_, index) => index);
+/** The integers from 0 to `count - 1`. */
+export const createRange = (count) => Array.from({ length: count }, (_, index) => index);

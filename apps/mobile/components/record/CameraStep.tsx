@@ -1,72 +1,97 @@
 import { MAX_CLIP_MS } from "@rollaway/contracts";
-import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useServices } from "../../hooks/useServices";
 import { clockTime } from "../../lib/clips";
+import type { Recorder } from "../../services/media/mediaServices";
 import { PlayerScreen } from "../player/PlayerScreen";
-import { IconButton } from "../ui/Button";
-import { Press } from "../ui/Press";
+import { Icon, type IconName } from "../ui/Icon";
+import { Press, type PressProps } from "../ui/Press";
 import { Text } from "../ui/Text";
 import { NoCamera } from "./NoCamera";
 import { useCameraAccess } from "./useCameraAccess";
-import { useDiscardQuestion } from "./useDiscardQuestion";
-import { useFilming } from "./useFilming";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
+import { useRecording } from "./useRecording";
 
 interface CameraStepProps {
   busy: boolean;
-  onFilmed(uri: string, filmedMs: number): void;
+  onRecorded(uri: string, durationMs: number): void;
   onPick(): void;
-  /** The tags, beneath the picture. */
+  /** Rendered beneath the viewfinder. */
   children: ReactNode;
 }
 
-function Timer({ elapsedMs }: { elapsedMs: number }): ReactElement {
+function RecordingTimer({ elapsedSeconds }: { elapsedSeconds: number }): ReactElement {
   return (
     <View className="absolute top-3 flex-row items-center gap-2 rounded-full bg-black/70 px-3 py-1.5">
       <View className="size-2.5 rounded-full bg-red-500" />
-      <Text role="timer" variant="strong" tone="white" className="tabular-nums">
-        {clockTime(elapsedMs)} / {clockTime(MAX_CLIP_MS)}
+      <Text role="timer" variant="row" tone="white" className="tabular-nums">
+        {clockTime(elapsedSeconds * 1000)} / {clockTime(MAX_CLIP_MS)}
       </Text>
     </View>
   );
 }
 
-export function CameraStep({ busy, onFilmed, onPick, children }: CameraStepProps): ReactElement {
-  const { Viewfinder } = useServices().camera;
-  const { access, askAgain, markUnavailable } = useCameraAccess();
-  const { isReady, elapsedMs, setRecorder, startOrStop } = useFilming(onFilmed);
-  const [facing, setFacing] = useState<"back" | "front">("back");
-  const isFilming = elapsedMs !== undefined;
-  useDiscardQuestion(isFilming);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  if (access && access !== "granted")
-    return <NoCamera access={access} busy={busy} onRetry={askAgain} onPick={onPick} />;
+/** Larger than `IconButton`, for use with gloves. */
+function CameraButton({ icon, ...press }: PressProps & { icon: IconName }): ReactElement {
+  return (
+    <Press className="size-14 items-center justify-center rounded-full bg-card" {...press}>
+      <Icon name={icon} tone="ink" size={26} />
+    </Press>
+  );
+}
 
-  const flip = (): void => {
+export function CameraStep({ busy, onRecorded, onPick, children }: CameraStepProps): ReactElement {
+  const { Viewfinder } = useServices().camera;
+  const { access, requestAccess, markUnavailable } = useCameraAccess();
+  const [recorder, setRecorder] = useState<Recorder>();
+  const [facing, setFacing] = useState<"back" | "front">("back");
+  const { isRecording, elapsedSeconds, toggleRecording } = useRecording(recorder, onRecorded);
+  useDiscardConfirmation(isRecording);
+  if (access && access !== "granted")
+    return <NoCamera access={access} busy={busy} onRetry={requestAccess} onPick={onPick} />;
+
+  function switchCamera(): void {
     setRecorder(undefined);
     setFacing(facing === "back" ? "front" : "back");
-  };
+  }
+
+  function handleFailure(): void {
+    setRecorder(undefined);
+    setFacing("back");
+    markUnavailable();
+  }
+
   const stage = (
     <View className="flex-1 items-center justify-center">
-      {access && <Viewfinder key={facing} facing={facing} onReady={setRecorder} onFailure={markUnavailable} />}
-      {(busy || !isReady) && <ActivityIndicator aria-label="Getting ready" color="white" />}
-      {isFilming && <Timer elapsedMs={elapsedMs} />}
+      {access && <Viewfinder key={facing} facing={facing} onReady={setRecorder} onFailure={handleFailure} />}
+      {(busy || !recorder) && <ActivityIndicator aria-label="Getting ready" color="white" />}
+      {isRecording && <RecordingTimer elapsedSeconds={elapsedSeconds} />}
     </View>
   );
   const footer = (
-    <View className="flex-row items-center justify-around">
-      <IconButton label="Choose from library" icon="images-outline" disabled={busy || isFilming} onPress={onPick} />
+    <View className="flex-row items-center justify-evenly py-1">
+      <CameraButton
+        aria-label="Choose from library"
+        icon="images-outline"
+        disabled={busy || isRecording}
+        onPress={onPick}
+      />
       <Press
-        aria-label={isFilming ? "Stop recording" : "Start recording"}
+        aria-label={isRecording ? "Stop recording" : "Start recording"}
         haptic="heavy"
-        disabled={busy || !isReady}
+        disabled={busy || !recorder}
         className="size-20 items-center justify-center rounded-full border-4 border-ink"
-        onPress={startOrStop}
+        onPress={toggleRecording}
       >
-        <View className={`bg-red-500 ${isFilming ? "size-8 rounded-lg" : "size-16 rounded-full"}`} />
+        <View className={`bg-red-500 ${isRecording ? "size-8 rounded-lg" : "size-16 rounded-full"}`} />
       </Press>
-      <IconButton label="Switch camera" icon="camera-reverse-outline" disabled={busy || isFilming} onPress={flip} />
+      <CameraButton
+        aria-label="Switch camera"
+        icon="camera-reverse-outline"
+        disabled={busy || isRecording}
+        onPress={switchCamera}
+      />
     </View>
   );
   return (

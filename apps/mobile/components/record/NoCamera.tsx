@@ -34,10 +34,11 @@ interface NoCameraProps {
 }
 
 export function NoCamera({ access, busy, onRetry, onPick }: NoCameraProps): ReactElement {
-  const [showsSteps, setShowsSteps] = useState(false);
-  const { openSettings = () => setShowsSteps(true) } = useServices().camera;
-  const closeSteps = (): void => {
-    setShowsSteps(false);
+  const [isHelpOpen, setHelpOpen] = useState(false);
+  const { camera } = useServices();
+  const openSettings = (): unknown => (camera.openSettings ? camera.openSettings() : setHelpOpen(true));
+  const closeHelp = (): void => {
+    setHelpOpen(false);
     onRetry();
   };
   return (
@@ -60,8 +61,8 @@ export function NoCamera({ access, busy, onRetry, onPick }: NoCameraProps): Reac
         )}
         <Button variant="ghost" label="Try again" onPress={onRetry} />
       </EmptyState>
-      {showsSteps && (
-        <Sheet title="In your browser's settings" onClose={closeSteps}>
+      {isHelpOpen && (
+        <Sheet title="In your browser's settings" onClose={closeHelp}>
           <Row
             bare
             icon="options-outline"
@@ -69,7 +70,7 @@ export function NoCamera({ access, busy, onRetry, onPick }: NoCameraProps): Reac
             detail="Tap the icon beside the address."
           />
           <Row bare icon="videocam-outline" title="Allow Camera and Microphone" detail="Then come back to this page." />
-          <Button label="Done" onPress={closeSteps} />
+          <Button label="Done" onPress={closeHelp} />
         </Sheet>
       )}
     </Screen>

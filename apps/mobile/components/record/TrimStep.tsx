@@ -1,79 +1,87 @@
-import { type ReactElement, useCallback, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { clockTime, longestSpanMs, type Span, type Take, takeFacts, withEdgeAt } from "../../lib/clips";
+import { useAction } from "../../hooks/useAction";
+import { useAppDispatch } from "../../hooks/useStore";
+import {
+  clockTime,
+  describeClip,
+  getMaxRangeMs,
+  moveRangeEdge,
+  type RangeEdge,
+  type UnsavedClip,
+} from "../../lib/clips";
+import { trimUnsavedClip } from "../../store/video/unsavedClips";
 import { PlayerScreen } from "../player/PlayerScreen";
-import { Slider } from "../player/Slider";
-import { Button } from "../ui/Button";
-import { Banner } from "../ui/States";
+import { Button, IconButton } from "../ui/Button";
 import { Text } from "../ui/Text";
-import { TakePreview } from "./TakePreview";
+import { ClipPreview } from "./ClipPreview";
+import { RangeSlider } from "./RangeSlider";
 
 const STEP_MS = 1000;
-const EDGE_LABELS = { startMs: "Start", endMs: "End" };
 
-interface EdgeSliderProps {
-  edge: keyof Span;
-  span: Span;
-  durationMs: number;
-  onMove(edge: keyof Span, ms: number): void;
+interface TimeStepperProps {
+  label: string;
+  valueMs: number;
+  onChange(valueMs: number): void;
 }
 
-function EdgeSlider({ edge, span, durationMs, onMove }: EdgeSliderProps): ReactElement {
-  const drag = useCallback((value: number) => onMove(edge, value * durationMs), [onMove, edge, durationMs]);
+function TimeStepper({ label, valueMs, onChange }: TimeStepperProps): ReactElement {
   return (
-    <View>
-      <View className="flex-row items-center justify-between">
+    <View role="group" aria-label={label} className="grow flex-row items-center rounded-field bg-card py-1.5">
+      <IconButton label={`${label} 1 second earlier`} icon="remove" onPress={() => onChange(valueMs - STEP_MS)} />
+      <View accessible aria-live="polite" className="grow items-center">
         <Text variant="label" tone="secondary">
-          {EDGE_LABELS[edge]}
+          {label}
         </Text>
-        <Text variant="strong" className="tabular-nums">
-          {clockTime(span[edge])}
+        <Text variant="row" className="tabular-nums">
+          {clockTime(valueMs)}
         </Text>
       </View>
-      <Slider
-        label={EDGE_LABELS[edge]}
-        value={span[edge] / durationMs}
-        valueText={clockTime(span[edge])}
-        onChange={drag}
-        onStep={(direction) => onMove(edge, span[edge] + direction * STEP_MS)}
-      />
+      <IconButton label={`${label} 1 second later`} icon="add" onPress={() => onChange(valueMs + STEP_MS)} />
     </View>
   );
 }
 
-export function TrimStep({
-  take,
-  busy,
-  onTrim,
-}: {
-  take: Take;
-  busy: boolean;
-  onTrim(span: Span): void;
-}): ReactElement {
-  const [span, setSpan] = useState({ startMs: 0, endMs: longestSpanMs(take) });
-  const [shownEdge, setShownEdge] = useState<keyof Span>("startMs");
-  const move = useCallback(
-    (edge: keyof Span, ms: number) => {
-      setSpan((last) => withEdgeAt(last, edge, ms, take));
-      setShownEdge(edge);
-    },
-    [take],
-  );
-  const label = `Trim to ${clockTime(span.endMs - span.startMs)}`;
+interface TrimStepProps {
+  clip: UnsavedClip;
+  /** Buttons for the top bar. */
+  actions: ReactElement;
+  onTrimmed(clip: UnsavedClip): void;
+}
+
+export function TrimStep({ clip, actions, onTrimmed }: TrimStepProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { busy, run } = useAction();
+  const [range, setRange] = useState({ startMs: 0, endMs: getMaxRangeMs(clip) });
+  const [previewedEdge, setPreviewedEdge] = useState<RangeEdge>("startMs");
+
+  function moveEdge(edge: RangeEdge, positionMs: number): void {
+    if (busy) return;
+    setRange((previous) => moveRangeEdge(previous, edge, STEP_MS * Math.round(positionMs / STEP_MS), clip));
+    setPreviewedEdge(edge);
+  }
+
+  async function applyTrim(): Promise<void> {
+    onTrimmed(await dispatch(trimUnsavedClip(clip, range)));
+  }
+
+  const label = busy ? "Trimming" : `Trim to ${clockTime(range.endMs - range.startMs)}`;
   return (
     <PlayerScreen
       title="Trim the clip"
-      subtitle={takeFacts(take)}
-      stage={<TakePreview uri={take.uri} atMs={span[shownEdge]} />}
-      footer={<Button size="main" icon="cut-outline" label={label} busy={busy} onPress={() => onTrim(span)} />}
+      subtitle={describeClip(clip)}
+      actions={!busy && actions}
+      stage={<ClipPreview uri={clip.uri} positionMs={range[previewedEdge]} />}
+      footer={<Button size="main" icon="cut-outline" label={label} busy={busy} onPress={() => run(applyTrim)} />}
     >
-      <Banner
-        icon="information-circle-outline"
-        title="A clip can run to 3 minutes and 500 MB"
-        detail="Choose the part to upload. The original stays as it is."
-      />
-      <EdgeSlider edge="startMs" span={span} durationMs={take.durationMs} onMove={move} />
-      <EdgeSlider edge="endMs" span={span} durationMs={take.durationMs} onMove={move} />
+      <RangeSlider range={range} durationMs={clip.durationMs} onMove={moveEdge} />
+      <View className="flex-row flex-wrap gap-2">
+        <TimeStepper label="Start" valueMs={range.startMs} onChange={(valueMs) => moveEdge("startMs", valueMs)} />
+        <TimeStepper label="End" valueMs={range.endMs} onChange={(valueMs) => moveEdge("endMs", valueMs)} />
+      </View>
+      <Text variant="caption" tone="secondary" className="py-1 text-center">
+        A clip can run to 3 minutes and 500 MB. Choose the part to upload. Your original stays as it is.
+      </Text>
     </PlayerScreen>
   );
 }

@@ -4,27 +4,27 @@ import { useServices } from "../../hooks/useServices";
 import type { CameraAccess } from "../../services/media/mediaServices";
 
 interface CameraAccessState {
-  /** Missing until the user has answered. */
+  /** Undefined until the permission prompt is answered. */
   access?: CameraAccess;
-  askAgain(): void;
+  requestAccess(): void;
   markUnavailable(): void;
 }
 
 export function useCameraAccess(): CameraAccessState {
   const { camera } = useServices();
   const [access, setAccess] = useState<CameraAccess>();
-  const askAgain = useCallback(() => void camera.access(true).then(setAccess), [camera]);
-  useEffect(askAgain, [askAgain]);
+  const requestAccess = useCallback(() => void camera.access(true).then(setAccess), [camera]);
+  useEffect(requestAccess, [requestAccess]);
 
-  const isRefused = access !== undefined && access !== "granted";
+  const isDenied = access !== undefined && access !== "granted";
   useEffect(() => {
-    if (!isRefused) return;
-    // The user may be coming back from the settings. Android's own question also ends this way, so it isn't put again.
+    if (!isDenied) return;
+    // Rechecks on return from the settings. Android's prompt also emits "active", so prompting here would loop.
     const listener = AppState.addEventListener("change", (state) => {
       if (state === "active") void camera.access(false).then(setAccess);
     });
     return () => listener.remove();
-  }, [camera, isRefused]);
+  }, [camera, isDenied]);
 
-  return { access, askAgain, markUnavailable: () => setAccess("unavailable") };
+  return { access, requestAccess, markUnavailable: () => setAccess("unavailable") };
 }

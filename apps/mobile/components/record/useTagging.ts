@@ -4,31 +4,33 @@ import { useAthletes } from "../../hooks/useMembers";
 import { useRow } from "../../hooks/useRows";
 import type { Tagging } from "../../lib/clips";
 
-interface NewClipTags {
+interface TaggingState {
   tagging: Tagging;
   setTagging(tagging: Tagging): void;
-  /** Those marked "Do not film" who are likely to be near the camera. */
-  barred: Member[];
+  /** Athletes marked "Do not film": those selected or in the selected session, or all of them if there is no session. */
+  doNotFilmAthletes: Member[];
 }
 
-/** A new clip's tags. They start from the screen's address, so only what the device knows and may film is kept. */
-export function useTagging({ athleteId, skillId, sessionId }: VideoFilter): NewClipTags {
-  const [chosen, setTagging] = useState<Tagging>({
+/** A new clip's tags. The initial ids come from route params, so unknown ids and "Do not film" athletes are dropped. */
+export function useTagging({ athleteId, skillId, sessionId }: VideoFilter): TaggingState {
+  const [selection, setTagging] = useState<Tagging>({
     athleteIds: athleteId ? [athleteId] : [],
     skillId: skillId ?? null,
     sessionId: sessionId ?? null,
   });
   const athletes = useAthletes();
-  const skill = useRow("skills", chosen.skillId);
-  const session = useRow("sessions", chosen.sessionId);
-  const isNear = (id: string): boolean =>
-    chosen.athleteIds.includes(id) || (session?.roster.some((entry) => entry.athleteId === id) ?? true);
-  const athleteIds = chosen.athleteIds.filter((id) =>
-    athletes.some((athlete) => athlete.id === id && !athlete.doNotFilm),
-  );
+  const skill = useRow("skills", selection.skillId);
+  const session = useRow("sessions", selection.sessionId);
+  const canFilm = (id: string): boolean => athletes.some((athlete) => athlete.id === id && !athlete.doNotFilm);
+  const canBePresent = (id: string): boolean =>
+    !session || selection.athleteIds.includes(id) || session.roster.some((entry) => entry.athleteId === id);
   return {
-    tagging: { athleteIds, skillId: skill?.id ?? null, sessionId: session?.id ?? null },
+    tagging: {
+      athleteIds: selection.athleteIds.filter(canFilm),
+      skillId: skill?.id ?? null,
+      sessionId: session?.id ?? null,
+    },
     setTagging,
-    barred: athletes.filter(({ id, doNotFilm }) => doNotFilm && isNear(id)),
+    doNotFilmAthletes: athletes.filter(({ id, doNotFilm }) => doNotFilm && canBePresent(id)),
   };
 }

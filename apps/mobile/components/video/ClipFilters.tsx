@@ -9,14 +9,14 @@ import type { PickerProps } from "../ui/PickerSheet";
 
 interface FilterChipProps {
   noun: string;
-  chosenName: string | undefined;
+  selectedName: string | undefined;
   picker: ComponentType<PickerProps>;
   onChange(id: string | undefined): void;
 }
 
-function FilterChip({ noun, chosenName, picker: Picker, onChange }: FilterChipProps): ReactElement {
+function FilterChip({ noun, selectedName, picker: Picker, onChange }: FilterChipProps): ReactElement {
   const [isPicking, setPicking] = useState(false);
-  if (chosenName) return <Chip chosen icon="close" label={chosenName} onPress={() => onChange(undefined)} />;
+  if (selectedName) return <Chip chosen icon="close" label={selectedName} onPress={() => onChange(undefined)} />;
   return (
     <>
       <Chip icon="chevron-down" label={`All ${noun}s`} onPress={() => setPicking(true)} />
@@ -33,21 +33,21 @@ export function ClipFilters({
   onChange(value: VideoFilter): void;
 }): ReactElement {
   const names = useNames();
-  const hasChoice = useAthletes().length > 1;
+  const hasSeveralAthletes = useAthletes().length > 1;
   return (
     <ChipWrap>
-      {hasChoice && (
+      {hasSeveralAthletes && (
         <FilterChip
           noun="athlete"
           picker={AthletePicker}
-          chosenName={value.athleteId && names.member(value.athleteId)}
+          selectedName={value.athleteId && names.member(value.athleteId)}
           onChange={(athleteId) => onChange({ ...value, athleteId })}
         />
       )}
       <FilterChip
         noun="skill"
         picker={SkillPicker}
-        chosenName={value.skillId && names.skill(value.skillId)}
+        selectedName={value.skillId && names.skill(value.skillId)}
         onChange={(skillId) => onChange({ ...value, skillId })}
       />
     </ChipWrap>

@@ -11,12 +11,12 @@ import { Menu } from "../ui/Menu";
 import { RetagSheet } from "./RetagSheet";
 import { useClipWords } from "./useClipWords";
 
-const DELETING = {
+const DELETE_CONFIRMATION = {
   title: "Delete this clip?",
   detail: "The clip and its feedback go for good, for coaches and families alike.",
   action: "Delete clip",
 };
-const CANCELLING = {
+const CANCEL_CONFIRMATION = {
   title: "Cancel this upload?",
   detail: "The clip is deleted, along with any feedback on it.",
   action: "Cancel upload",
@@ -30,11 +30,12 @@ export function ClipMenu({ video, onDeleted }: { video: Video; onDeleted?(): voi
   const me = useMe();
   const { title, athletes } = useClipWords(video);
   const [openSheet, setOpenSheet] = useState<"retag" | "report">();
-  const close = (): void => setOpenSheet(undefined);
-  const question = video.status === "ready" || video.status === "failed" ? DELETING : CANCELLING;
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const confirmation =
+    video.status === "ready" || video.status === "failed" ? DELETE_CONFIRMATION : CANCEL_CONFIRMATION;
 
-  const remove = async (): Promise<void> => {
-    if (!(await confirm(question))) return;
+  const confirmAndDelete = async (): Promise<void> => {
+    if (!(await confirm(confirmation))) return;
     onDeleted?.();
     await run(() => dispatch(deleteClip(video.id)), "Clip deleted");
   };
@@ -51,11 +52,16 @@ export function ClipMenu({ video, onDeleted }: { video: Video; onDeleted?(): voi
               icon: "flag-outline",
               onPress: () => setOpenSheet("report"),
             },
-          me.isStaff && { title: question.action, icon: "trash-outline", tone: "danger", onPress: remove },
+          me.isStaff && {
+            title: confirmation.action,
+            icon: "trash-outline",
+            tone: "danger",
+            onPress: confirmAndDelete,
+          },
         ]}
       />
-      {openSheet === "retag" && <RetagSheet video={video} onClose={close} />}
-      {openSheet === "report" && <ReportSheet target={{ videoId: video.id }} onClose={close} />}
+      {openSheet === "retag" && <RetagSheet video={video} onClose={closeSheet} />}
+      {openSheet === "report" && <ReportSheet target={{ videoId: video.id }} onClose={closeSheet} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useAppDispatch } from "../../hooks/useStore";
 import { retryUpload } from "../../store/video/clips";
+import { FeedbackPill } from "../feedback/FeedbackPill";
 import { IconButton } from "../ui/Button";
 import { ClipMenu } from "./ClipMenu";
 import { ClipRow } from "./ClipRow";
@@ -24,9 +25,13 @@ export function ManagedClipRow({ video }: { video: Video }): ReactElement {
           onPress={() => dispatch(retryUpload(video.id))}
         />
       )}
-      {/* Lists reuse rows, and a sheet that is open must not pass to another clip. */}
+      {/* FlashList recycles rows, and the key stops an open sheet from moving to another clip. */}
       <ClipMenu key={video.id} video={video} />
     </View>
   );
-  return <ClipRow video={video} onPress={() => openClip(video.id)} action={actions} />;
+  return (
+    <ClipRow video={video} onPress={() => openClip(video.id)} action={actions}>
+      <FeedbackPill videoId={video.id} />
+    </ClipRow>
+  );
 }

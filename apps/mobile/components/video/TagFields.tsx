@@ -44,7 +44,7 @@ function SessionPicker(picker: PickerProps): ReactElement {
 interface TagFieldsProps {
   value: Tagging;
   onChange(value: Tagging): void;
-  /** Chips in place of rows, which leave room for the picture. */
+  /** Renders chips instead of rows, to leave more height for the viewfinder. */
   compact?: boolean;
 }
 
@@ -53,26 +53,31 @@ export function TagFields({ value, onChange, compact }: TagFieldsProps): ReactEl
   const names = useNames();
   const session = useRow("sessions", sessionId);
   const fields = [
-    { label: "Athletes", icon: "people-outline", chosen: athleteIds.map(names.member).join(", ") },
-    { label: "Skill", icon: "flash-outline", chosen: skillId && names.skill(skillId) },
-    { label: "Session", icon: "calendar-outline", chosen: sessionId && (session?.title ?? "An earlier session") },
+    { label: "Athletes", icon: "people-outline", selection: athleteIds.map(names.member).join(", ") },
+    { label: "Skill", icon: "flash-outline", selection: skillId && names.skill(skillId) },
+    { label: "Session", icon: "calendar-outline", selection: sessionId && (session?.title ?? "An earlier session") },
   ] as const;
-  const [picking, setPicking] = useState<(typeof fields)[number]["label"]>();
-  const picker = { title: picking ?? "", onClose: () => setPicking(undefined) };
+  const [openPicker, setOpenPicker] = useState<"Athletes" | "Skill" | "Session">();
+  const picker = { title: openPicker ?? "", onClose: () => setOpenPicker(undefined) };
 
-  const controls = fields.map(({ label, icon, chosen }) => {
-    const control = { icon, onPress: () => setPicking(label) };
+  const controls = fields.map(({ label, icon, selection }) => {
+    const control = { icon, onPress: () => setOpenPicker(label) };
     return compact ? (
-      <Chip key={label} {...control} label={chosen || label} aria-label={chosen ? `${label}: ${chosen}` : label} />
+      <Chip
+        key={label}
+        {...control}
+        label={selection || label}
+        aria-label={selection ? `${label}: ${selection}` : label}
+      />
     ) : (
-      <Row key={label} {...control} bare title={label} detail={chosen || "None chosen"} />
+      <Row key={label} {...control} bare title={label} detail={selection || "None selection"} />
     );
   });
 
   return (
     <>
       {compact ? <ChipWrap>{controls}</ChipWrap> : controls}
-      {picking === "Athletes" && (
+      {openPicker === "Athletes" && (
         <FilmablePicker
           {...picker}
           sessionId={sessionId}
@@ -80,14 +85,14 @@ export function TagFields({ value, onChange, compact }: TagFieldsProps): ReactEl
           onChange={(ids) => onChange({ ...value, athleteIds: ids })}
         />
       )}
-      {picking === "Skill" && (
+      {openPicker === "Skill" && (
         <SkillPicker
           {...picker}
           chosenIds={skillId ? [skillId] : []}
           onPick={(id) => onChange({ ...value, skillId: id === skillId ? null : id })}
         />
       )}
-      {picking === "Session" && (
+      {openPicker === "Session" && (
         <SessionPicker
           {...picker}
           chosenIds={[sessionId ?? NO_SESSION]}

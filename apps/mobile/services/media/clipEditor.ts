@@ -15,9 +15,10 @@ import {
   type OutputFormat,
   QTFF,
   StreamTarget,
+  type StreamTargetChunk,
   WEBM,
 } from "mediabunny";
-import type { Span } from "../../lib/clips";
+import type { TimeRange } from "../../lib/clips";
 import type { DeviceFile, DeviceFiles } from "./mediaServices";
 
 // mediabunny is large, so load this module with `import()` when it is needed.
@@ -75,20 +76,25 @@ export function measureClip(file: DeviceFile): Promise<ClipFacts & { filmedAt?: 
   });
 }
 
-/** Copies a span into a temporary file without re-encoding, so it starts at the keyframe before the span. */
-export function trimClip(files: DeviceFiles, file: DeviceFile, { startMs, endMs }: Span): Promise<string> {
+/** A phone's file reads and writes are synchronous, so a trim would otherwise block rendering until it ends. */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Copies a range into a temporary file without re-encoding, so it starts at the keyframe before the range. */
+export function trimClip(files: DeviceFiles, file: DeviceFile, { startMs, endMs }: TimeRange): Promise<string> {
   return withPicture(file, async (track) => {
     const keyframe = await new EncodedPacketSink(track).getKeyPacket(startMs / 1000, INDEX_ONLY);
     const start = keyframe?.timestamp ?? 0;
-    const format = formatLike(await track.input.getFormat());
+    const format = getOutputFormat(await track.input.getFormat());
     const draft = await files.draft(format);
-    const target = new StreamTarget(
-      new WritableStream({ write: ({ data, position }) => draft.write(data, position) }),
-      {
-        chunked: true,
-        chunkSize: WRITE_BYTES,
+    const stream = new WritableStream<StreamTargetChunk>({
+      async write({ data, position }) {
+        await draft.write(data, position);
+        await yieldToEventLoop();
       },
-    );
+    });
+    const target = new StreamTarget(stream, { chunked: true, chunkSize: WRITE_BYTES });
     try {
       const conversion = await Conversion.init({
         input: track.input,
@@ -109,7 +115,7 @@ export function trimClip(files: DeviceFiles, file: DeviceFile, { startMs, endMs 
   });
 }
 
-function formatLike(format: InputFormat): OutputFormat {
+function getOutputFormat(format: InputFormat): OutputFormat {
   if (format === QTFF) return new MovOutputFormat();
   return format === MP4 ? new Mp4OutputFormat() : new MkvOutputFormat();
 }

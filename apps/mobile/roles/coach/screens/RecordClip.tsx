@@ -1,90 +1,112 @@
 import type { Member } from "@rollaway/contracts";
+import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import Toast from "react-native-toast-message";
 import { PlayerScreen } from "../../../components/player/PlayerScreen";
 import { CameraStep } from "../../../components/record/CameraStep";
-import { TakePreview } from "../../../components/record/TakePreview";
+import { ClipPreview } from "../../../components/record/ClipPreview";
 import { TrimStep } from "../../../components/record/TrimStep";
-import { useDiscardQuestion } from "../../../components/record/useDiscardQuestion";
+import { DISCARD_CONFIRMATION, useDiscardConfirmation } from "../../../components/record/useDiscardConfirmation";
 import { useTagging } from "../../../components/record/useTagging";
-import { Button } from "../../../components/ui/Button";
+import { Button, IconButton } from "../../../components/ui/Button";
+import { useConfirm } from "../../../components/ui/Confirm";
 import { Banner } from "../../../components/ui/States";
 import { TagFields } from "../../../components/video/TagFields";
 import { useAction } from "../../../hooks/useAction";
 import { useBack } from "../../../hooks/useNav";
 import { useServices } from "../../../hooks/useServices";
 import { useAppDispatch } from "../../../hooks/useStore";
-import { labelsOf, needsTrimming, type Span, type Take, takeFacts } from "../../../lib/clips";
+import { buildClipLabels, describeClip, needsTrimming, type UnsavedClip } from "../../../lib/clips";
 import type { ScreenProps } from "../../../lib/routes";
 import { addClip } from "../../../store/video/clips";
-import { openTake, trimTake } from "../../../store/video/takes";
+import { openUnsavedClip } from "../../../store/video/unsavedClips";
 
-const NAMES_SHOWN = 6;
+const MAX_NAME_COUNT = 6;
 
 function DoNotFilmBanner({ athletes }: { athletes: Member[] }): ReactElement | null {
   if (athletes.length === 0) return null;
-  const names = athletes.slice(0, NAMES_SHOWN).map((athlete) => athlete.displayName);
-  const others = athletes.length > NAMES_SHOWN ? ` and ${athletes.length - NAMES_SHOWN} more` : "";
-  return <Banner icon="videocam-off" tone="danger" title="Do not film" detail={names.join(", ") + others} />;
+  const names = athletes.slice(0, MAX_NAME_COUNT).map((athlete) => athlete.displayName);
+  const suffix = athletes.length > MAX_NAME_COUNT ? ` and ${athletes.length - MAX_NAME_COUNT} more` : "";
+  return <Banner icon="videocam-off" tone="danger" title="Do not film" detail={names.join(", ") + suffix} />;
 }
 
 export function RecordClip({ route }: ScreenProps<"Record">): ReactElement {
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const { camera, files } = useServices();
   const { busy, run } = useAction();
-  const { tagging, setTagging, barred } = useTagging(route.params ?? {});
-  const [take, setTake] = useState<Take>();
+  const { tagging, setTagging, doNotFilmAthletes } = useTagging(route.params ?? {});
+  const [clip, setClip] = useState<UnsavedClip>();
   const [isSaved, setSaved] = useState(false);
   const hasAthletes = tagging.athleteIds.length > 0;
 
-  useDiscardQuestion(take !== undefined && !isSaved);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useDiscardConfirmation(clip !== undefined && !isSaved);
+  // Navigating from an effect lets the confirmation above be disabled first.
   const goBack = useEffectEvent(useBack());
   useEffect(() => {
     if (isSaved) goBack();
   }, [isSaved]);
-  // A take that was saved has moved by then, so this removes only what was trimmed away or given up.
-  useEffect(() => () => void (take && files.discard(take.uri)), [files, take]);
+  useEffect(() => {
+    // Saving moves the file, so this deletes only a clip that was discarded or replaced by its trimmed copy.
+    if (clip) return () => void files.discard(clip.uri);
+  }, [files, clip]);
 
-  async function save({ uri, durationMs, recordedAt }: Take): Promise<void> {
-    await dispatch(addClip(uri, { ...labelsOf(tagging), durationMs, recordedAt }));
+  async function saveClip({ uri, durationMs, recordedAt }: UnsavedClip): Promise<void> {
+    await dispatch(addClip(uri, { ...buildClipLabels(tagging), durationMs, recordedAt }));
     Toast.show({ type: "success", text1: "Clip saved" });
     setSaved(true);
   }
 
-  async function keepFilmed(uri: string, filmedMs: number): Promise<void> {
-    const filmed = await dispatch(openTake(uri, filmedMs));
-    if (!hasAthletes || !tagging.skillId || needsTrimming(filmed)) return setTake(filmed);
-    await save(filmed).catch((error: unknown) => {
-      setTake(filmed);
+  /** Saves a fully tagged recording at once. Any other, or one that fails to save, opens the next step. */
+  async function handleRecording(uri: string, durationMs: number): Promise<void> {
+    const recorded = await dispatch(openUnsavedClip(uri, durationMs));
+    if (!hasAthletes || !tagging.skillId || needsTrimming(recorded)) return setClip(recorded);
+    try {
+      await saveClip(recorded);
+    } catch (error) {
+      setClip(recorded);
       throw error;
-    });
+    }
   }
 
-  async function pick(): Promise<void> {
+  async function pickClip(): Promise<void> {
     const uri = await camera.pickFromLibrary();
-    if (uri) setTake(await dispatch(openTake(uri)));
+    if (uri) setClip(await dispatch(openUnsavedClip(uri)));
   }
 
-  if (!take) {
+  async function discardClip(): Promise<void> {
+    if (await confirm(DISCARD_CONFIRMATION)) setClip(undefined);
+  }
+
+  if (!clip) {
     return (
-      <CameraStep busy={busy} onPick={() => run(pick)} onFilmed={(uri, ms) => run(() => keepFilmed(uri, ms))}>
-        <DoNotFilmBanner athletes={barred} />
+      <CameraStep
+        busy={busy}
+        onPick={() => run(pickClip)}
+        onRecorded={(uri, durationMs) => run(() => handleRecording(uri, durationMs))}
+      >
+        <DoNotFilmBanner athletes={doNotFilmAthletes} />
         <TagFields compact value={tagging} onChange={setTagging} />
       </CameraStep>
     );
   }
-  if (needsTrimming(take)) {
-    const trim = (span: Span): unknown => run(async () => setTake(await dispatch(trimTake(take, span))));
-    return <TrimStep key={take.uri} take={take} busy={busy} onTrim={trim} />;
-  }
-  const label = hasAthletes ? "Save and upload" : "Choose who is in it";
+  const discardButton = <IconButton label="Discard clip" icon="trash-outline" disabled={busy} onPress={discardClip} />;
+  if (needsTrimming(clip)) return <TrimStep key={clip.uri} clip={clip} actions={discardButton} onTrimmed={setClip} />;
   return (
     <PlayerScreen
       title="Tag the clip"
-      subtitle={takeFacts(take)}
-      stage={<TakePreview uri={take.uri} />}
+      subtitle={describeClip(clip)}
+      actions={discardButton}
+      stage={<ClipPreview uri={clip.uri} />}
       footer={
-        <Button size="main" label={label} disabled={!hasAthletes} busy={busy} onPress={() => run(() => save(take))} />
+        <Button
+          size="main"
+          label={hasAthletes ? "Save and upload" : "Choose an athlete to save"}
+          disabled={!hasAthletes}
+          busy={busy}
+          onPress={() => run(() => saveClip(clip))}
+        />
       }
     >
       <TagFields value={tagging} onChange={setTagging} />

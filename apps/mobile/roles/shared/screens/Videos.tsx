@@ -26,22 +26,22 @@ function NoClips({ isFiltered }: { isFiltered: boolean }): ReactElement {
   return <EmptyState icon="videocam-outline" title="No clips yet" detail={detail} />;
 }
 
-function ClipBrowser({ hero, first = {} }: { hero?: HeroProps; first?: VideoFilter }): ReactElement {
+function ClipBrowser({ hero, initialFilter = {} }: { hero?: HeroProps; initialFilter?: VideoFilter }): ReactElement {
   const navigation = useNav();
   const { isStaff } = useMe();
-  const [filter, setFilter] = useState(first);
+  const [filter, setFilter] = useState(initialFilter);
   const session = useRow("sessions", filter.sessionId);
   const { clips, isLoading, error, retry, loadMore } = useClips(filter);
   const queuedIds = useAppSelector((state) => selectOwnUploads(state).map(({ id }) => id), shallowEqual);
   const isOffline = useAppSelector((state) => state.syncStatus.connection === "offline");
   const isFiltered = Boolean(filter.athleteId || filter.skillId);
-  const listed = clips.filter(({ id }) => !queuedIds.includes(id));
+  const listedClips = clips.filter(({ id }) => !queuedIds.includes(id));
   return (
     <ListScreen
       title="Videos"
       subtitle={session?.title}
       hero={hero}
-      items={listed}
+      items={listedClips}
       keyOf={(video) => video.id}
       renderItem={(video) => <ManagedClipRow video={video} />}
       empty={queuedIds.length === 0 && (isLoading ? <Skeleton /> : <NoClips isFiltered={isFiltered} />)}
@@ -59,7 +59,7 @@ function ClipBrowser({ hero, first = {} }: { hero?: HeroProps; first?: VideoFilt
       }
     >
       <UploadQueue />
-      {(isFiltered || listed.length > 0) && <ClipFilters value={filter} onChange={setFilter} />}
+      {(isFiltered || listedClips.length > 0) && <ClipFilters value={filter} onChange={setFilter} />}
     </ListScreen>
   );
 }
@@ -69,5 +69,5 @@ export function Videos(): ReactElement {
 }
 
 export function VideoLibrary({ route }: ScreenProps<"VideoLibrary">): ReactElement {
-  return <ClipBrowser first={route.params} />;
+  return <ClipBrowser initialFilter={route.params} />;
 }

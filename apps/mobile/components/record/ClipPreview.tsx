@@ -3,11 +3,11 @@ import { type ReactElement, useEffect } from "react";
 
 const FILL = { position: "absolute", width: "100%", height: "100%" } as const;
 
-/** Plays a clip that isn't saved yet, and jumps to `atMs` whenever that changes. */
-export function TakePreview({ uri, atMs = 0 }: { uri: string; atMs?: number }): ReactElement {
+/** Plays an unsaved clip with the platform's controls, and seeks whenever `positionMs` changes. */
+export function ClipPreview({ uri, positionMs = 0 }: { uri: string; positionMs?: number }): ReactElement {
   const player = useVideoPlayer(uri);
   useEffect(() => {
-    player.currentTime = atMs / 1000;
-  }, [player, atMs]);
+    player.currentTime = positionMs / 1000;
+  }, [player, positionMs]);
   return <VideoView player={player} style={FILL} playsInline allowsVideoFrameAnalysis={false} />;
 }
