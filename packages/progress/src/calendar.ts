@@ -1,10 +1,12 @@
-import { TZDate, tz } from "@date-fns/tz";
+import { TZDate } from "@date-fns/tz";
+import { utc } from "@date-fns/utc";
 import {
   addDays,
   differenceInCalendarDays,
   endOfMonth,
   endOfQuarter,
   format,
+  formatISO,
   startOfQuarter,
   startOfWeek,
 } from "date-fns";
@@ -24,14 +26,14 @@ export interface Term extends DayRange {
 
 export const ROLLING_DAYS = 90;
 
-// Plain dates are worked on in UTC, so the device's own zone never moves them.
-const IN_UTC = { in: tz("UTC") };
+// Date-only arithmetic runs in UTC so that the device time zone cannot shift it. `utc` makes no Intl calls.
+const IN_UTC = { in: utc };
 
 function toDay(date: Date): Day {
-  return format(date, "yyyy-MM-dd");
+  return formatISO(date, { representation: "date" });
 }
 
-export function inZone(instant: Date | string | number, timezone: string): Date {
+function inZone(instant: Date | string | number, timezone: string): Date {
   return new TZDate(new Date(instant).getTime(), timezone);
 }
 
