@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button";
 import { Dialog } from "./Dialog";
@@ -57,6 +57,8 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElem
   const { width } = useWindowDimensions();
   useEffect(() => {
     isMounted.current = true;
+    // An open keyboard would cover the sheet.
+    Keyboard.dismiss();
     modal.current?.present();
     return () => {
       isMounted.current = false;
