@@ -3,7 +3,7 @@ import type { ExpoConfig } from "expo/config";
 const MICROPHONE = "Rollaway records the sound of your clips, and your spoken feedback on them.";
 const CAMERA = "Rollaway uses the camera to film athletes' tricks for coaching feedback.";
 
-const { API_URL, SENTRY_DSN, EXPO_PROJECT_ID } = process.env;
+const { API_URL, SENTRY_DSN, EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
 
 const config: ExpoConfig = {
   name: "Rollaway",
@@ -12,9 +12,15 @@ const config: ExpoConfig = {
   version: "0.1.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.rollaway", supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: "app.rollaway",
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: "app.rollaway",
+    googleServicesFile: GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/glyph.png",
       monochromeImage: "./assets/glyph.png",
@@ -24,6 +30,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
