@@ -12,7 +12,7 @@ const selectThreads = createSelector(
   (threads) =>
     threads
       .filter((thread): thread is StartedThread => thread.lastMessage !== null)
-      .sort((a, b) => (a.lastMessage.sentAt < b.lastMessage.sentAt ? 1 : -1)),
+      .sort((a, b) => Date.parse(b.lastMessage.sentAt) - Date.parse(a.lastMessage.sentAt)),
 );
 
 /** The threads that have a message, latest first. */

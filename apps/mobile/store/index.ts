@@ -8,7 +8,7 @@ import {
 } from "@reduxjs/toolkit";
 import type { Services } from "../services";
 import { accountSlice } from "./accountSlice";
-import { chatReducers, chatTasks } from "./chat";
+import { chatReducers, createChatTasks } from "./chat";
 import { chosenChildSlice } from "./chosenChildSlice";
 import { feedbackReducers, feedbackTasks } from "./feedback";
 import type { QueueItem } from "./queueItem";
@@ -70,6 +70,8 @@ export function createAppStore(services: Services): AppStore {
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: tools }, immutableCheck: false, serializableCheck: false }),
   });
-  tools.tasks = [videoTasks, feedbackTasks, chatTasks, settingsTasks].flatMap((create) => create(store, services));
+  tools.tasks = [videoTasks, feedbackTasks, createChatTasks, settingsTasks].flatMap((create) =>
+    create(store, services),
+  );
   return store;
 }

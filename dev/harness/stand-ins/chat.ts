@@ -1,13 +1,19 @@
 import { EventEmitter, once } from "node:events";
 import type { ClientFrame, ServerFrame } from "@rollaway/contracts";
 import type { CoreServices } from "../../../apps/mobile/services";
-import { type ChatService, type ChatServices, NO_PUSH } from "../../../apps/mobile/services/chat/chatServices";
+import {
+  ALWAYS_FOREGROUND,
+  type ChatService,
+  type ChatServices,
+  NO_PUSH,
+} from "../../../apps/mobile/services/chat/chatServices";
 
-/** Chat with no server: a test plays the server's side. Until it is opened, nothing connects. */
+/** An in-process chat whose server side is driven by the test. `connect` stays pending until `setOpen(true)`. */
 interface ChatStandIn extends ChatService {
   sent: ClientFrame[];
   setOpen(isOpen: boolean): void;
-  receive(frame: ServerFrame): void;
+  isConnected(): boolean;
+  emitFrame(frame: ServerFrame): void;
 }
 
 function createChatStandIn(): ChatStandIn {
@@ -20,16 +26,20 @@ function createChatStandIn(): ChatStandIn {
       isOpen = value;
       events.emit(value ? "open" : "close");
     },
-    receive: (frame) => events.emit("frame", frame),
+    isConnected: () => events.listenerCount("frame") > 0,
+    emitFrame: (frame) => events.emit("frame", frame),
     async connect({ signal, onFrame }) {
       if (!isOpen) await once(events, "open", { signal });
       events.on("frame", onFrame);
-      const hangUp = (): void => void events.off("frame", onFrame);
-      return { send: (frame) => sent.push(frame), closed: once(events, "close", { signal }).then(hangUp, hangUp) };
+      const unsubscribe = (): void => void events.off("frame", onFrame);
+      return {
+        send: (frame) => sent.push(frame),
+        closed: once(events, "close", { signal }).then(unsubscribe, unsubscribe),
+      };
     },
   };
 }
 
 export function createChatStandIns(_core: CoreServices): ChatServices {
-  return { chat: createChatStandIn(), push: NO_PUSH };
+  return { chat: createChatStandIn(), push: NO_PUSH, lifecycle: ALWAYS_FOREGROUND };
 }

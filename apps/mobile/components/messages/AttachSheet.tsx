@@ -16,7 +16,7 @@ interface AttachSheetProps {
 export function AttachSheet({ athleteId, onPick, onClose }: AttachSheetProps): ReactElement {
   const { clips, isLoading, error, retry, loadMore } = useClips({ athleteId });
   const athlete = useNames().member(athleteId);
-  const pick = (videoId: string): void => {
+  const pickClip = (videoId: string): void => {
     onClose();
     onPick(videoId);
   };
@@ -27,7 +27,7 @@ export function AttachSheet({ athleteId, onPick, onClose }: AttachSheetProps): R
         keyExtractor={(clip) => clip.id}
         renderItem={({ item }) => (
           <View className="pb-3">
-            <ClipRow bare video={item} onPress={() => pick(item.id)} />
+            <ClipRow bare video={item} onPress={() => pickClip(item.id)} />
           </View>
         )}
         onEndReached={loadMore}

@@ -8,7 +8,7 @@ import { ClipThumbnail } from "../video/ClipThumbnail";
 import { useClipWords } from "../video/useClipWords";
 import { useOpenClip } from "../video/useOpenClip";
 
-function KnownClip({ video, action }: { video: Video; action?: ReactNode }): ReactElement {
+function LoadedClip({ video, action }: { video: Video; action?: ReactNode }): ReactElement {
   const openClip = useOpenClip();
   const { title, when } = useClipWords(video);
   return (
@@ -23,20 +23,20 @@ function KnownClip({ video, action }: { video: Video; action?: ReactNode }): Rea
   );
 }
 
+function describeLoadState(error: unknown, retry: () => void): { title: string; detail?: string; onPress?(): void } {
+  if (isDenial(error)) return { title: "Clip no longer available" };
+  if (error) return { title: "Clip", detail: "Can't load it. Tap to try again.", onPress: retry };
+  return { title: "Clip", detail: "Loading…" };
+}
+
 export function AttachedClip({ videoId, action }: { videoId: string; action?: ReactNode }): ReactElement {
   const { data, error, retry } = useClip(videoId);
-  const unknown = isDenial(error)
-    ? { title: "Clip no longer available" }
-    : {
-        title: "Clip",
-        ...(error ? { detail: "Can't load it. Tap to try again.", onPress: retry } : { detail: "Loading…" }),
-      };
   return (
     <View className="rounded-tile bg-field p-1.5">
       {data ? (
-        <KnownClip video={data} action={action} />
+        <LoadedClip video={data} action={action} />
       ) : (
-        <Row bare icon="film-outline" tone="muted" action={action} {...unknown} />
+        <Row bare icon="film-outline" tone="muted" action={action} {...describeLoadState(error, retry)} />
       )}
     </View>
   );

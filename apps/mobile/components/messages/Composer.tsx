@@ -1,58 +1,55 @@
 import { MAX_MESSAGE_LENGTH, messageBodySchema, type Participants } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
-import { Platform, type TextInputKeyPressEvent, View } from "react-native";
-import { useIsWide } from "../../hooks/useIsWide";
+import { Keyboard, View } from "react-native";
 import { useAppDispatch } from "../../hooks/useStore";
 import { counted } from "../../lib/text";
 import { sendMessage } from "../../store/chat/messages";
-import { threadName } from "../../store/chat/threads";
+import { getThreadKey } from "../../store/chat/threads";
 import { IconButton } from "../ui/Button";
-import { Input } from "../ui/Input";
 import { Text } from "../ui/Text";
 import { AttachedClip } from "./AttachedClip";
 import { AttachSheet } from "./AttachSheet";
-import { useDraft } from "./useDraft";
+import { MessageInput } from "./MessageInput";
+import { EMPTY_DRAFT, useMessageDraft } from "./useMessageDraft";
 
-const COUNT_FROM = 200;
-// A browser's text area starts two lines high. On a phone this would be its greatest height instead.
-const FIRST_HEIGHT = Platform.OS === "web" ? { rows: 1 } : {};
+/** The counter shows once this many characters or fewer remain. */
+const COUNTER_THRESHOLD = 200;
 
-function Allowance({ text, problem }: { text: string; problem?: string }): ReactElement | null {
-  const left = MAX_MESSAGE_LENGTH - [...text.trim()].length;
-  if (!problem && left > COUNT_FROM) return null;
+function ValidationHint({ text }: { text: string }): ReactElement | null {
+  const length = [...text.trim()].length;
+  if (length === 0) return null;
+  const remaining = MAX_MESSAGE_LENGTH - length;
+  const error = messageBodySchema.safeParse(text).error?.issues[0]?.message;
+  if (error) {
+    return (
+      <Text role="alert" variant="caption" tone="danger" className="text-center">
+        {remaining < 0 ? `${error} Remove ${counted(-remaining, "character")}.` : error}
+      </Text>
+    );
+  }
+  if (remaining > COUNTER_THRESHOLD) return null;
   return (
-    <Text
-      role={problem ? "alert" : undefined}
-      variant="caption"
-      tone={problem ? "danger" : "muted"}
-      className="text-center"
-    >
-      {problem ?? `${counted(left, "character")} left`}
-      {left < 0 && ` Remove ${counted(-left, "character")}.`}
+    <Text variant="caption" tone="muted" className="text-center">
+      {counted(remaining, "character")} left
     </Text>
   );
 }
 
-export function Composer({ people }: { people: Participants }): ReactElement {
+export function Composer({ participants }: { participants: Participants }): ReactElement {
   const dispatch = useAppDispatch();
-  const entersToSend = useIsWide() && Platform.OS === "web";
-  const [text, setText] = useDraft(threadName(people));
-  const [videoId, setVideoId] = useState<string>();
+  const [{ text, videoId }, setDraft] = useMessageDraft(getThreadKey(participants));
   const [isAttaching, setAttaching] = useState(false);
   const body = messageBodySchema.safeParse(text);
 
-  function send(): void {
+  function sendDraft(): void {
     if (!body.success) return;
-    dispatch(sendMessage(people, { body: body.data, videoId }));
-    setText("");
-    setVideoId(undefined);
+    dispatch(sendMessage(participants, { body: body.data, videoId }));
+    setDraft(EMPTY_DRAFT);
   }
 
-  function sendOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-    if (key !== "Enter" || shiftKey || isComposing) return;
-    event.preventDefault();
-    send();
+  function openAttachSheet(): void {
+    Keyboard.dismiss();
+    setAttaching(true);
   }
 
   return (
@@ -61,22 +58,21 @@ export function Composer({ people }: { people: Participants }): ReactElement {
         <AttachedClip
           videoId={videoId}
           action={
-            <IconButton label="Remove the clip" icon="close" variant="ghost" onPress={() => setVideoId(undefined)} />
+            <IconButton label="Remove the clip" icon="close" variant="ghost" onPress={() => setDraft({ text })} />
           }
         />
       )}
-      <Allowance text={text} problem={text.trim() ? body.error?.issues[0]?.message : undefined} />
+      <ValidationHint text={text} />
       <View className="flex-row items-end gap-2">
-        <IconButton label="Attach a clip" icon="film-outline" className="mb-1" onPress={() => setAttaching(true)} />
-        <Input
-          multiline
-          {...FIRST_HEIGHT}
+        <IconButton label="Attach a clip" icon="film-outline" className="mb-1" onPress={openAttachSheet} />
+        <MessageInput
           aria-label="Message"
           placeholder={videoId ? "Add a few words" : "Message"}
           value={text}
-          onChangeText={setText}
-          onKeyPress={entersToSend ? sendOnEnter : undefined}
-          className="web:field-sizing-content max-h-36 min-w-0 flex-1 bg-card px-4 py-4"
+          onChangeText={(value) => setDraft({ text: value, videoId })}
+          onSend={sendDraft}
+          maxFontSizeMultiplier={2}
+          className="max-h-32 min-w-0 flex-1 bg-card px-4 py-4"
         />
         <IconButton
           label="Send"
@@ -84,11 +80,15 @@ export function Composer({ people }: { people: Participants }): ReactElement {
           variant="solid"
           className="mb-1"
           disabled={!body.success}
-          onPress={send}
+          onPress={sendDraft}
         />
       </View>
       {isAttaching && (
-        <AttachSheet athleteId={people.athleteId} onPick={setVideoId} onClose={() => setAttaching(false)} />
+        <AttachSheet
+          athleteId={participants.athleteId}
+          onPick={(pickedId) => setDraft({ text, videoId: pickedId })}
+          onClose={() => setAttaching(false)}
+        />
       )}
     </View>
   );

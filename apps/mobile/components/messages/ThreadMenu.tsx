@@ -5,7 +5,7 @@ import { useNames } from "../../hooks/useNames";
 import { useNav } from "../../hooks/useNav";
 import { useAppDispatch } from "../../hooks/useStore";
 import type { Routes } from "../../lib/routes";
-import { setBlocked } from "../../store/chat/messages";
+import { setThreadBlocked } from "../../store/chat/messages";
 import { useConfirm } from "../ui/Confirm";
 import { Menu } from "../ui/Menu";
 
@@ -18,9 +18,10 @@ export function ThreadMenu({ athleteId, withId, thread, onReport }: ThreadMenuPr
   const me = useMe();
   const names = useNames();
 
-  async function block(id: string): Promise<void> {
+  async function confirmBlock(threadId: string): Promise<void> {
     const detail = `Neither you nor ${names.member(withId)} can write here until you unblock it. They will see that it is blocked.`;
-    if (await confirm({ title: "Block this conversation?", detail, action: "Block" })) dispatch(setBlocked(id, true));
+    if (await confirm({ title: "Block this conversation?", detail, action: "Block" }))
+      dispatch(setThreadBlocked(threadId, true));
   }
 
   return (
@@ -38,7 +39,7 @@ export function ThreadMenu({ athleteId, withId, thread, onReport }: ThreadMenuPr
             title: "Block this conversation",
             icon: "ban",
             tone: "danger",
-            onPress: () => block(thread.id),
+            onPress: () => confirmBlock(thread.id),
           },
       ]}
     />

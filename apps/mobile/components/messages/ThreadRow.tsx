@@ -12,15 +12,15 @@ import { Icon } from "../ui/Icon";
 import { Badge } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
-import { messageText } from "./Bubble";
-import { DeliveryMark } from "./DeliveryMark";
+import { DeliveryStatus } from "./DeliveryStatus";
+import { getMessageText } from "./MessageBubble";
 
 export function ThreadRow({ thread }: { thread: StartedThread }): ReactElement {
   const navigation = useNav();
   const me = useMe();
   const names = useNames();
   const { athleteId, lastMessage, unread } = thread;
-  const when = useWhen(lastMessage.sentAt);
+  const sentLabel = useWhen(lastMessage.sentAt);
   const withId = otherParticipant(thread, me.id);
   return (
     <Row
@@ -30,7 +30,7 @@ export function ThreadRow({ thread }: { thread: StartedThread }): ReactElement {
       trailing={
         <View className="items-end gap-2 self-start pt-1">
           <Text variant="small" tone={unread > 0 ? "accent" : "muted"}>
-            {when}
+            {sentLabel}
           </Text>
           {unread > 0 && (
             <View role="img" aria-label={`${unread} unread`}>
@@ -42,7 +42,7 @@ export function ThreadRow({ thread }: { thread: StartedThread }): ReactElement {
       onPress={() => navigation.navigate("Thread", { athleteId, withId })}
     >
       <View className="flex-row items-center gap-1">
-        {lastMessage.senderId === me.id && <DeliveryMark message={lastMessage} tone="muted" />}
+        {lastMessage.senderId === me.id && <DeliveryStatus message={lastMessage} tone="muted" />}
         {lastMessage.videoId && <Icon name="film-outline" tone="muted" size={16} />}
         <Text
           variant={unread > 0 ? "strong" : "body"}
@@ -50,7 +50,7 @@ export function ThreadRow({ thread }: { thread: StartedThread }): ReactElement {
           numberOfLines={1}
           className="flex-1"
         >
-          {messageText(lastMessage)}
+          {getMessageText(lastMessage)}
         </Text>
       </View>
     </Row>

@@ -4,7 +4,7 @@ import { useThreads } from "../../hooks/useThreads";
 import { Section } from "../ui/Card";
 import { ThreadRow } from "./ThreadRow";
 
-const SHOWN = 2;
+const MAX_THREADS = 2;
 
 export function UnreadMessages(): ReactElement | null {
   const navigation = useNav();
@@ -15,8 +15,8 @@ export function UnreadMessages(): ReactElement | null {
     onPress: () => navigation.navigate("Tabs", { screen: "Messages" }),
   };
   return (
-    <Section title="Unread messages" action={unread.length > SHOWN ? seeAll : undefined}>
-      {unread.slice(0, SHOWN).map((thread) => (
+    <Section title="Unread messages" action={unread.length > MAX_THREADS ? seeAll : undefined}>
+      {unread.slice(0, MAX_THREADS).map((thread) => (
         <ThreadRow key={thread.id} thread={thread} />
       ))}
     </Section>

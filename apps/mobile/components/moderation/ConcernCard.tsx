@@ -15,41 +15,53 @@ import { Pill, type PillLook } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
 
-const OUTCOME_LOOKS: Record<ConcernOutcome, PillLook> = {
+const OUTCOME_PILLS: Record<ConcernOutcome, PillLook> = {
   removed: { label: "Removed", tone: "danger" },
   kept: { label: "Kept", tone: "muted" },
 };
 
-const REMOVALS = {
+const REMOVAL_WARNINGS = {
   message: "Its text is erased for both people. This can't be undone.",
   clip: "It is deleted for everyone, with its feedback. This can't be undone.",
 };
 
-function Verdict({ concern: { id, subject } }: { concern: Concern }): ReactElement {
+function OutcomeButtons({ concern: { id, subject } }: { concern: Concern }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { busy, run } = useAction();
 
-  async function settle(outcome: ConcernOutcome): Promise<void> {
-    const question =
+  async function confirmOutcome(outcome: ConcernOutcome): Promise<void> {
+    const confirmation =
       outcome === "removed"
-        ? { action: "Remove", detail: REMOVALS[subject] }
+        ? { action: "Remove", detail: REMOVAL_WARNINGS[subject] }
         : { action: "Keep", detail: "It stays where it is, and the report is closed.", harmless: true };
-    if (await confirm({ title: `${question.action} this ${subject}?`, ...question }))
+    if (await confirm({ title: `${confirmation.action} this ${subject}?`, ...confirmation }))
       await run(() => dispatch(writeNow("settleConcern", { params: { id }, body: { outcome } })));
   }
 
   return (
     <View className="flex-row gap-2">
-      <Button variant="soft" label="Keep it" className="flex-1" disabled={busy} onPress={() => settle("kept")} />
-      <Button variant="danger" label="Remove it" className="flex-1" disabled={busy} onPress={() => settle("removed")} />
+      <Button
+        variant="soft"
+        label="Keep it"
+        className="flex-1"
+        disabled={busy}
+        onPress={() => confirmOutcome("kept")}
+      />
+      <Button
+        variant="danger"
+        label="Remove it"
+        className="flex-1"
+        disabled={busy}
+        onPress={() => confirmOutcome("removed")}
+      />
     </View>
   );
 }
 
 export function ConcernCard({ concern }: { concern: Concern }): ReactElement {
   const names = useNames();
-  const when = useWhen(concern.createdAt);
+  const createdLabel = useWhen(concern.createdAt);
   const { subject, outcome, body, videoId, note } = concern;
   const title = `${subject === "clip" ? "Clip" : "Message"} from ${names.member(concern.authorId)}`;
   return (
@@ -59,8 +71,8 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactElement {
         icon="flag"
         tone={outcome ? "muted" : "warning"}
         title={title}
-        detail={dotted(`Reported by ${names.member(concern.reporterId)}`, when)}
-        trailing={outcome && <Pill {...OUTCOME_LOOKS[outcome]} />}
+        detail={dotted(`Reported by ${names.member(concern.reporterId)}`, createdLabel)}
+        trailing={outcome && <Pill {...OUTCOME_PILLS[outcome]} />}
       />
       {subject === "message" && !outcome && (
         <Text selectable variant="lead" tone={body ? "ink" : "muted"} className="rounded-tile bg-field p-4">
@@ -74,7 +86,7 @@ export function ConcernCard({ concern }: { concern: Concern }): ReactElement {
         </Text>
         {note ? <Text selectable>{note}</Text> : null}
       </View>
-      {!outcome && <Verdict concern={concern} />}
+      {!outcome && <OutcomeButtons concern={concern} />}
     </Card>
   );
 }

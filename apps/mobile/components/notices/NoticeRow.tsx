@@ -7,14 +7,14 @@ import { useTables } from "../../hooks/useRows";
 import { useAppDispatch } from "../../hooks/useStore";
 import { useWhen } from "../../hooks/useWhen";
 import { dotted } from "../../lib/text";
-import { readNotices } from "../../store/chat/notices";
+import { markNoticesRead } from "../../store/chat/notices";
 import { findRow, type Tables } from "../../store/tables";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
-import { NOTICE_LOOKS } from "./noticeLooks";
+import { NOTICE_ICONS } from "./noticeIcons";
 import { useOpenNotice } from "./useOpenNotice";
 
-function wordsFor({ kind, athleteId, subjectId }: Notice, tables: Tables): { title: string; detail: string } {
+function describeNotice({ kind, athleteId, subjectId }: Notice, tables: Tables): { title: string; detail: string } {
   const names = namesIn(tables);
   const athlete = names.member(athleteId);
   if (kind === "message") return { title: `Message from ${names.member(subjectId)}`, detail: `About ${athlete}` };
@@ -33,21 +33,21 @@ function wordsFor({ kind, athleteId, subjectId }: Notice, tables: Tables): { tit
 export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const dispatch = useAppDispatch();
   const open = useOpenNotice();
-  const when = useWhen(notice.createdAt);
+  const createdLabel = useWhen(notice.createdAt);
   return (
     <Row
-      {...NOTICE_LOOKS[notice.kind]}
-      {...wordsFor(notice, useTables())}
+      {...NOTICE_ICONS[notice.kind]}
+      {...describeNotice(notice, useTables())}
       trailing={
         <View className="items-end gap-2">
           <Text variant="small" tone={notice.readAt ? "muted" : "accent"}>
-            {when}
+            {createdLabel}
           </Text>
           {!notice.readAt && <View role="img" aria-label="New" className="size-2.5 rounded-full bg-danger" />}
         </View>
       }
       onPress={() => {
-        dispatch(readNotices([notice]));
+        dispatch(markNoticesRead([notice]));
         void open(notice);
       }}
     />

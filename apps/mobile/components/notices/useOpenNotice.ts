@@ -7,27 +7,33 @@ import { syncNow } from "../../store/calls";
 import { selectTables } from "../../store/selectors";
 import { findRow } from "../../store/tables";
 
-/** A push can arrive before the feedback that it tells of has been pulled. */
-function clipOf(feedbackId: string): Thunk<Promise<string | undefined>> {
+/** Syncs first if needed, because a push can arrive before its feedback is pulled. Undefined if it was withdrawn. */
+function findFeedbackVideoId(feedbackId: string): Thunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
-    const held = (): string | undefined => findRow(selectTables(getState()), "feedback", feedbackId)?.videoId;
-    if (!held()) await dispatch(syncNow());
-    return held();
+    if (!findRow(selectTables(getState()), "feedback", feedbackId)) await dispatch(syncNow());
+    return findRow(selectTables(getState()), "feedback", feedbackId)?.videoId;
   };
 }
 
-/** Opens what a notice is about, for the inbox and for a tapped push alike. */
+/** Opens a notice's subject, for the inbox and for a tapped push. */
 export function useOpenNotice(): (notice: Pick<Notice, "kind" | "athleteId" | "subjectId">) => Promise<void> {
   const dispatch = useAppDispatch();
   const { navigate } = useNav();
   return useCallback(
     async ({ kind, athleteId, subjectId }) => {
-      if (kind === "message") return navigate("Thread", { athleteId, withId: subjectId });
-      if (kind === "mastery") return navigate("SkillProgress", { athleteId, skillId: subjectId });
-      if (kind !== "feedback") return navigate("Session", { sessionId: subjectId });
-      const videoId = await dispatch(clipOf(subjectId));
-      if (videoId) navigate("Watch", { videoId, feedbackId: subjectId });
-      else navigate("Inbox");
+      switch (kind) {
+        case "message":
+          return navigate("Thread", { athleteId, withId: subjectId });
+        case "mastery":
+          return navigate("SkillProgress", { athleteId, skillId: subjectId });
+        case "result":
+        case "cancellation":
+          return navigate("Session", { sessionId: subjectId });
+        case "feedback": {
+          const videoId = await dispatch(findFeedbackVideoId(subjectId));
+          return videoId ? navigate("Watch", { videoId, feedbackId: subjectId }) : navigate("Inbox");
+        }
+      }
     },
     [dispatch, navigate],
   );

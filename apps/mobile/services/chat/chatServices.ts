@@ -14,33 +14,45 @@ export interface ChatRequest {
 }
 
 export interface ChatService {
-  /** Resolves once signed in. Rejects with `ApiError` when the server said no, and `Unreachable` when it said nothing. */
+  /** Resolves once authenticated. Rejects with `ApiError` on a refusal, and with `Unreachable` on a network failure. */
   connect(request: ChatRequest): Promise<ChatConnection>;
 }
 
 /** Push is unavailable in a browser, and in a build with no push project. */
-export type PushPermission = "unavailable" | "unasked" | "granted" | "denied";
+export type PushPermission = "unavailable" | "undetermined" | "granted" | "denied";
 
 export interface PushService {
-  permission(): Promise<PushPermission>;
-  /** Shows the system's question, or once it will no longer be asked, the app's page in the system's settings. */
-  ask(): Promise<void>;
-  token(): Promise<string>;
-  /** Tells of each tapped push once, starting with the one that opened the app. Returns a function that stops it. */
+  getPermission(): Promise<PushPermission>;
+  /** Shows the system's permission dialog, or opens the app's system settings once the permission is denied. */
+  requestPermission(): Promise<void>;
+  getToken(): Promise<string>;
+  /** Names the membership on screen. Its message pushes show no alert while the app is in the foreground. */
+  setActiveMember(memberId: string | undefined): void;
+  /** Calls `listener` once per tapped push, starting with the one that launched the app. Returns an unsubscribe function. */
   watchTaps(listener: (notice: PushedNotice) => void): () => void;
-  /** Stops pushes at the device, which covers a sign-out that the server never heard of. */
-  forget(): Promise<void>;
+  /** Invalidates the device's token, which stops pushes after a sign-out that never reached the server. */
+  unregisterDevice(): Promise<void>;
 }
 
 export const NO_PUSH: PushService = {
-  permission: async () => "unavailable",
-  ask: async () => {},
-  token: () => Promise.reject(new Error("This device has no push token")),
+  getPermission: async () => "unavailable",
+  requestPermission: async () => {},
+  getToken: () => Promise.reject(new Error("getToken() was called on a device without push support")),
+  setActiveMember: () => {},
   watchTaps: () => () => {},
-  forget: async () => {},
+  unregisterDevice: async () => {},
 };
+
+export interface AppLifecycle {
+  /** Calls `listener` with the current state and on each change. Returns an unsubscribe function. */
+  watchBackground(listener: (isBackground: boolean) => void): () => void;
+}
+
+/** For platforms that keep running when hidden. */
+export const ALWAYS_FOREGROUND: AppLifecycle = { watchBackground: () => () => {} };
 
 export interface ChatServices {
   chat: ChatService;
   push: PushService;
+  lifecycle: AppLifecycle;
 }

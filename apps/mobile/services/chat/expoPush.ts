@@ -1,10 +1,10 @@
-import { PUSH_CHANNEL, pushedNoticeSchema } from "@rollaway/contracts";
+import { PUSH_CHANNEL, type PushedNotice, pushedNoticeSchema } from "@rollaway/contracts";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import type { PushService } from "./chatServices";
+import type { PushPermission, PushService } from "./chatServices";
 
-// Android shows neither its question nor an alert until the app has a channel.
+// Android shows neither the permission dialog nor an alert until the app has a notification channel.
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, {
@@ -13,44 +13,58 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+async function getPermission(): Promise<PushPermission> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === "granted") return "granted";
+  // Android reports `granted: true` with a denied `status` when notifications are disabled in the system settings.
+  return canAskAgain && !granted ? "undetermined" : "denied";
+}
+
+function parseNotice(notification: Notifications.Notification): PushedNotice | undefined {
+  return pushedNoticeSchema.safeParse(notification.request.content.data).data;
+}
+
 export function createExpoPush(projectId: string): PushService {
+  let activeMemberId: string | undefined;
+
   Notifications.setNotificationHandler({
-    // In the open app a message shows by itself, and a banner would cover the conversation.
-    async handleNotification({ request }) {
-      const shows = request.content.data?.kind !== "message";
-      return { shouldShowBanner: shows, shouldShowList: shows, shouldPlaySound: shows, shouldSetBadge: false };
+    // The socket delivers the active member's messages, and a banner would cover the conversation.
+    async handleNotification(notification) {
+      const notice = parseNotice(notification);
+      const isShown = notice?.kind !== "message" || notice.memberId !== activeMemberId;
+      return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
     },
   });
+
   return {
-    async permission() {
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return "granted";
-      return canAskAgain ? "unasked" : "denied";
-    },
-    async ask() {
+    getPermission,
+    async requestPermission() {
       await ensureChannel();
-      // Before version 13 Android has no question, only the setting.
-      const hasQuestion = Platform.OS !== "android" || Platform.Version >= 33;
-      if (hasQuestion && (await Notifications.getPermissionsAsync()).canAskAgain)
-        await Notifications.requestPermissionsAsync();
-      else await openSettings();
+      if ((await getPermission()) === "denied") await openSettings();
+      else await Notifications.requestPermissionsAsync();
     },
-    async token() {
+    async getToken() {
       await ensureChannel();
       return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
     },
+    setActiveMember(memberId) {
+      activeMemberId = memberId;
+    },
     watchTaps(listener) {
-      const pass = (response: Notifications.NotificationResponse | null): void => {
-        const { data: notice } = pushedNoticeSchema.safeParse(response?.notification.request.content.data);
+      function handleResponse({ notification }: Notifications.NotificationResponse): void {
+        // Otherwise the next subscriber would receive this response again.
         Notifications.clearLastNotificationResponse();
+        const notice = parseNotice(notification);
         if (notice) listener(notice);
-      };
-      const subscription = Notifications.addNotificationResponseReceivedListener(pass);
-      pass(Notifications.getLastNotificationResponse());
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },
-    async forget() {
-      // Left on, the library would register the device again at the next start.
+    async unregisterDevice() {
+      // With automatic registration enabled, the library would request a new token at the next launch.
       await Notifications.setAutoServerRegistrationEnabledAsync(false);
       await Notifications.dismissAllNotificationsAsync();
       await Notifications.unregisterForNotificationsAsync();

@@ -3,43 +3,52 @@ import type { Message } from "@rollaway/contracts";
 import type { PushPermission } from "../../services/chat/chatServices";
 import { accountClosed } from "../accountSlice";
 import { cachePulled } from "../replicaReducer";
-import { lastPositionIn } from "./threads";
+import type { Tables } from "../tables";
+import { getLastPosition } from "./threads";
 
-interface Arrival {
+interface ReceivedMessage {
   memberId: string;
   message: Message;
 }
 
 interface ChatState {
-  /** Messages that the socket brought ahead of the pull that will store them. */
-  arrivals: Arrival[];
+  /** Messages that the socket delivered and that no pull has cached yet. */
+  received: ReceivedMessage[];
   pushPermission: PushPermission;
+  isBackground: boolean;
 }
 
-const initialState: ChatState = { arrivals: [], pushPermission: "unavailable" };
+const initialState: ChatState = { received: [], pushPermission: "unavailable", isBackground: false };
+
+/** False when the thread isn't in `tables`, because the member may have lost access to it. */
+function isNewerThanCache({ threadId, position }: Message, tables: Tables): boolean {
+  const lastPosition = getLastPosition(tables, threadId);
+  return lastPosition !== undefined && position > lastPosition;
+}
 
 export const chatSlice = createSlice({
   name: "chat",
   initialState,
   reducers: {
-    messageArrived(state, { payload }: PayloadAction<Arrival>) {
-      state.arrivals.push(payload);
+    messageReceived(state, { payload }: PayloadAction<ReceivedMessage>) {
+      state.received.push(payload);
     },
-    pushPermissionRead(state, { payload }: PayloadAction<PushPermission>) {
+    pushPermissionChanged(state, { payload }: PayloadAction<PushPermission>) {
       state.pushPermission = payload;
+    },
+    backgroundChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isBackground = payload;
     },
   },
   extraReducers: (builder) =>
     builder
       .addCase(cachePulled, (state, { payload }) => {
-        const isAhead = ({ threadId, position }: Message): boolean =>
-          position > (lastPositionIn(payload.cache.tables, threadId) ?? position);
-        if (state.arrivals.length > 0)
-          state.arrivals = state.arrivals.filter(
-            ({ memberId, message }) => memberId !== payload.memberId || isAhead(message),
-          );
+        if (state.received.length === 0) return;
+        state.received = state.received.filter(
+          ({ memberId, message }) => memberId !== payload.memberId || isNewerThanCache(message, payload.cache.tables),
+        );
       })
       .addCase(accountClosed, () => initialState),
 });
 
-export const { messageArrived, pushPermissionRead } = chatSlice.actions;
+export const { messageReceived, pushPermissionChanged, backgroundChanged } = chatSlice.actions;

@@ -1,30 +1,39 @@
 import type { Services } from "../../services";
 import type { AppStore, BackgroundTask, RootState, Thunk } from "..";
 import { call } from "../calls";
-import { pushPermissionRead } from "./chatSlice";
-import { keepTrying } from "./keepTrying";
+import { pushPermissionChanged } from "./chatSlice";
+import { createRetryingTask, type TaskRun } from "./retryingTask";
 
-export function askForPush(): Thunk<Promise<void>> {
+export function requestPushPermission(): Thunk<Promise<void>> {
   return async (dispatch, _getState, { push }) => {
-    await push.ask();
-    dispatch(pushPermissionRead(await push.permission()));
+    await push.requestPermission();
+    dispatch(pushPermissionChanged(await push.getPermission()));
   };
 }
 
-function selectKnownPermission({ account, chat }: RootState): string | undefined {
+function selectPermissionKey({ account, chat }: RootState): string | undefined {
   return account.expired ? undefined : chat.pushPermission;
 }
 
-/** Follows the system's permission, and registers the device with each sign-in while it is granted. It never asks. */
+/** Tracks the system's permission, and registers the device's token while it is granted. It never requests it. */
 export function createPushTask(store: AppStore, services: Services): BackgroundTask {
   const { push } = services;
-  const task = keepTrying(store, services, selectKnownPermission, async ({ signal }) => {
-    const permission = await push.permission();
-    if (!signal.aborted) store.dispatch(pushPermissionRead(permission));
-    if (permission === "granted" && !signal.aborted)
-      await store.dispatch(call("registerPush", { body: { token: await push.token() } }, { signal }));
+
+  async function registerDevice({ signal }: TaskRun): Promise<"done"> {
+    const permission = await push.getPermission();
+    // A changed permission restarts the task, which aborts `signal`.
+    if (!signal.aborted) store.dispatch(pushPermissionChanged(permission));
+    if (permission !== "granted" || signal.aborted) return "done";
+    const token = await push.getToken();
+    await store.dispatch(call("registerPush", { body: { token } }, { signal }));
     return "done";
-  });
-  // Android needs a connection to give up its token, and signing out must not wait for one.
-  return { ...task, wipe: async () => void push.forget().catch(() => {}) };
+  }
+
+  return {
+    ...createRetryingTask(store, services, { selectKey: selectPermissionKey, runTask: registerDevice }),
+    async wipe() {
+      // Android needs a connection to delete its token, and sign-out must not wait for one.
+      push.unregisterDevice().catch(() => {});
+    },
+  };
 }

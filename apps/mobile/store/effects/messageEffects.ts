@@ -1,21 +1,21 @@
 import { type Message, type NewMessage, otherParticipant, type Thread, withPresence } from "@rollaway/contracts";
-import { FIRST_QUEUED_POSITION, threadOf } from "../chat/threads";
+import { FIRST_QUEUED_POSITION, findThread } from "../chat/threads";
 import { findRow, rowsOf, type Tables } from "../tables";
 import type { Effects } from "./effect";
 
-function destination(tables: Tables, { threadId, participants }: NewMessage): Thread | undefined {
-  const named = findRow(tables, "threads", threadId);
-  if (named || !participants) return named;
+function resolveThread(tables: Tables, { threadId, participants }: NewMessage): Thread | undefined {
+  const threadById = findRow(tables, "threads", threadId);
+  if (threadById || !participants) return threadById;
   return (
-    threadOf(tables, participants) ?? { id: threadId, ...participants, blockedBy: [], lastMessage: null, unread: 0 }
+    findThread(tables, participants) ?? { id: threadId, ...participants, blockedBy: [], lastMessage: null, unread: 0 }
   );
 }
 
 export const messageEffects: Effects = {
   sendMessages(draft, { body: { messages } }, { memberId, madeAt, place }) {
     for (const queued of messages) {
-      const thread = destination(draft.tables, queued);
-      // The socket may have carried it already, and a pull brought it back.
+      const thread = resolveThread(draft.tables, queued);
+      // The socket may have sent it already, and a pull cached it.
       if (!thread || findRow(draft.tables, "messages", queued.id, thread.id)) continue;
       const message: Message = {
         id: queued.id,

@@ -3,10 +3,10 @@ import { ConcernCard } from "../../../components/moderation/ConcernCard";
 import { ListScreen } from "../../../components/navigation/Screen";
 import { EmptyState } from "../../../components/ui/States";
 import { useRows } from "../../../hooks/useRows";
-import { newestFirst } from "../../../store/chat/notices";
+import { sortNewestFirst } from "../../../store/chat/notices";
 
 export function ReportedContent(): ReactElement {
-  const openFirst = newestFirst(useRows("concerns")).sort((a, b) => Number(!b.outcome) - Number(!a.outcome));
+  const openFirst = sortNewestFirst(useRows("concerns")).sort((a, b) => Number(!b.outcome) - Number(!a.outcome));
   return (
     <ListScreen
       title="Reported content"

@@ -11,14 +11,14 @@ import { useRows } from "../../../hooks/useRows";
 import { useAppDispatch, useAppSelector } from "../../../hooks/useStore";
 import { counted } from "../../../lib/text";
 import { selectOpenConcernCount } from "../../../store/chat/badges";
-import { newestFirst, readNotices } from "../../../store/chat/notices";
+import { markNoticesRead, sortNewestFirst } from "../../../store/chat/notices";
 
 export function Inbox(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNav();
   const { isStaff } = useMe();
-  const notices = newestFirst(useRows("notices"));
-  const reports = useAppSelector(selectOpenConcernCount);
+  const notices = sortNewestFirst(useRows("notices"));
+  const reportCount = useAppSelector(selectOpenConcernCount);
   return (
     <ListScreen
       title="Inbox"
@@ -33,7 +33,7 @@ export function Inbox(): ReactElement {
       keyOf={(notice) => notice.id}
       renderItem={(notice) => <NoticeRow notice={notice} />}
       empty={
-        reports === 0 && (
+        reportCount === 0 && (
           <EmptyState
             icon="notifications-outline"
             title="Nothing new"
@@ -48,17 +48,17 @@ export function Inbox(): ReactElement {
             variant="soft"
             icon="checkmark-done"
             label="Mark all as read"
-            onPress={() => dispatch(readNotices(notices))}
+            onPress={() => dispatch(markNoticesRead(notices))}
           />
         )
       }
     >
       <PushPrompt title="Hear about it straight away" detail="Get an alert when there is news." />
-      {reports > 0 && (
+      {reportCount > 0 && (
         <Row
           icon="flag"
           tone="danger"
-          title={`${counted(reports, "report")} to review`}
+          title={`${counted(reportCount, "report")} to review`}
           onPress={() => navigation.navigate("ReportedContent")}
         />
       )}

@@ -13,19 +13,19 @@ import { useThreads } from "../../../hooks/useThreads";
 import { matchesSearch, nounFor } from "../../../lib/text";
 import { selectMessagesBadge } from "../../../store/chat/badges";
 
-const SEARCH_FROM = 6;
+const MIN_THREADS_FOR_SEARCH = 6;
 
 export function Messages(): ReactElement {
   const navigation = useNav();
   const me = useMe();
   const names = useNames();
   const threads = useThreads();
-  const unread = useAppSelector(selectMessagesBadge);
+  const unreadCount = useAppSelector(selectMessagesBadge);
   const [search, setSearch] = useState("");
-  const shown = threads.filter((thread) =>
+  const matchingThreads = threads.filter((thread) =>
     matchesSearch(`${names.member(otherParticipant(thread, me.id))} ${names.member(thread.athleteId)}`, search),
   );
-  const start = { label: "New message", onPress: () => navigation.navigate("NewThread") };
+  const newMessageAction = { label: "New message", onPress: () => navigation.navigate("NewThread") };
 
   return (
     <ListScreen
@@ -34,10 +34,10 @@ export function Messages(): ReactElement {
         lead: "Your",
         pills: [
           { icon: "chatbubbles-outline", value: threads.length, label: nounFor(threads.length, "conversation") },
-          { icon: "mail-unread-outline", value: unread, label: "unread" },
+          { icon: "mail-unread-outline", value: unreadCount, label: "unread" },
         ],
       }}
-      items={shown}
+      items={matchingThreads}
       keyOf={(thread) => thread.id}
       renderItem={(thread) => <ThreadRow thread={thread} />}
       empty={
@@ -48,13 +48,13 @@ export function Messages(): ReactElement {
             icon="chatbubble-ellipses-outline"
             title="No messages yet"
             detail={me.isStaff ? "Write to a parent about their child." : "Ask a coach about your child's riding."}
-            action={start}
+            action={newMessageAction}
           />
         )
       }
-      footer={threads.length > 0 && <Button size="main" icon="create-outline" {...start} />}
+      footer={threads.length > 0 && <Button size="main" icon="create-outline" {...newMessageAction} />}
     >
-      {(threads.length >= SEARCH_FROM || search !== "") && (
+      {(threads.length >= MIN_THREADS_FOR_SEARCH || search !== "") && (
         <SearchField label="Search conversations" value={search} onChange={setSearch} />
       )}
     </ListScreen>

@@ -19,7 +19,7 @@ interface Contact {
   detail: string;
 }
 
-function parentsOf(athletes: Member[], members: Member[]): Contact[] {
+function listParentContacts(athletes: Member[], members: Member[]): Contact[] {
   const names = new Map(athletes.map((athlete) => [athlete.id, athlete.displayName]));
   return members.flatMap((person) =>
     person.athleteIds
@@ -32,7 +32,7 @@ function parentsOf(athletes: Member[], members: Member[]): Contact[] {
   );
 }
 
-function staffFor(athletes: Member[], members: Member[]): Contact[] {
+function listStaffContacts(athletes: Member[], members: Member[]): Contact[] {
   return athletes.flatMap((athlete) =>
     members
       .filter((person) => isStaff(person.role) && person.hasLogin)
@@ -47,13 +47,15 @@ function staffFor(athletes: Member[], members: Member[]): Contact[] {
 export function NewThread({ route: { params } }: ScreenProps<"NewThread">): ReactElement {
   const navigation = useNav();
   const me = useMe();
-  const mine = useAppSelector((state) => state.account.account?.members);
-  const others = useMembers().filter(({ id }) => !mine?.some((membership) => membership.id === id));
+  const ownMemberships = useAppSelector((state) => state.account.account?.members);
+  const otherMembers = useMembers().filter(({ id }) => !ownMemberships?.some((membership) => membership.id === id));
   const athletes = useAthletes();
   const [search, setSearch] = useState("");
   const [athleteId, setAthleteId] = useState(params?.athleteId ?? (me.isStaff ? undefined : athletes[0]?.id));
-  const about = athletes.filter(({ id }) => !athleteId || id === athleteId);
-  const contacts = (me.isStaff ? parentsOf : staffFor)(about, others);
+  const selectedAthletes = athletes.filter(({ id }) => !athleteId || id === athleteId);
+  const contacts = me.isStaff
+    ? listParentContacts(selectedAthletes, otherMembers)
+    : listStaffContacts(selectedAthletes, otherMembers);
 
   return (
     <ListScreen

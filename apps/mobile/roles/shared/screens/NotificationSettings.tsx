@@ -1,7 +1,7 @@
 import { MESSAGING_ROLES, type NoticeKind, type Role } from "@rollaway/contracts";
 import type { ReactElement } from "react";
 import { Screen } from "../../../components/navigation/Screen";
-import { NOTICE_LOOKS } from "../../../components/notices/noticeLooks";
+import { NOTICE_ICONS } from "../../../components/notices/noticeIcons";
 import { PushPrompt } from "../../../components/notices/PushPrompt";
 import { Card } from "../../../components/ui/Card";
 import { SwitchRow } from "../../../components/ui/Choice";
@@ -12,14 +12,14 @@ import { useRow } from "../../../hooks/useRows";
 import { useAppDispatch, useAppSelector } from "../../../hooks/useStore";
 import { enqueue } from "../../../store/queue";
 
-const FAMILIES = ["parent", "athlete"] as const;
+const FAMILY_ROLES = ["parent", "athlete"] as const;
 
 const TOGGLES: { kind: NoticeKind; title: string; detail: string; roles: readonly Role[] }[] = [
   { kind: "message", title: "Messages", detail: "When someone writes to you", roles: MESSAGING_ROLES },
-  { kind: "feedback", title: "Video feedback", detail: "When a coach reviews a clip", roles: FAMILIES },
-  { kind: "result", title: "Session results", detail: "When a session is finished", roles: FAMILIES },
-  { kind: "mastery", title: "Mastered skills", detail: "When a coach confirms one", roles: FAMILIES },
-  { kind: "cancellation", title: "Cancellations", detail: "When a session is called off", roles: FAMILIES },
+  { kind: "feedback", title: "Video feedback", detail: "When a coach reviews a clip", roles: FAMILY_ROLES },
+  { kind: "result", title: "Session results", detail: "When a session is finished", roles: FAMILY_ROLES },
+  { kind: "mastery", title: "Mastered skills", detail: "When a coach confirms one", roles: FAMILY_ROLES },
+  { kind: "cancellation", title: "Cancellations", detail: "When a session is called off", roles: FAMILY_ROLES },
 ];
 
 export function NotificationSettings(): ReactElement {
@@ -30,7 +30,7 @@ export function NotificationSettings(): ReactElement {
   return (
     <Screen title="Notifications">
       <PushPrompt title="Alerts are off on this phone" />
-      <PushPrompt when="denied" title="Alerts are blocked on this phone" />
+      <PushPrompt permission="denied" title="Alerts are blocked on this phone" />
       {isUnavailable && (
         <Banner
           icon="phone-portrait-outline"
@@ -42,7 +42,7 @@ export function NotificationSettings(): ReactElement {
         {TOGGLES.filter(({ roles }) => roles.includes(me.role)).map(({ kind, title, detail }) => (
           <SwitchRow
             key={kind}
-            {...NOTICE_LOOKS[kind]}
+            {...NOTICE_ICONS[kind]}
             title={title}
             detail={detail}
             checked={!muted.includes(kind)}

@@ -7,6 +7,6 @@ function watchAppState(onChange: () => void): () => void {
 }
 
 /** False while the app is in the background, or its browser tab is hidden. */
-export function useIsInFront(): boolean {
+export function useIsForeground(): boolean {
   return useSyncExternalStore(watchAppState, () => AppState.currentState !== "background");
 }

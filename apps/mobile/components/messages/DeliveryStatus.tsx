@@ -7,16 +7,16 @@ import { Icon } from "../ui/Icon";
 
 const ICONS = { Queued: "time-outline", Sent: "checkmark", Read: "checkmark-done" } as const;
 
-function deliveryOf(message: Message): keyof typeof ICONS {
+function getDeliveryStatus(message: Message): keyof typeof ICONS {
   if (isQueued(message)) return "Queued";
   return message.readAt ? "Read" : "Sent";
 }
 
-export function DeliveryMark({ message, tone }: { message: Message; tone: Tone }): ReactElement {
-  const delivery = deliveryOf(message);
+export function DeliveryStatus({ message, tone }: { message: Message; tone: Tone }): ReactElement {
+  const status = getDeliveryStatus(message);
   return (
-    <View accessible role="img" aria-label={delivery}>
-      <Icon name={ICONS[delivery]} tone={tone} size={16} />
+    <View accessible role="img" aria-label={status}>
+      <Icon name={ICONS[status]} tone={tone} size={16} />
     </View>
   );
 }
