@@ -9,7 +9,7 @@ import {
 } from "../../../apps/mobile/services/chat/chatServices";
 
 /** An in-process chat whose server side is driven by the test. `connect` stays pending until `setOpen(true)`. */
-interface ChatStandIn extends ChatService {
+export interface ChatStandIn extends ChatService {
   sent: ClientFrame[];
   setOpen(isOpen: boolean): void;
   isConnected(): boolean;

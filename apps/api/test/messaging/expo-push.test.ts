@@ -3,7 +3,10 @@ import { MockAgent, setGlobalDispatcher } from "undici";
 import { beforeEach, expect, test } from "vitest";
 import { createPushSender } from "../../src/adapters/push";
 
-// Expo's own SDK runs here. Its requests are caught in this process, and any other would be refused.
+const NOTICE = { id: "n1", kind: "message", memberId: "m1", athleteId: "a1", subjectId: "s1" };
+const sender = createPushSender({ PUSH_ENABLED: true, EXPO_ACCESS_TOKEN: "relay-secret" });
+
+// Expo's own SDK runs here. Its requests are intercepted in this process, and network access is disabled.
 let agent: MockAgent;
 beforeEach(() => {
   agent = new MockAgent();
@@ -11,76 +14,97 @@ beforeEach(() => {
   setGlobalDispatcher(agent);
 });
 
-function relay(call, answer, statusCode = 200) {
+/** Returns the list that intercepted requests are appended to. */
+function mockRelay(operation, buildResponse, statusCode = 200) {
   const requests = [];
   agent
     .get("https://exp.host")
-    .intercept({ method: "POST", path: `/--/api/v2/push/${call}` })
-    .reply(({ headers, body }) => {
-      const sent = new Headers(headers);
-      const json = JSON.parse(sent.has("Content-Encoding") ? gunzipSync(body) : body);
-      requests.push({ authorization: sent.get("Authorization"), json });
-      return { statusCode, data: answer(json) };
+    .intercept({ method: "POST", path: `/--/api/v2/push/${operation}` })
+    .reply((request) => {
+      const headers = new Headers(request.headers);
+      const json = JSON.parse(headers.has("Content-Encoding") ? gunzipSync(request.body) : request.body);
+      requests.push({ authorization: headers.get("Authorization"), json });
+      return { statusCode, data: buildResponse(json) };
     })
     .persist();
   return requests;
 }
 
-const sender = createPushSender({ PUSH_ENABLED: true, EXPO_ACCESS_TOKEN: "relay-secret" });
-const notice = { id: "n1", kind: "message", memberId: "m1", athleteId: "a1", subjectId: "s1" };
-const pushTo = (name) => ({
-  token: `ExponentPushToken[${name}]`,
-  title: "New message",
-  body: "Tap to read it.",
-  notice,
-});
-const takeAll = (messages) => ({ data: messages.map(({ to }) => ({ status: "ok", id: to })) });
-const failure = (error) => ({ status: "error", message: "ExponentPushToken[a] failed", details: { error } });
+function buildPush(deviceName) {
+  return { token: `ExponentPushToken[${deviceName}]`, title: "New message", body: "Tap to read it.", notice: NOTICE };
+}
 
-test("sends a fixed text and ids, with the access token", async () => {
-  const requests = relay("send", takeAll);
-  await sender.send([pushTo("a")]);
-  const message = {
+function buildPushes(count) {
+  return Array.from({ length: count }, (_, index) => buildPush(index));
+}
+
+function acceptMessages(messages) {
+  return { data: messages.map(({ to }) => ({ status: "ok", id: to })) };
+}
+
+function buildError(error) {
+  return { status: "error", message: "ExponentPushToken[a] failed", details: { error } };
+}
+
+test("a request holds the access token, the fixed text and the notice's ids", async () => {
+  const requests = mockRelay("send", acceptMessages);
+  await sender.send([buildPush("a")]);
+  const expectedMessage = {
     to: "ExponentPushToken[a]",
     title: "New message",
     body: "Tap to read it.",
-    data: notice,
+    data: NOTICE,
     sound: "default",
     priority: "high",
     channelId: "news",
     collapseId: "n1",
     tag: "n1",
   };
-  expect(requests).toEqual([{ authorization: "Bearer relay-secret", json: [message] }]);
+  expect(requests).toEqual([{ authorization: "Bearer relay-secret", json: [expectedMessage] }]);
 });
 
-test("sends at most 100 a request, and answers in order", async () => {
-  const requests = relay("send", takeAll);
-  const pushes = Array.from({ length: 150 }, (_, index) => pushTo(index));
-  expect(await sender.send(pushes)).toEqual(pushes.map(({ token }) => ({ receiptId: token })));
+test("a request holds at most 100 pushes", async () => {
+  const requests = mockRelay("send", acceptMessages);
+  await sender.send(buildPushes(150));
   expect(new Set(requests.map(({ json }) => json.length))).toEqual(new Set([100, 50]));
 });
 
-test("tells a dead token from other failures, in tickets and in receipts", async () => {
-  relay("send", () => ({ data: [failure("DeviceNotRegistered"), failure("InvalidCredentials")] }));
-  expect(await sender.send([pushTo("a"), pushTo("b")])).toEqual([
-    { tokenIsDead: true },
-    { fault: "InvalidCredentials" },
-  ]);
+test("tickets are returned in the order of the pushes", async () => {
+  mockRelay("send", acceptMessages);
+  const pushes = buildPushes(150);
+  expect(await sender.send(pushes)).toEqual(pushes.map(({ token }) => ({ receiptId: token })));
+});
 
-  const requests = relay("getReceipts", () => ({ data: { r1: { status: "ok" }, r2: failure("DeviceNotRegistered") } }));
+test.each([
+  ["DeviceNotRegistered", { tokenIsDead: true }],
+  ["InvalidCredentials", { fault: "InvalidCredentials" }],
+])("a ticket with the error %s maps to %o", async (error, expected) => {
+  mockRelay("send", () => ({ data: [buildError(error)] }));
+  expect(await sender.send([buildPush("a")])).toEqual([expected]);
+});
+
+test("receipts are requested by id, and report unregistered devices", async () => {
+  const data = { r1: { status: "ok" }, r2: buildError("DeviceNotRegistered") };
+  const requests = mockRelay("getReceipts", () => ({ data }));
   expect(await sender.readReceipts(["r1", "r2", "r3"])).toEqual({ r1: {}, r2: { tokenIsDead: true } });
   expect(requests[0].json).toEqual({ ids: ["r1", "r2", "r3"] });
 });
 
-test("a refused request fails its job without quoting a token", async () => {
-  relay("send", () => ({ errors: [{ code: "UNAUTHORIZED", message: "ExponentPushToken[a] isn't yours" }] }), 403);
-  await expect(sender.send([pushTo("a")])).rejects.toThrow(/^The push relay didn't take a request \(UNAUTHORIZED\)$/);
+test("the error for a rejected request contains no push token", async () => {
+  mockRelay("send", () => ({ errors: [{ code: "UNAUTHORIZED", message: "ExponentPushToken[a] isn't yours" }] }), 403);
+  await expect(sender.send([buildPush("a")])).rejects.toThrow(
+    /^The push relay didn't take a request \(UNAUTHORIZED\)$/,
+  );
 });
 
-test("makes no request until it is switched on, nor with nothing to send", async () => {
-  const requests = relay("send", takeAll);
-  await createPushSender({ PUSH_ENABLED: false }).send([pushTo("a")]);
+test("no request is made while PUSH_ENABLED is false", async () => {
+  const requests = mockRelay("send", acceptMessages);
+  await createPushSender({ PUSH_ENABLED: false }).send([buildPush("a")]);
+  expect(requests).toEqual([]);
+});
+
+test("no request is made for an empty list", async () => {
+  const requests = mockRelay("send", acceptMessages);
   await sender.send([]);
   expect(requests).toEqual([]);
 });

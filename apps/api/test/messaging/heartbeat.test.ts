@@ -1,32 +1,41 @@
-import { once } from "node:events";
 import { HEARTBEAT_MS } from "@rollaway/contracts";
-import { expect, test, vi } from "vitest";
-import { openSocket } from "../../../../dev/harness/socket";
-import { createWorld } from "../../../../dev/harness/world";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { openSocket, type TestSocket } from "../../../../dev/harness/socket";
+import { createWorld, type World } from "../../../../dev/harness/world";
 import { serverForFile } from "../support/server";
 
+const ABNORMAL_CLOSURE = 1006;
+
 const server = serverForFile();
+let world: World;
+let parentSocket: TestSocket;
 
-test("the heartbeat carries a family's put-off hint, and drops a client that has stopped answering", async ({
-  onTestFinished,
-}) => {
-  const world = await createWorld(server);
-  const admin = await openSocket(server.url, world.admin);
+beforeEach(async () => {
+  world = await createWorld(server);
   vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
-  onTestFinished(() => void vi.useRealTimers());
-  const parent = await openSocket(server.url, world.parent);
+  parentSocket = await openSocket(server.instanceUrls[0], world.parent);
+});
 
+afterEach(() => {
+  vi.useRealTimers();
+});
+
+test("an idle socket receives a heartbeat frame", async () => {
   vi.advanceTimersByTime(HEARTBEAT_MS);
-  await parent.next("heartbeat");
-  // The server has read the answer to its own ping by the time that it answers this one.
-  parent.raw.ping();
-  await once(parent.raw, "pong");
+  expect(await parentSocket.next("heartbeat")).toEqual({ type: "heartbeat" });
+});
+
+test("after an academy change, a family's next heartbeat is a sync frame", async () => {
+  const adminSocket = await openSocket(server.instanceUrls[0], world.admin);
   await world.plan();
-  await admin.next("sync");
-  vi.advanceTimersByTime(HEARTBEAT_MS);
-  await parent.next("sync");
-  expect(parent.frames.map(({ type }) => type)).toEqual(["ready", "heartbeat", "sync"]);
+  await adminSocket.next("sync");
 
+  vi.advanceTimersByTime(HEARTBEAT_MS);
+  await parentSocket.next("sync");
+  expect(parentSocket.frames).toEqual([{ type: "ready" }, { type: "sync" }]);
+});
+
+test("a socket that hasn't answered a ping by the next heartbeat is terminated", async () => {
   vi.advanceTimersByTime(2 * HEARTBEAT_MS);
-  expect((await parent.closed).code).toBe(1006);
+  expect((await parentSocket.closed).code).toBe(ABNORMAL_CLOSURE);
 });

@@ -1,88 +1,130 @@
-import { expect, test } from "vitest";
-import { logIn } from "../../../../dev/harness/person";
-import { openSocket } from "../../../../dev/harness/socket";
-import { createWorld } from "../../../../dev/harness/world";
+import type { Thread } from "@rollaway/contracts";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { logIn, type Person } from "../../../../dev/harness/person";
+import { openSocket, type TestSocket } from "../../../../dev/harness/socket";
+import { createWorld, type World } from "../../../../dev/harness/world";
 import { signal } from "../../src/services/signal.service";
-import { bodiesIn, messageFor, say, startThread } from "../support/chat";
+import { buildMessage, createThread, listMessageBodies, sendMessage } from "../support/chat";
 import { pullAll, serverForFile } from "../support/server";
 
 const server = serverForFile();
+let world: World;
+let thread: Thread;
+let parentSocket: TestSocket;
 
-async function pushTokensOf({ accountId }) {
-  const { rows } = await server.context.pool.query(
-    "select token from push_registrations join sign_ins on sign_ins.id = sign_in_id where user_id = $1 order by 1",
-    [accountId],
-  );
-  return rows.map(({ token }) => token);
+async function openParentThread() {
+  world = await createWorld(server);
+  thread = await createThread(world);
+  parentSocket = await openSocket(server.url, world.parent);
+  await sendMessage(world.coach, thread, "About Ava");
+  await parentSocket.next("message.new");
+  await parentSocket.next("sync");
 }
 
-async function twoPhones() {
-  const { parent } = await createWorld(server);
-  const phones = [parent, await logIn(server.url, parent)];
-  const tokens = phones.map((_, index) => `ExponentPushToken[${parent.id}-${index}]`);
-  await Promise.all(phones.map((phone, index) => phone.call("registerPush", { body: { token: tokens[index] } })));
-  expect(await pushTokensOf(parent)).toEqual(tokens);
-  return { parent, tokens, sockets: await Promise.all(phones.map((phone) => openSocket(server.url, phone))) };
-}
-
-test("removing a member closes their open socket, and their threads take no more messages", async () => {
-  const world = await createWorld(server);
-  const thread = await startThread(world);
-  const socket = await openSocket(server.url, world.parent);
-  await world.admin.call("removeMember", { params: world.parent });
-  expect(await say(world.coach, thread)).toMatchObject({
-    status: "refused",
-    error: "This person has left the academy.",
+describe("removing a member", () => {
+  beforeAll(async () => {
+    await openParentThread();
+    await world.admin.call("removeMember", { params: world.parent });
   });
-  expect(await socket.closed).toEqual({ code: 4403, reason: "not_a_member" });
-  await expect(openSocket(server.url, world.parent)).rejects.toThrow("4403");
+
+  test("closes their open socket", async () => {
+    expect(await parentSocket.closed).toEqual({ code: 4403, reason: "not_a_member" });
+  });
+
+  test("refuses their next socket", async () => {
+    await expect(openSocket(server.url, world.parent)).rejects.toThrow("4403");
+  });
+
+  test("closes their threads to new messages", async () => {
+    expect(await sendMessage(world.coach, thread)).toMatchObject({ error: "This person has left the academy." });
+  });
 });
 
-test("unlinking a parent ends their access on an open socket, even to news already on its way", async () => {
-  const world = await createWorld(server);
-  const thread = await startThread(world);
-  await say(world.coach, thread, "About Ava");
-  const socket = await openSocket(server.url, world.parent);
-  const { cursor } = await pullAll(world.parent);
-  await world.admin.call("updateMember", { params: world.parent, body: { athleteIds: [] } });
-  await socket.next("sync");
+describe("unlinking a parent", () => {
+  let cursor: string;
 
-  for (const late of [
-    { type: "message.new", threadId: thread.id, first: 1, last: 1 },
-    { type: "message.read", threadId: thread.id, readerId: world.coach.id, upTo: 1, athleteId: world.athlete.id },
-    { type: "sync" },
-  ])
-    await signal(server.context.db, [world.parent.id], late);
-  await socket.next("sync");
-  socket.send({ type: "message.send", ...messageFor(thread) });
-  expect(await socket.next("message.result")).toMatchObject({ status: "refused" });
-  expect(await say(world.coach, thread)).toMatchObject({ status: "refused" });
-  expect(JSON.stringify(socket.frames)).not.toContain(thread.id);
+  beforeAll(async () => {
+    await openParentThread();
+    ({ cursor } = await pullAll(world.parent));
+    await world.admin.call("updateMember", { params: world.parent, body: { athleteIds: [] } });
+    await parentSocket.next("sync");
+  });
 
-  const next = await pullAll(world.parent, cursor);
-  expect(next.reset).toBe(true);
-  expect(JSON.stringify(next)).not.toMatch(new RegExp(`${thread.id}|${world.athlete.id}`));
-  expect(await bodiesIn(world.coach, thread)).toEqual(["About Ava"]);
+  test("resets their next sync, without the thread or the athlete", async () => {
+    const pulled = await pullAll(world.parent, cursor);
+    expect(pulled.reset).toBe(true);
+    expect(JSON.stringify(pulled)).not.toMatch(new RegExp(`${thread.id}|${world.athlete.id}`));
+  });
+
+  test("drops events that were already in flight to their open socket", async () => {
+    const frameCount = parentSocket.frames.length;
+    const publishSignal = (payload) => signal(server.context.db, [world.parent.id], payload);
+    await publishSignal({ type: "message.new", threadId: thread.id, first: 1, last: 1 });
+    await publishSignal({ type: "message.read", threadId: thread.id, upTo: 1, athleteId: world.athlete.id });
+    // Signals are handled in order, so this frame follows any that the first two produced.
+    await publishSignal({ type: "sync" });
+    await parentSocket.next("sync");
+    expect(JSON.stringify(parentSocket.frames.slice(frameCount))).not.toContain(thread.id);
+  });
+
+  test("refuses a message from their open socket", async () => {
+    parentSocket.send({ type: "message.send", ...buildMessage(thread) });
+    expect(await parentSocket.next("message.result")).toMatchObject({ status: "refused" });
+  });
+
+  test("makes the thread read-only for the coach", async () => {
+    expect(await sendMessage(world.coach, thread)).toMatchObject({ status: "refused" });
+    expect(await listMessageBodies(world.coach, thread)).toEqual(["About Ava"]);
+  });
 });
 
-test("a password change ends every other socket and push registration, and signing out ends its own", async () => {
-  const { parent, tokens, sockets } = await twoPhones();
-  await parent.call("changePassword", { body: { currentPassword: parent.password, password: "another long phrase" } });
-  expect(await sockets[1].closed).toEqual({ code: 4401, reason: "signed_out" });
-  expect(sockets[0].raw.readyState).toBe(sockets[0].raw.OPEN);
-  expect(await pushTokensOf(parent)).toEqual([tokens[0]]);
+describe("a parent signed in on two devices", () => {
+  const SIGNED_OUT = { code: 4401, reason: "signed_out" };
+  const NEW_PASSWORD = "another long phrase";
+  let parent: Person;
+  let thisDevice: { token: string; socket: TestSocket };
+  let otherDevice: { token: string; socket: TestSocket };
 
-  await parent.call("logout", {});
-  expect((await sockets[0].closed).code).toBe(4401);
-  expect(await pushTokensOf(parent)).toEqual([]);
-});
+  async function connectDevice(person, deviceName) {
+    const token = `ExponentPushToken[${person.id}-${deviceName}]`;
+    await person.call("registerPush", { body: { token } });
+    return { token, socket: await openSocket(server.url, person) };
+  }
 
-test("a password reset ends all sockets and push registrations", async () => {
-  const { parent, sockets } = await twoPhones();
-  const { email } = parent;
-  await parent.call("forgotPassword", { body: { email } });
-  const [code] = /\d{6,}/.exec((await server.inbox.take(email)).text);
-  await parent.call("resetPassword", { body: { email, code, password: "another long phrase" } });
-  for (const socket of sockets) expect((await socket.closed).code).toBe(4401);
-  expect(await pushTokensOf(parent)).toEqual([]);
+  async function listPushTokens() {
+    const { rows } = await server.context.pool.query(
+      "select token from push_registrations join sign_ins on sign_ins.id = sign_in_id where user_id = $1",
+      [parent.accountId],
+    );
+    return rows.map(({ token }) => token);
+  }
+
+  beforeEach(async () => {
+    ({ parent } = await createWorld(server));
+    thisDevice = await connectDevice(parent, "this");
+    otherDevice = await connectDevice(await logIn(server.url, parent), "other");
+  });
+
+  test("signing out ends this device's socket and push registration", async () => {
+    await parent.call("logout", {});
+    expect(await thisDevice.socket.closed).toEqual(SIGNED_OUT);
+    expect(await listPushTokens()).toEqual([otherDevice.token]);
+  });
+
+  test("a password change ends only the other device's socket and push registration", async () => {
+    await parent.call("changePassword", { body: { currentPassword: parent.password, password: NEW_PASSWORD } });
+    expect(await otherDevice.socket.closed).toEqual(SIGNED_OUT);
+    expect(thisDevice.socket.raw.readyState).toBe(thisDevice.socket.raw.OPEN);
+    expect(await listPushTokens()).toEqual([thisDevice.token]);
+  });
+
+  test("a password reset ends both devices' sockets and push registrations", async () => {
+    const { email } = parent;
+    await parent.call("forgotPassword", { body: { email } });
+    const [code] = /\d{6,}/.exec((await server.inbox.take(email)).text);
+    await parent.call("resetPassword", { body: { email, code, password: NEW_PASSWORD } });
+    expect(await thisDevice.socket.closed).toEqual(SIGNED_OUT);
+    expect(await otherDevice.socket.closed).toEqual(SIGNED_OUT);
+    expect(await listPushTokens()).toEqual([]);
+  });
 });

@@ -20,7 +20,7 @@ export function MessageInput({ onSend, className, ...props }: MessageInputProps)
       multiline
       numberOfLines={1}
       onKeyPress={isWide ? sendOnEnter : undefined}
-      className={`web:field-sizing-content ${className}`}
+      className={`web:field-sizing-content web:resize-none ${className}`}
       {...props}
     />
   );
