@@ -1,34 +1,33 @@
 import { hide as hideSplash } from "expo-splash-screen";
-import { Component, type ReactElement, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Component, createContext, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 import { EmptyState } from "../components/ui/States";
 import { useServices } from "../hooks/useServices";
 import type { CrashReporter } from "../services/device/crashReporter";
 
+/** True once the boundary has remounted its children after a crash. */
+export const CrashRetryContext = createContext(false);
+
 interface BoundaryState {
-  hasCrashed: boolean;
+  status: "initial" | "crashed" | "retried";
 }
 
-class Boundary extends Component<{ crashes: CrashReporter; children: ReactNode }, BoundaryState> {
-  override state: BoundaryState = { hasCrashed: false };
+class ErrorBoundary extends Component<{ crashes: CrashReporter; children: ReactNode }, BoundaryState> {
+  override state: BoundaryState = { status: "initial" };
 
   static getDerivedStateFromError(): BoundaryState {
-    return { hasCrashed: true };
+    return { status: "crashed" };
   }
 
   override componentDidCatch(error: unknown): void {
-    this.props.crashes.report(error);
+    this.props.crashes.reportError(error);
     hideSplash();
   }
 
-  retry(): void {
-    // The address would reopen the screen that crashed.
-    if (Platform.OS === "web") history.replaceState(null, "", "/");
-    this.setState({ hasCrashed: false });
-  }
-
   override render(): ReactNode {
-    if (!this.state.hasCrashed) return this.props.children;
+    const { status } = this.state;
+    if (status !== "crashed")
+      return <CrashRetryContext value={status === "retried"}>{this.props.children}</CrashRetryContext>;
     return (
       <View role="main" className="flex-1 items-center justify-center bg-page p-5">
         <EmptyState
@@ -36,14 +35,14 @@ class Boundary extends Component<{ crashes: CrashReporter; children: ReactNode }
           tone="warning"
           title="Rollaway took a fall"
           detail="Something went wrong on that screen. Everything you logged or saved is safe."
-          action={{ label: "Try again", onPress: () => this.retry() }}
+          action={{ label: "Try again", onPress: () => this.setState({ status: "retried" }) }}
         />
       </View>
     );
   }
 }
 
-/** The store lives outside it, so the queue goes on syncing behind a crashed screen. */
+/** The store is created outside this boundary, so the queue keeps syncing after a render error. */
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <Boundary crashes={useServices().crashes}>{children}</Boundary>;
+  return <ErrorBoundary crashes={useServices().crashes}>{children}</ErrorBoundary>;
 }

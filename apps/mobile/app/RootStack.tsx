@@ -3,18 +3,10 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useAppSelector } from "../hooks/useStore";
 import type { Routes } from "../lib/routes";
-import type { RootState } from "../store";
-import { selectCache, selectMembership } from "../store/selectors";
+import { selectAudience } from "./audience";
 import { screens } from "./screens";
-import type { Audience } from "./screens/screenEntry";
 
 const Stack = createNativeStackNavigator<Routes>();
-
-function selectAudience(state: RootState): Audience {
-  const membership = selectMembership(state);
-  if (!membership) return state.account.account ? "newcomer" : "visitor";
-  return selectCache(state) ? membership.role : "waiting";
-}
 
 export function RootStack(): ReactElement {
   const audience = useAppSelector(selectAudience);

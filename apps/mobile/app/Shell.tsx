@@ -9,27 +9,25 @@ import { SyncToasts } from "../components/sync/SyncToasts";
 import { SheetHost } from "../components/ui/Confirm";
 import { ErrorState } from "../components/ui/States";
 import { Toasts } from "../components/ui/Toasts";
-import { useServices } from "../hooks/useServices";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { dotted } from "../lib/text";
 import { restoreAccount } from "../store/account";
 import { FONTS } from "../theme/fonts";
 import { usePalette } from "../theme/palette";
-import { createLinking } from "./linking";
+import { useLinkingProps } from "./linking";
 import { RootStack } from "./RootStack";
 import { useAppearance } from "./useAppearance";
 
 /** Holds the splash screen until the fonts and the stored account are in, then shows the app. */
 export function Shell(): ReactElement {
   const dispatch = useAppDispatch();
-  const { apiUrl } = useServices();
   const { page } = usePalette();
   const isDark = useAppearance() === "dark";
   const [hasFonts, fontError] = useFonts(FONTS);
   const isReady = useAppSelector((state) => state.account.ready) && (hasFonts || fontError !== null);
   const [openError, setOpenError] = useState<unknown>();
   const open = useCallback(() => void dispatch(restoreAccount()).catch(setOpenError), [dispatch]);
-  const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
+  const linkingProps = useLinkingProps();
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: page } };
@@ -48,7 +46,7 @@ export function Shell(): ReactElement {
     );
   return (
     <NavigationContainer
-      linking={linking}
+      {...linkingProps}
       theme={theme}
       documentTitle={{ formatter: (options) => dotted(options?.title, "Rollaway") }}
     >

@@ -1,19 +1,87 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import {
+  getActionFromState,
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+  type NavigationAction,
+  type NavigationContainerRefWithCurrent,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { useContext, useEffect, useMemo, useRef } from "react";
+import { useStore } from "react-redux";
+import { useServices } from "../hooks/useServices";
+import { useAppSelector } from "../hooks/useStore";
 import type { Routes } from "../lib/routes";
+import type { RootState } from "../store";
+import { canOpenScreen, selectAudience } from "./audience";
+import { CrashRetryContext } from "./CrashBoundary";
 import { TABS } from "./RoleTabs";
 import { screens } from "./screens";
 
-export function createLinking(apiUrl: string): LinkingOptions<Routes> {
+interface DeferredLink {
+  screenName: string;
+  action: NavigationAction;
+}
+
+interface LinkingProps {
+  ref: NavigationContainerRefWithCurrent<Routes>;
+  linking: LinkingOptions<Routes>;
+  initialState: InitialState | undefined;
+}
+
+/** For an audience without `Tabs`, the stack falls back to that audience's first screen. */
+const FIRST_SCREEN_STATE: InitialState = { routes: [{ name: "Tabs" }] };
+
+function buildLinkingConfig(): LinkingOptions<Routes>["config"] {
   const tabs = Object.fromEntries(
     Object.values(TABS)
       .flat()
       .map(({ name }) => [name, name.toLowerCase()]),
   );
   const paths = screens.map(([name, { path }]) => [name, name === "Tabs" ? { path, screens: tabs } : path]);
-  return {
-    prefixes: [createURL("/"), "rollaway://", apiUrl],
-    // A screen opened by its address has the tabs behind it.
-    config: { initialRouteName: "Tabs", screens: Object.fromEntries(paths) },
-  };
+  // `initialRouteName` puts the tabs beneath a screen that is opened by its URL.
+  return { initialRouteName: "Tabs", screens: Object.fromEntries(paths) };
+}
+
+/** The `NavigationContainer` props for deep links. A link that needs a sign-in or the first sync is deferred until then. */
+export function useLinkingProps(): LinkingProps {
+  const { apiUrl } = useServices();
+  const store = useStore<RootState>();
+  const audience = useAppSelector(selectAudience);
+  const isCrashRetry = useContext(CrashRetryContext);
+  const navigationRef = useNavigationContainerRef<Routes>();
+  const deferredLink = useRef<DeferredLink>(undefined);
+
+  const linking = useMemo(
+    (): LinkingOptions<Routes> => ({
+      prefixes: [createURL("/"), "rollaway://", apiUrl],
+      config: buildLinkingConfig(),
+      getStateFromPath(path, config) {
+        const state = getStateFromPath(path, config);
+        const screenName = state?.routes.at(-1)?.name;
+        const action = state && getActionFromState(state, config);
+        if (!screenName || !action) return state;
+        const currentAudience = selectAudience(store.getState());
+        const needsSignIn = currentAudience === "visitor" && !canOpenScreen("visitor", screenName);
+        const isDeferred = needsSignIn || currentAudience === "waiting";
+        deferredLink.current = isDeferred ? { screenName, action } : undefined;
+        return isDeferred ? undefined : state;
+      },
+    }),
+    [apiUrl, store],
+  );
+
+  useEffect(() => {
+    const link = deferredLink.current;
+    if (!link || audience === "visitor" || audience === "waiting") return;
+    deferredLink.current = undefined;
+    if (!canOpenScreen(audience, link.screenName)) return;
+    const openLink = (): void => navigationRef.dispatch(link.action);
+    if (!navigationRef.isReady()) return navigationRef.addListener("ready", openLink);
+    openLink();
+  }, [audience, navigationRef]);
+
+  // `initialState` overrides the initial URL, which may be that of the screen that crashed.
+  return { ref: navigationRef, linking, initialState: isCrashRetry ? FIRST_SCREEN_STATE : undefined };
 }

@@ -1,19 +1,16 @@
-import type { CrashReporter } from "../../../apps/mobile/services/device/crashReporter";
-
-type Tags = Parameters<CrashReporter["tag"]>[0];
+import type { CrashReporter, CrashTags } from "../../../apps/mobile/services/device/crashReporter";
 
 interface CrashReporterStandIn extends CrashReporter {
-  reports: { error: unknown; tags: Tags }[];
+  getTags(): CrashTags | undefined;
 }
 
 export function createCrashReporterStandIn(): CrashReporterStandIn {
-  const reports: CrashReporterStandIn["reports"] = [];
-  let tags: Tags;
+  let currentTags: CrashTags | undefined;
   return {
-    reports,
-    tag(membership) {
-      tags = membership;
+    getTags: () => currentTags,
+    setTags(tags) {
+      currentTags = tags;
     },
-    report: (error) => void reports.push({ error, tags }),
+    reportError() {},
   };
 }

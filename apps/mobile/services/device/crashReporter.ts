@@ -1,8 +1,10 @@
 import type { Membership } from "@rollaway/contracts";
 
+export type CrashTags = Pick<Membership, "role" | "academyId">;
+
 export interface CrashReporter {
-  /** Tags the reports that follow. Nothing else about the person is ever sent. */
-  tag(membership: Pick<Membership, "role" | "academyId"> | undefined): void;
-  /** For an error that the app caught. Uncaught ones are reported by themselves. */
-  report(error: unknown): void;
+  /** Sets the tags of subsequent reports. `undefined` clears them. */
+  setTags(tags: CrashTags | undefined): void;
+  /** Reports a caught `error`. Uncaught errors are reported by the global handler. */
+  reportError(error: unknown): void;
 }

@@ -1,17 +1,22 @@
 import Constants from "expo-constants";
 import type { CrashReporter } from "./crashReporter";
 
-/** Without a DSN, Sentry's code is never loaded. */
-export function createSentryReporter(): CrashReporter {
+/** Resolves to `undefined` if no DSN is configured or the SDK fails to load. */
+async function loadSentry(): Promise<CrashReporter | undefined> {
   const dsn: string | undefined = Constants.expoConfig?.extra?.sentryDsn;
-  const started = dsn
-    ? import("./sentrySetup")
-        .then(({ startSentry }) => startSentry(dsn))
-        // The app carries on without crash reports.
-        .catch(() => undefined)
-    : undefined;
+  if (!dsn) return undefined;
+  try {
+    const { startSentry } = await import("./sentrySetup");
+    return startSentry(dsn);
+  } catch {
+    return undefined;
+  }
+}
+
+export function createSentryReporter(): CrashReporter {
+  const sentryPromise = loadSentry();
   return {
-    tag: (membership) => void started?.then((sentry) => sentry?.tag(membership)),
-    report: (error) => void started?.then((sentry) => sentry?.report(error)),
+    setTags: (tags) => void sentryPromise.then((sentry) => sentry?.setTags(tags)),
+    reportError: (error) => void sentryPromise.then((sentry) => sentry?.reportError(error)),
   };
 }

@@ -8,18 +8,18 @@ import {
 } from "@sentry/react-native";
 import type { CrashReporter } from "./crashReporter";
 
-// A browser gives the page's address, which may hold an invite token, as the place of an error that has no stack.
-const SCRIPT = /^app:\/\/\/[\w.-]+\.(js|bundle|jsbundle)$/;
+// For an error without a stack, browsers set `filename` to the page URL, which may contain an invite token.
+const BUNDLE_FILENAME = /^app:\/\/\/[\w.-]+\.(js|bundle|jsbundle)$/;
 
 function scrubFrame({ filename, function: name = "", lineno, colno, in_app }: StackFrame, message: string): StackFrame {
-  // A message's second line can pass for a frame, with its words as the function's name.
+  // A line of a multi-line `message` can be parsed as a frame, with its text as `function`.
   return { filename, function: message.includes(name) ? undefined : name, lineno, colno, in_app };
 }
 
-/** The message is left out: engines and libraries quote the values that they choke on. */
+/** Omits `value`, the error message, because engines and libraries quote input values in it. */
 function scrubException({ type, value = "", mechanism, stacktrace }: Exception): Exception {
   const frames = stacktrace?.frames
-    ?.filter(({ filename = "" }) => SCRIPT.test(filename))
+    ?.filter(({ filename = "" }) => BUNDLE_FILENAME.test(filename))
     .map((frame) => scrubFrame(frame, value));
   return {
     type: type ?? "Error",
@@ -28,8 +28,8 @@ function scrubException({ type, value = "", mechanism, stacktrace }: Exception):
   };
 }
 
-/** Copies what may be sent, so that a field which a later SDK adds is left out until it is named here. */
-function scrub(event: ErrorEvent): ErrorEvent {
+/** Copies an allowlist of fields, so a field added by a later SDK version is omitted by default. */
+function scrubEvent(event: ErrorEvent): ErrorEvent {
   const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
   const { os, device } = event.contexts ?? {};
   return {
@@ -43,7 +43,7 @@ function scrub(event: ErrorEvent): ErrorEvent {
 export function startSentry(dsn: string): CrashReporter {
   init({
     dsn,
-    beforeSend: (event) => (event.exception ? scrub(event) : null),
+    beforeSend: (event) => (event.exception ? scrubEvent(event) : null),
     maxBreadcrumbs: 0,
     sendDefaultPii: false,
     sendClientReports: false,
@@ -56,7 +56,7 @@ export function startSentry(dsn: string): CrashReporter {
     enableWatchdogTerminationTracking: false,
   });
   return {
-    tag: (membership) => setTags({ role: membership?.role, academyId: membership?.academyId }),
-    report: (error) => void captureException(error),
+    setTags: (tags) => setTags({ role: tags?.role, academyId: tags?.academyId }),
+    reportError: (error) => void captureException(error),
   };
 }

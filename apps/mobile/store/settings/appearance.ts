@@ -4,7 +4,7 @@ import type { Thunk } from "..";
 
 export type Appearance = "system" | "light" | "dark";
 
-// The choice belongs to the device, so it outlasts a sign-out.
+// The key has no account prefix, so the value persists across sign-outs.
 const APPEARANCE_KEY = "appearance";
 
 export const appearanceSlice = createSlice({
@@ -24,7 +24,7 @@ export function chooseAppearance(appearance: Appearance): Thunk<Promise<void>> {
 
 export function restoreAppearance(): Thunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    // Opening the account reads the same storage, and tells the user if it can't.
+    // `restoreAccount` reads the same storage and reports a read failure.
     const stored = await readJson<Appearance>(storage, APPEARANCE_KEY).catch(() => undefined);
     if (stored) dispatch(appearanceChosen(stored));
   };

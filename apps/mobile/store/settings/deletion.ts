@@ -4,15 +4,15 @@ import { call } from "../calls";
 
 export function deleteAccount(password: string): Thunk<Promise<void>> {
   return async (dispatch, getState, { syncLoop }) => {
-    // Attempts that a coach logged belong to the academy, and outlast the account.
+    // Queued attempts belong to the academy, so they are sent before the account is deleted.
     if (getState().replica.queue.length > 0) await syncLoop.runNow();
     await dispatch(call("deleteAccount", { body: { password } }));
     await dispatch(signOut());
   };
 }
 
-/** An ended sign-in keeps its data for the same person's return. After a deletion nobody will return. */
-export function wipeIfDeleted(): Thunk<Promise<void>> {
+/** Wipes the device if its sign-in expired because the account was deleted. Any other expiry keeps the local data. */
+export function wipeDeletedAccount(): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { account, expired } = getState().account;
     if (!account || !expired) return;

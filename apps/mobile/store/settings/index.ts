@@ -2,28 +2,28 @@ import type { Services } from "../../services";
 import type { AppStore, BackgroundTask } from "..";
 import { selectMembership } from "../selectors";
 import { appearanceSlice } from "./appearance";
-import { wipeIfDeleted } from "./deletion";
-import { observe } from "./observe";
+import { wipeDeletedAccount } from "./deletion";
+import { observeStore } from "./observeStore";
 
 export const settingsReducers = { appearance: appearanceSlice.reducer };
 
-export function settingsTasks(store: AppStore, { crashes, network }: Services): BackgroundTask[] {
-  let endings: (() => void)[] = [];
-  // A check that fails is made again when the connection, or the app, next comes back.
-  const checkDeletion = (): void => void store.dispatch(wipeIfDeleted()).catch(() => {});
+export function createSettingsTasks(store: AppStore, { crashes, network }: Services): BackgroundTask[] {
+  let unsubscribers: (() => void)[] = [];
+  // A failed check is repeated at the next network change or app launch.
+  const checkDeletion = (): void => void store.dispatch(wipeDeletedAccount()).catch(() => {});
   return [
     {
       start() {
-        endings.push(
-          observe(store, selectMembership, crashes.tag),
-          observe(store, (state) => state.account.expired, checkDeletion),
+        unsubscribers.push(
+          observeStore(store, selectMembership, crashes.setTags),
+          observeStore(store, (state) => state.account.expired, checkDeletion),
           network.watch(checkDeletion),
         );
       },
       stop() {
-        for (const end of endings) end();
-        endings = [];
-        crashes.tag(undefined);
+        for (const unsubscribe of unsubscribers) unsubscribe();
+        unsubscribers = [];
+        crashes.setTags(undefined);
       },
     },
   ];

@@ -4,16 +4,16 @@ import { selectUnsentVoiceNoteCount } from "../feedback/recordings";
 import { selectUnsentCount } from "../selectors";
 import { selectUnsentClipCount } from "../video/selectors";
 
-/** What only this device has, under any membership: `3 unsent changes, 1 clip`. Empty when there is nothing. */
+/** Summarises the unsent work of all memberships, such as `3 unsent changes, 1 clip`. Empty if there is none. */
 export function selectUnsentWork(state: RootState): string {
-  const kinds: Parameters<typeof counted>[] = [
-    [selectUnsentCount(state), "unsent change"],
-    [state.replica.notSaved.length, "“Not saved” item"],
-    [selectUnsentClipCount(state), "clip"],
-    [selectUnsentVoiceNoteCount(state), "voice note"],
+  const kinds = [
+    { count: selectUnsentCount(state), noun: "unsent change" },
+    { count: state.replica.notSaved.length, noun: "“Not saved” item" },
+    { count: selectUnsentClipCount(state), noun: "clip" },
+    { count: selectUnsentVoiceNoteCount(state), noun: "voice note" },
   ];
   return kinds
-    .filter(([count]) => count > 0)
-    .map((kind) => counted(...kind))
+    .filter(({ count }) => count > 0)
+    .map(({ count, noun }) => counted(count, noun))
     .join(", ");
 }
