@@ -59,3 +59,35 @@ test("a removed parent's phone wipes its cache at next contact", async ({ phone,
   await expect(heading(parent, "Name your academy")).toBeVisible();
   await expect.poll(stored).not.toContain("Ava Stone");
 });
+
+test("an admin promotes a coach to admin", async ({ phone, world }) => {
+  const page = await phone(world.admin);
+  await page.goto(`/app/members/${world.coach.id}`);
+  await button(page, "Make admin").click();
+  await button(sheet(page), "Make admin").click();
+  await expect(button(page, "Make coach")).toBeVisible();
+  expect((await world.coach.call("getAccount", {})).item.members).toMatchObject([{ role: "admin" }]);
+});
+
+test("an admin leaves an academy that has another admin", async ({ phone, world }) => {
+  await world.admin.call("updateMember", { params: world.coach, body: { role: "admin" } });
+  const page = await phone(world.admin);
+  await page.goto(`/app/members/${world.admin.id}`);
+  await button(page, "Leave academy").click();
+  await button(sheet(page), "Leave").click();
+  await expect(heading(page, "Name your academy")).toBeVisible();
+});
+
+test("an admin erases a removed athlete", async ({ phone, world }) => {
+  await world.admin.call("removeMember", { params: world.athlete });
+  const page = await phone(world.admin);
+  await page.goto("/app/members");
+  await page.getByRole("radio", { name: "Removed" }).click();
+  await button(page, /^Ava Stone/).click();
+  await button(page, "Erase athlete").click();
+  await inspect(page, "erase-athlete");
+  await button(sheet(page), "Erase for good").click();
+  await expect(heading(page, "Nobody here")).toBeVisible();
+  const readStorage = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  await expect.poll(readStorage).not.toContain("Ava Stone");
+});

@@ -3,7 +3,7 @@ import { Uniwind, useUniwind } from "uniwind";
 import { useAppDispatch, useAppSelector } from "../hooks/useStore";
 import { restoreAppearance } from "../store/settings/appearance";
 
-/** Applies the appearance chosen in Settings, and gives the theme that results. */
+/** Applies the appearance chosen in Settings, and returns the name of the active theme. */
 export function useAppearance(): string {
   const dispatch = useAppDispatch();
   const appearance = useAppSelector((state) => state.appearance);

@@ -1,6 +1,6 @@
 import { deleteAcademy } from "../services/academy-deletion.service";
 import { wasErased } from "../services/erased-id.service";
-import { deleteAccount, eraseAthlete } from "../services/erasure.service";
+import { deleteAccount, eraseMember } from "../services/erasure.service";
 import type { Router } from "./router";
 
 export function erasureRoutes({ on, write }: Router): void {
@@ -9,7 +9,7 @@ export function erasureRoutes({ on, write }: Router): void {
     return {};
   });
   on("getAccountDeletion", async ({ db }, { params }) => ({ item: { deleted: await wasErased(db, params.id) } }));
-  write("eraseAthlete", (tx, { params }) => eraseAthlete(tx, params.id));
+  write("eraseMember", (tx, { params }) => eraseMember(tx, params.id));
   on("deleteAcademy", async (scope, { address, body }) => {
     await deleteAcademy(scope, address, body.password);
     return {};

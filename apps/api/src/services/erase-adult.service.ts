@@ -10,12 +10,13 @@ import { deleteFeedback, deleteVoiceNotes } from "./feedback-removal.service";
 import { NO_INVITE } from "./invite.service";
 import type { MemberRow } from "./member-read.service";
 
-export const DETACHED = { ...NO_INVITE, status: "removed", userId: null, email: null } as const;
+/** Column values that leave a member with no account, e-mail address, invite or access. */
+export const DETACHED_MEMBER_COLUMNS = { ...NO_INVITE, status: "removed", userId: null, email: null } as const;
 
-/** The other participant keeps what they wrote themselves. */
+/** Deletes the messages sent by `memberId`, reports of them, and the threads that become empty. */
 async function deleteMessages({ db }: AcademyWrite, memberId: string): Promise<void> {
-  const sent = db.select({ id: messages.id }).from(messages).where(eq(messages.senderId, memberId));
-  await db.delete(concerns).where(inArray(concerns.subjectId, sent));
+  const sentIds = db.select({ id: messages.id }).from(messages).where(eq(messages.senderId, memberId));
+  await db.delete(concerns).where(inArray(concerns.subjectId, sentIds));
   await db.delete(messages).where(eq(messages.senderId, memberId));
   await db
     .delete(threads)
@@ -27,20 +28,20 @@ async function deleteMessages({ db }: AcademyWrite, memberId: string): Promise<v
     );
 }
 
-/** Sent feedback keeps its drawings, and goes if it had none. */
-async function deleteDraftsAndVoice(write: AcademyWrite, coachId: string): Promise<void> {
-  const isTheirs = eq(feedback.coachId, coachId);
+/** Sent feedback keeps its drawings. It is deleted if it has none. */
+async function deleteDraftsAndVoiceNotes(write: AcademyWrite, coachId: string): Promise<void> {
+  const isByCoach = eq(feedback.coachId, coachId);
   const hasNoDrawing = notExists(write.db.select().from(drawings).where(eq(drawings.feedbackId, feedback.id)));
-  await deleteFeedback(write, and(isTheirs, or(eq(feedback.state, "draft"), hasNoDrawing)));
-  await deleteVoiceNotes(write, isTheirs);
+  await deleteFeedback(write, and(isByCoach, or(eq(feedback.state, "draft"), hasNoDrawing)));
+  await deleteVoiceNotes(write, isByCoach);
 }
 
-/** An admin's, coach's or parent's row stays, emptied, for the sessions, clips and threads that refer to it. */
+/** Erases an admin, coach or parent. The member row is anonymised, because sessions, clips and threads reference it. */
 export async function eraseAdultRecords(write: AcademyWrite, { id, role }: MemberRow): Promise<void> {
   const { db, stamp } = write;
   await deleteMessages(write, id);
-  await deleteDraftsAndVoice(write, id);
-  // A report may be about a child's safety, so it outlasts its reporter. Their words don't.
+  await deleteDraftsAndVoiceNotes(write, id);
+  // A report may concern a child's safety, so the row is kept and only the reporter's note is cleared.
   await db.update(concerns).set({ note: "" }).where(eq(concerns.reporterId, id));
   await db.delete(notices).where(or(eq(notices.memberId, id), eq(notices.subjectId, id)));
   await db.delete(pushPreferences).where(eq(pushPreferences.memberId, id));
@@ -48,6 +49,6 @@ export async function eraseAdultRecords(write: AcademyWrite, { id, role }: Membe
   await db.delete(parentLinks).where(eq(parentLinks.parentId, id));
   await db
     .update(members)
-    .set({ ...stamp, ...DETACHED, displayName: FORMER_NAMES[role] })
+    .set({ ...stamp, ...DETACHED_MEMBER_COLUMNS, displayName: FORMER_NAMES[role] })
     .where(eq(members.id, id));
 }

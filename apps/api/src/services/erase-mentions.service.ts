@@ -1,65 +1,122 @@
-import { eq, inArray, or, type SQL, sql } from "drizzle-orm";
+import { isStaff } from "@rollaway/contracts";
+import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
-import type { Database } from "../db/client";
+import { type Database, isAnyId } from "../db/client";
+import { competitionEntries } from "../db/schema/competitions";
 import { concerns } from "../db/schema/concerns";
+import { members, parentLinks } from "../db/schema/members";
 import { messages, threads } from "../db/schema/messages";
 import { sessionAthletes, sessionBlocks, sessions } from "../db/schema/sessions";
+import { videoTags } from "../db/schema/videos";
 import { sessionIncludes } from "./access.service";
 import type { MemberRow } from "./member-read.service";
 
-/** No longer than the shortest mention, so no text outgrows its limit. */
-const GAP = "[…]";
+/** No longer than the shortest match, so a redacted value stays within its column's length limit. */
+const REDACTION = "[…]";
 
-/** A single word is left alone: "Ollie" is a trick too. */
-function mentionPattern({ displayName, email }: MemberRow): string | undefined {
-  const mentions = [displayName.includes(" ") && displayName, email].flatMap((mention) =>
-    mention ? mention.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&") : [],
-  );
-  return mentions.length > 0 ? `(?<!\\w)(${mentions.join("|")})(?!\\w)` : undefined;
+interface Redaction {
+  db: Database;
+  memberId: string;
+  /** The athletes whose sessions, competitions, threads and clips are searched. */
+  athleteIds: string[];
+  /** A PostgreSQL regular expression for the member's full name and e-mail address. */
+  pattern: string;
 }
 
-/**
- * Takes a member's full name and address out of what others wrote in their sessions, their threads and reports about them.
- * It goes no wider, because members choose their own names, and could otherwise blank any phrase in the academy.
- */
-export async function eraseMentions(db: Database, member: MemberRow): Promise<void> {
-  const pattern = mentionPattern(member);
-  if (!pattern) return;
-  const without = (text: AnyPgColumn): SQL => sql`regexp_replace(${text}, ${pattern}, ${GAP}, 'gi')`;
-  const mentioning = (which: SQL, ...texts: AnyPgColumn[]): SQL =>
-    sql`${which} and ${or(...texts.map((text) => sql`${text} ~* ${pattern}`))}`;
-  const sessionIds = db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(or(eq(sessions.coachId, member.id), sessionIncludes([member.id])));
+function escapeRegExp(text: string): string {
+  return text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+}
+
+/** A one-word `displayName` is not matched, because it may be an ordinary word such as "Ollie". */
+function buildMentionPattern({ displayName, email }: MemberRow): string | undefined {
+  const mentions: string[] = [];
+  if (displayName.includes(" ")) mentions.push(displayName);
+  if (email) mentions.push(email);
+  return mentions.length > 0 ? `(?<!\\w)(${mentions.map(escapeRegExp).join("|")})(?!\\w)` : undefined;
+}
+
+async function listVisibleAthleteIds(db: Database, { id, role, academyId }: MemberRow): Promise<string[]> {
+  if (role === "athlete") return [id];
+  const childIds = db.select({ id: parentLinks.athleteId }).from(parentLinks).where(eq(parentLinks.parentId, id));
+  const isVisible = isStaff(role) ? eq(members.role, "athlete") : inArray(members.id, childIds);
+  const athletes = await db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(eq(members.academyId, academyId), isVisible));
+  return athletes.map((athlete) => athlete.id);
+}
+
+function hasMention(column: AnyPgColumn, pattern: string): SQL {
+  return sql`${column} ~* ${pattern}`;
+}
+
+function replaceMentions(column: AnyPgColumn, pattern: string): SQL {
+  return sql`regexp_replace(${column}, ${pattern}, ${REDACTION}, 'gi')`;
+}
+
+async function redactSessions({ db, memberId, athleteIds, pattern }: Redaction): Promise<void> {
+  const isRelated = or(eq(sessions.coachId, memberId), sessionIncludes(athleteIds));
+  const sessionIds = db.select({ id: sessions.id }).from(sessions).where(isRelated);
+  for (const field of ["title", "location", "note"] as const) {
+    await db
+      .update(sessions)
+      .set({ [field]: replaceMentions(sessions[field], pattern) })
+      .where(and(isRelated, hasMention(sessions[field], pattern)));
+  }
+  await db
+    .update(sessionBlocks)
+    .set({ notes: replaceMentions(sessionBlocks.notes, pattern) })
+    .where(and(inArray(sessionBlocks.sessionId, sessionIds), hasMention(sessionBlocks.notes, pattern)));
+  await db
+    .update(sessionAthletes)
+    .set({ coachNote: replaceMentions(sessionAthletes.coachNote, pattern) })
+    .where(and(inArray(sessionAthletes.sessionId, sessionIds), hasMention(sessionAthletes.coachNote, pattern)));
+}
+
+async function redactCompetitionEntries({ db, athleteIds, pattern }: Redaction): Promise<void> {
+  const { competitionId, athleteId, notes } = competitionEntries;
+  const competitionIds = db.select({ competitionId }).from(competitionEntries).where(isAnyId(athleteId, athleteIds));
+  await db
+    .update(competitionEntries)
+    .set({ notes: replaceMentions(notes, pattern) })
+    .where(and(inArray(competitionId, competitionIds), hasMention(notes, pattern)));
+}
+
+/** Includes the threads about an athlete's siblings. */
+async function redactMessages({ db, memberId, athleteIds, pattern }: Redaction): Promise<void> {
+  const parentIds = db
+    .select({ id: parentLinks.parentId })
+    .from(parentLinks)
+    .where(isAnyId(parentLinks.athleteId, athleteIds));
   const threadIds = db
     .select({ id: threads.id })
     .from(threads)
-    .where(or(eq(threads.coachId, member.id), eq(threads.parentId, member.id)));
-
-  const { title, location, note } = sessions;
-  await db
-    .update(sessions)
-    .set({ title: without(title), location: without(location), note: without(note) })
-    .where(mentioning(inArray(sessions.id, sessionIds), title, location, note));
-  await db
-    .update(sessionBlocks)
-    .set({ notes: without(sessionBlocks.notes) })
-    .where(mentioning(inArray(sessionBlocks.sessionId, sessionIds), sessionBlocks.notes));
-  await db
-    .update(sessionAthletes)
-    .set({ coachNote: without(sessionAthletes.coachNote) })
-    .where(mentioning(inArray(sessionAthletes.sessionId, sessionIds), sessionAthletes.coachNote));
+    .where(or(eq(threads.coachId, memberId), eq(threads.parentId, memberId), inArray(threads.parentId, parentIds)));
   await db
     .update(messages)
-    .set({ body: without(messages.body) })
-    .where(mentioning(inArray(messages.threadId, threadIds), messages.body));
-  await db
-    .update(concerns)
-    .set({ note: without(concerns.note) })
-    .where(mentioning(concernsAbout(member.id), concerns.note));
+    .set({ body: replaceMentions(messages.body, pattern) })
+    .where(and(inArray(messages.threadId, threadIds), hasMention(messages.body, pattern)));
 }
 
-function concernsAbout(memberId: string): SQL {
-  return sql`(${concerns.authorId} = ${memberId} or ${concerns.subjectId} in (select video_id from video_tags where athlete_id = ${memberId}))`;
+async function redactConcerns({ db, memberId, athleteIds, pattern }: Redaction): Promise<void> {
+  const videoIds = db.select({ id: videoTags.videoId }).from(videoTags).where(isAnyId(videoTags.athleteId, athleteIds));
+  const isRelated = or(eq(concerns.authorId, memberId), inArray(concerns.subjectId, videoIds));
+  await db
+    .update(concerns)
+    .set({ note: replaceMentions(concerns.note, pattern) })
+    .where(and(isRelated, hasMention(concerns.note, pattern)));
+}
+
+/**
+ * Replaces the full name and e-mail address of `member` in free text that others wrote. Only rows related to the athletes
+ * visible to `member` are searched: members choose their own `displayName`, so a wider search could redact any phrase.
+ */
+export async function redactMentions(db: Database, member: MemberRow): Promise<void> {
+  const pattern = buildMentionPattern(member);
+  if (!pattern) return;
+  const redaction = { db, pattern, memberId: member.id, athleteIds: await listVisibleAthleteIds(db, member) };
+  await redactSessions(redaction);
+  await redactCompetitionEntries(redaction);
+  await redactMessages(redaction);
+  await redactConcerns(redaction);
 }

@@ -1,4 +1,4 @@
-import { ApiError, adminMayErase } from "@rollaway/contracts";
+import { ApiError, canAdminErase, isErased } from "@rollaway/contracts";
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import { transaction } from "../db/client";
 import { academies, tombstones } from "../db/schema/academies";
@@ -10,7 +10,7 @@ import { resetScopes } from "./access.service";
 import { confirmPassword, holdPassword, type User } from "./account.service";
 import { eraseAdultRecords } from "./erase-adult.service";
 import { eraseAthleteRecords } from "./erase-athlete.service";
-import { eraseMentions } from "./erase-mentions.service";
+import { redactMentions } from "./erase-mentions.service";
 import { markErased } from "./erased-id.service";
 import { NO_INVITE } from "./invite.service";
 import type { MemberRow } from "./member-read.service";
@@ -18,68 +18,76 @@ import { requireAnotherAdmin } from "./member-rules.service";
 import { endUserSignIns } from "./sign-in.service";
 import { lockAcademy } from "./write.service";
 
-async function eraseMember(write: AcademyWrite, member: MemberRow): Promise<void> {
-  await eraseMentions(write.db, member);
+async function eraseMemberRecords(write: AcademyWrite, member: MemberRow): Promise<void> {
+  await redactMentions(write.db, member);
   if (member.role === "athlete") await eraseAthleteRecords(write, member);
   else await eraseAdultRecords(write, member);
 }
 
-/** Any device may hold something of the erased. All start over, so erasure needs neither stamps nor tombstones. */
-async function resetEveryDevice({ db, stamp: { academyId } }: AcademyWrite): Promise<void> {
-  const everyone = await db.select({ id: members.id }).from(members).where(eq(members.academyId, academyId));
+/** Makes every member's next pull a reset, so erased rows need neither version stamps nor tombstones. */
+async function resetAllScopes({ db, stamp: { academyId } }: AcademyWrite): Promise<void> {
+  const academyMembers = await db.select({ id: members.id }).from(members).where(eq(members.academyId, academyId));
   await resetScopes(
     db,
-    everyone.map((member) => member.id),
+    academyMembers.map((member) => member.id),
   );
   await db.delete(tombstones).where(eq(tombstones.academyId, academyId));
 }
 
-export async function eraseAthlete(write: Write, id: string): Promise<void> {
+export async function eraseMember(write: Write, id: string): Promise<void> {
   const rows = await write.db
     .select()
     .from(members)
-    .where(and(eq(members.academyId, write.stamp.academyId), eq(members.id, id), eq(members.role, "athlete")));
-  const athlete = found(rows, "athlete");
-  if (!adminMayErase({ ...athlete, hasLogin: athlete.userId !== null })) {
-    throw new ApiError("conflict", "This athlete has a login. Remove them first, or ask them to delete their account.");
+    .where(and(eq(members.academyId, write.stamp.academyId), eq(members.id, id)));
+  const row = found(rows, "member");
+  const member = { ...row, hasLogin: row.userId !== null };
+  if (isErased(member)) return;
+  if (!canAdminErase(member)) {
+    const advice = member.role === "athlete" ? "Remove them first." : "Ask them to delete their account.";
+    throw new ApiError("conflict", `This ${member.role} has a login. ${advice}`);
   }
-  await eraseMember(write, athlete);
-  await resetEveryDevice(write);
+  await eraseMemberRecords(write, member);
+  await resetAllScopes(write);
 }
 
 /**
- * Only in academies that the user joined: signing up proves nothing about an address, so elsewhere it may be someone else's.
- * An athlete invited at it may be the user's child, and loses only the address.
+ * Erases the open invites to `email`. Call it only for academies that the user joined: sign-up doesn't verify an address.
+ * An athlete invited at `email` may be the user's child, so only the address is cleared.
  */
 async function eraseInvites(write: AcademyWrite, email: string): Promise<void> {
   const { db, stamp } = write;
-  const isInvited = and(eq(members.academyId, stamp.academyId), eq(members.email, email), isNull(members.userId));
-  for (const invited of await db.select().from(members).where(isInvited)) {
-    const status = invited.status === "removed" ? "removed" : "active";
-    if (invited.role !== "athlete") await eraseMember(write, invited);
-    else
+  const invitees = await db
+    .select()
+    .from(members)
+    .where(and(eq(members.academyId, stamp.academyId), eq(members.email, email), isNull(members.userId)));
+  for (const invitee of invitees) {
+    if (invitee.role === "athlete") {
+      const status = invitee.status === "removed" ? "removed" : "active";
       await db
         .update(members)
         .set({ ...NO_INVITE, email: null, status })
-        .where(eq(members.id, invited.id));
+        .where(eq(members.id, invitee.id));
+    } else {
+      await eraseMemberRecords(write, invitee);
+    }
   }
 }
 
-async function leaveAcademy(write: AcademyWrite, user: User): Promise<void> {
+async function eraseMemberships(write: AcademyWrite, user: User): Promise<void> {
   const memberships = await write.db
     .select()
     .from(members)
     .where(and(eq(members.academyId, write.stamp.academyId), eq(members.userId, user.id)));
   for (const member of memberships) {
     await requireAnotherAdmin(write, member);
-    await eraseMember(write, member);
+    await eraseMemberRecords(write, member);
   }
   await eraseInvites(write, user.email);
-  await resetEveryDevice(write);
+  await resetAllScopes(write);
 }
 
-/** Locks them in one order, so that two deletions can't deadlock. Those that removed the user count too. */
-function lockAcademiesOf({ db }: Context, userId: string): Promise<{ id: string }[]> {
+/** Locks the academies in which `userId` has a member row of any status, in id order to prevent deadlocks. */
+function lockUserAcademies({ db }: Context, userId: string): Promise<{ id: string }[]> {
   const joinedIds = db.select({ id: members.academyId }).from(members).where(eq(members.userId, userId));
   return db
     .select({ id: academies.id })
@@ -97,11 +105,12 @@ export async function deleteAccount(
 ): Promise<void> {
   const user = await confirmPassword(context, address, { userId, password, field: "password" });
   await transaction(context.pool, async (db) => {
-    const open = { ...context, db };
-    // Other writes lock an academy before a user. The list is final only once the user is locked too.
-    await lockAcademiesOf(open, userId);
-    await holdPassword(open, user);
-    for (const { id } of await lockAcademiesOf(open, userId)) await leaveAcademy(await lockAcademy(open, id), user);
+    const transactionContext = { ...context, db };
+    // The lock order is academy, then user. A membership can be added until the user is locked, so the list is read twice.
+    await lockUserAcademies(transactionContext, userId);
+    await holdPassword(transactionContext, user);
+    for (const { id } of await lockUserAcademies(transactionContext, userId))
+      await eraseMemberships(await lockAcademy(transactionContext, id), user);
     await endUserSignIns(db, userId);
     await db.delete(users).where(eq(users.id, userId));
     await markErased(db, userId);

@@ -1,20 +1,20 @@
 import { ANY_ACCOUNT, ANY_ADMIN, ANYONE } from "./callers";
 
-const withPassword = ({ coach: { password } }) => ({ body: { password } });
+const buildPasswordInput = ({ coach: { password } }) => ({ body: { password } });
 
 export default {
   deleteAccount: {
-    allowed: ANY_ACCOUNT.filter((who) => !ANY_ADMIN.includes(who)),
+    allowed: ANY_ACCOUNT.filter((caller) => !ANY_ADMIN.includes(caller)),
     conflicts: ANY_ADMIN,
     spoils: true,
-    input: withPassword,
+    input: buildPasswordInput,
   },
   getAccountDeletion: { allowed: ANYONE, input: ({ parent }) => ({ params: { id: parent.accountId } }) },
-  eraseAthlete: {
+  eraseMember: {
     allowed: ["admin"],
     input: async ({ admin }) => ({
       params: (await admin.call("createMember", { body: { role: "athlete", displayName: "Eli Stone" } })).item,
     }),
   },
-  deleteAcademy: { allowed: ANY_ADMIN, spoils: true, input: withPassword },
+  deleteAcademy: { allowed: ANY_ADMIN, spoils: true, input: buildPasswordInput },
 };

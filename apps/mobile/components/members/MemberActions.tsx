@@ -1,66 +1,119 @@
-import { adminMayErase, isErased, isStaff, type Member } from "@rollaway/contracts";
+import { canAdminErase, isStaff, type Member } from "@rollaway/contracts";
 import type { ReactElement } from "react";
 import { useAction } from "../../hooks/useAction";
+import { useIsOnlyAdmin } from "../../hooks/useIsOnlyAdmin";
+import { useMe } from "../../hooks/useMe";
 import { useBack, useNav } from "../../hooks/useNav";
 import { useAppDispatch } from "../../hooks/useStore";
 import { call, syncNow, writeNow } from "../../store/calls";
 import { Button } from "../ui/Button";
 import { useConfirm } from "../ui/Confirm";
+import { Banner } from "../ui/States";
+
+interface MemberProps {
+  member: Member;
+}
 
 const ROLE_CHANGES = {
   admin: {
     action: "Make admin",
     detail: "Admins manage the curriculum, members and settings, and can delete the academy.",
   },
-  coach: { action: "Make coach", detail: "They keep coaching, and no longer manage the academy." },
+  coach: { action: "Make coach", detail: "Coaches run sessions and give feedback, but don't manage the academy." },
 };
 
-const REMOVAL = "They lose access at once. Their history stays with the academy.";
-const ERASURE =
+const ATHLETE_ERASURE_DETAIL =
   "Their profile, coach notes, competition results, feedback, messages about them and clips of them alone are deleted for good. Their attempts stay in the academy's totals, with no name.";
+const ADULT_ERASURE_DETAIL = "They never joined. Their name, e-mail address and invite are deleted for good.";
 
-export function MemberActions({ member }: { member: Member }): ReactElement {
+function ChangeRoleButton({ member }: MemberProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { busy, run } = useAction();
+  const role = member.role === "admin" ? "coach" : "admin";
+  const title = member.id === useMe().id ? "Change your role?" : `Change ${member.displayName}'s role?`;
+
+  async function changeRole(): Promise<void> {
+    if (!(await confirm({ ...ROLE_CHANGES[role], title, harmless: true }))) return;
+    await run(() => dispatch(writeNow("updateMember", { params: { id: member.id }, body: { role } })), "Role changed");
+  }
+
+  return <Button variant="soft" label={ROLE_CHANGES[role].action} busy={busy} onPress={changeRole} />;
+}
+
+function LeaveButton({ member }: MemberProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { busy, run } = useAction();
+
+  async function leaveAcademy(): Promise<void> {
+    const detail = "You lose access at once, and need a new invite to come back. Your sessions stay with the academy.";
+    if (!(await confirm({ title: "Leave this academy?", detail, action: "Leave" }))) return;
+    await run(() => dispatch(writeNow("removeMember", { params: { id: member.id } })), "You left the academy");
+  }
+
+  return <Button variant="danger" label="Leave academy" busy={busy} onPress={leaveAcademy} />;
+}
+
+function RemoveButton({ member }: MemberProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const goBack = useBack();
+  const { busy, run } = useAction();
+
+  async function removeMember(): Promise<void> {
+    const isErasableLater = canAdminErase({ ...member, status: "removed" });
+    const erasureHint = isErasableLater ? " You can erase it later, under Removed in Members." : "";
+    const detail = `They lose access at once. Their history stays with the academy.${erasureHint}`;
+    if (!(await confirm({ title: `Remove ${member.displayName}?`, detail, action: "Remove" }))) return;
+    await run(() => dispatch(writeNow("removeMember", { params: { id: member.id } })).then(goBack), "Member removed");
+  }
+
+  return <Button variant="danger" label="Remove from academy" busy={busy} onPress={removeMember} />;
+}
+
+function EraseButton({ member }: MemberProps): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const navigation = useNav();
-  const goBack = useBack();
   const { busy, run } = useAction();
-  const params = { id: member.id };
-  const role = member.role === "admin" ? "coach" : "admin";
 
-  async function changeRole(): Promise<void> {
-    if (!(await confirm({ ...ROLE_CHANGES[role], title: `Change ${member.displayName}'s role?`, harmless: true })))
-      return;
-    await run(() => dispatch(writeNow("updateMember", { params, body: { role } })), "Role changed");
-  }
-
-  async function remove(): Promise<void> {
-    const detail = member.role === "athlete" ? `${REMOVAL} You can erase it later, under Removed in Members.` : REMOVAL;
-    if (!(await confirm({ title: `Remove ${member.displayName}?`, detail, action: "Remove" }))) return;
-    await run(() => dispatch(writeNow("removeMember", { params })).then(goBack), "Member removed");
-  }
-
-  async function erase(): Promise<void> {
-    if (!(await confirm({ title: `Erase ${member.displayName}?`, detail: ERASURE, action: "Erase for good" }))) return;
+  async function eraseMember(): Promise<void> {
+    const detail = member.role === "athlete" ? ATHLETE_ERASURE_DETAIL : ADULT_ERASURE_DETAIL;
+    if (!(await confirm({ title: `Erase ${member.displayName}?`, detail, action: "Erase for good" }))) return;
     await run(async () => {
+      // Queued attempts for this member would be refused after the erasure.
       await dispatch(syncNow());
-      await dispatch(call("eraseAthlete", { params }));
-      // Before the pull, which would leave this screen with nobody to show.
+      await dispatch(call("eraseMember", { params: { id: member.id } }));
+      // Navigates before the pull, which deletes the row that this screen renders.
       navigation.popTo("Members");
       await dispatch(syncNow());
-    }, "Athlete erased");
+    }, "Their details were erased");
   }
 
+  return (
+    <Button variant="danger" icon="trash-outline" label={`Erase ${member.role}`} busy={busy} onPress={eraseMember} />
+  );
+}
+
+export function MemberActions({ member }: MemberProps): ReactElement {
+  const isSelf = member.id === useMe().id;
+  const isOnlyAdmin = useIsOnlyAdmin();
   const isCurrent = member.status !== "removed";
+  if (isSelf && isOnlyAdmin)
+    return (
+      <Banner
+        icon="key-outline"
+        title="You're the only admin"
+        detail="To step down or leave, make a coach an admin first."
+      />
+    );
   return (
     <>
-      {isCurrent && isStaff(member.role) && member.hasLogin && (
-        <Button variant="soft" label={ROLE_CHANGES[role].action} disabled={busy} onPress={changeRole} />
-      )}
-      {isCurrent && <Button variant="danger" label="Remove from academy" disabled={busy} onPress={remove} />}
-      {adminMayErase(member) && !isErased(member) && (
-        <Button variant="danger" icon="trash-outline" label="Erase athlete" disabled={busy} onPress={erase} />
-      )}
+      {isCurrent && isStaff(member.role) && member.hasLogin && <ChangeRoleButton member={member} />}
+      {isSelf && <LeaveButton member={member} />}
+      {isCurrent && !isSelf && <RemoveButton member={member} />}
+      {canAdminErase(member) && <EraseButton member={member} />}
     </>
   );
 }

@@ -11,21 +11,20 @@ import { FactsCard } from "./FactsCard";
 interface DeletionScreenProps {
   form: FormStatus;
   title: string;
-  /** The words on the button that deletes. */
-  action: string;
+  submitLabel: string;
   erased: string[];
   kept: string[];
-  /** Something to do first. */
+  /** Rendered above the confirmation card. */
   advice?: ReactNode;
-  /** The fields that confirm it. */
+  /** The confirmation fields. */
   children: ReactNode;
 }
 
-/** The button doesn't float, so it is reached only by scrolling past what it does. */
+/** The submit button is inline rather than floating, so the user scrolls past the consequences to reach it. */
 export function DeletionScreen({
   form,
   title,
-  action,
+  submitLabel,
   erased,
   kept,
   advice,
@@ -41,7 +40,7 @@ export function DeletionScreen({
         <Heading>This can't be undone</Heading>
         {children}
         <ErrorBanner error={form.failure} retry={form.submit} />
-        <Button variant="danger" size="main" label={action} busy={form.busy} onPress={form.submit} />
+        <Button variant="danger" size="main" label={submitLabel} busy={form.busy} onPress={form.submit} />
       </Card>
     </Screen>
   );

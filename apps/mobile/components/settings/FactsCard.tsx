@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { SoftTone } from "../../theme/tones";
 import { Card } from "../ui/Card";
@@ -12,8 +12,8 @@ export interface Facts {
   facts: readonly string[];
 }
 
-/** A few plain sentences under one heading. */
-export function FactsCard({ icon, tone, title, facts, children }: Facts & { children?: ReactNode }): ReactElement {
+/** Renders `facts` as a bulleted list under `title`. */
+export function FactsCard({ icon, tone, title, facts }: Facts): ReactElement {
   return (
     <Card role="group" aria-label={title}>
       <View className="flex-row items-center gap-3">
@@ -32,7 +32,6 @@ export function FactsCard({ icon, tone, title, facts, children }: Facts & { chil
           </View>
         ))}
       </View>
-      {children}
     </Card>
   );
 }

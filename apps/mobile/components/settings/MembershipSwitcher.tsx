@@ -1,12 +1,12 @@
 import { ROLE_LABELS } from "@rollaway/contracts";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { chooseMember } from "../../store/account";
 import { Avatar } from "../ui/Avatar";
 import { Section } from "../ui/Card";
 import { CheckRow } from "../ui/Choice";
+import { RowGroup } from "./RowGroup";
 
 export function MembershipSwitcher(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -15,7 +15,7 @@ export function MembershipSwitcher(): ReactElement | null {
   if (!account || account.members.length < 2) return null;
   return (
     <Section title="Switch membership">
-      <View role="radiogroup" aria-label="Membership" className="rounded-card bg-card px-4 py-2">
+      <RowGroup role="radiogroup" aria-label="Membership">
         {account.members.map(({ id, role, academyName }) => (
           <CheckRow
             key={id}
@@ -27,7 +27,7 @@ export function MembershipSwitcher(): ReactElement | null {
             onChange={() => run(() => dispatch(chooseMember(id)))}
           />
         ))}
-      </View>
+      </RowGroup>
     </Section>
   );
 }

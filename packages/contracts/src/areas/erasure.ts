@@ -4,7 +4,7 @@ import { ADMINS, type Role } from "../roles";
 import { passwordSchema } from "./auth";
 import type { Member } from "./members";
 
-/** The name under which an erased member's history stays. */
+/** The `displayName` of an erased member's row, by role. */
 export const FORMER_NAMES: Record<Role, string> = {
   admin: "Former coach",
   coach: "Former coach",
@@ -12,13 +12,16 @@ export const FORMER_NAMES: Record<Role, string> = {
   athlete: "Former athlete",
 };
 
-export function isErased({ role, status, displayName }: Pick<Member, "role" | "status" | "displayName">): boolean {
-  return status === "removed" && displayName === FORMER_NAMES[role];
+type ErasableMember = Pick<Member, "role" | "status" | "displayName" | "hasLogin">;
+
+export function isErased({ role, status, displayName, hasLogin }: ErasableMember): boolean {
+  return status === "removed" && !hasLogin && displayName === FORMER_NAMES[role];
 }
 
-/** An athlete who can still sign in to the academy deletes their own account instead. */
-export function adminMayErase({ role, status, hasLogin }: Pick<Member, "role" | "status" | "hasLogin">): boolean {
-  return role === "athlete" && (status === "removed" || !hasLogin);
+/** True for any member without an account, and for a removed athlete. Other members delete their own account. */
+export function canAdminErase(member: ErasableMember): boolean {
+  if (isErased(member)) return false;
+  return !member.hasLogin || (member.role === "athlete" && member.status === "removed");
 }
 
 export const deletionSchema = z.object({ password: passwordSchema });
@@ -40,10 +43,10 @@ export const erasureEndpoints = {
     params: byId,
     reply: itemOf(z.object({ deleted: z.boolean() })),
   },
-  eraseAthlete: {
+  eraseMember: {
     method: "DELETE",
-    path: "/athletes/:id",
-    summary: "Erase an athlete who has no login or was removed; their attempts stay, anonymous",
+    path: "/members/:id/personal-data",
+    summary: "Erase a member who has no login, or a removed athlete; attempts stay, anonymous",
     access: ADMINS,
     params: byId,
     reply: emptySchema,

@@ -16,10 +16,10 @@ import { selectMembership } from "../../../store/selectors";
 export function DeleteAcademy(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNav();
-  const athletes = useAthletes().length;
+  const athleteCount = useAthletes().length;
   const { id: memberId, academyName = "" } = useAppSelector(selectMembership) ?? {};
   const hint = `Type “${academyName}” to confirm.`;
-  // Case, accents and the shape of an apostrophe depend on the keyboard.
+  // `matchesSearch` ignores case, accents and apostrophe variants, which depend on the keyboard.
   const schema = deletionSchema.extend({ name: z.string().refine((typed) => matchesSearch(typed, academyName), hint) });
   const form = useAppForm(schema, { name: "", password: "" }, async ({ password }) => {
     await dispatch(writeNow("deleteAcademy", { body: { password } }, { memberId }));
@@ -29,9 +29,9 @@ export function DeleteAcademy(): ReactElement {
     <DeletionScreen
       form={form}
       title="Delete academy"
-      action="Delete this academy"
+      submitLabel="Delete this academy"
       erased={[
-        `All of ${academyName}: its curriculum, its sessions and the records of ${counted(athletes, "athlete")}.`,
+        `All of ${academyName}: its curriculum, its sessions and the records of ${counted(athleteCount, "athlete")}.`,
         "Every clip, feedback, competition and message. Everyone loses access at once.",
       ]}
       kept={["Each person's own account, yours too, and their other academies."]}

@@ -1,20 +1,19 @@
 import { type Member, ROLE_LABELS } from "@rollaway/contracts";
 import type { ReactElement } from "react";
 import { ChildrenCard } from "../../../components/members/ChildrenCard";
+import { IdentityCard } from "../../../components/members/IdentityCard";
 import { InviteCard } from "../../../components/members/InviteCard";
-import { InvitePill } from "../../../components/members/InvitePill";
 import { MemberActions } from "../../../components/members/MemberActions";
+import { MemberStatusPill } from "../../../components/members/MemberStatusPill";
 import { MissingScreen } from "../../../components/navigation/MissingScreen";
 import { Screen } from "../../../components/navigation/Screen";
 import { Avatar } from "../../../components/ui/Avatar";
 import { Section } from "../../../components/ui/Card";
-import { Pill } from "../../../components/ui/Pill";
 import { Row } from "../../../components/ui/Row";
 import { useMembers } from "../../../hooks/useMembers";
 import { useNav } from "../../../hooks/useNav";
 import { useRow } from "../../../hooks/useRows";
-import { useServices } from "../../../hooks/useServices";
-import { athleteDetail, inviteState } from "../../../lib/members";
+import { athleteDetail } from "../../../lib/members";
 import type { ScreenProps } from "../../../lib/routes";
 
 function AthleteLinks({ athlete }: { athlete: Member }): ReactElement {
@@ -50,20 +49,12 @@ function AthleteLinks({ athlete }: { athlete: Member }): ReactElement {
 }
 
 export function MemberDetail({ route }: ScreenProps<"Member">): ReactElement {
-  const { clock } = useServices();
   const member = useRow("members", route.params.memberId);
   if (!member) return <MissingScreen noun="member" />;
   const isCurrent = member.status !== "removed";
   return (
     <Screen title={ROLE_LABELS[member.role]}>
-      <Row
-        leading={<Avatar name={member.displayName} />}
-        title={member.displayName}
-        detail={member.email ?? undefined}
-        trailing={
-          isCurrent ? <InvitePill state={inviteState(member, clock.now())} /> : <Pill label="Removed" tone="muted" />
-        }
-      />
+      <IdentityCard name={member.displayName} email={member.email} status={<MemberStatusPill member={member} />} />
       {isCurrent && member.role === "athlete" && <AthleteLinks athlete={member} />}
       {isCurrent && member.role === "parent" && <ChildrenCard key={member.athleteIds.join()} parent={member} />}
       {isCurrent && !member.hasLogin && <InviteCard member={member} />}

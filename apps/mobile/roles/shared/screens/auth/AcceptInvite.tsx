@@ -2,6 +2,7 @@ import { type InvitePreview, passwordSchema, ROLE_LABELS, signupSchema } from "@
 import type { ReactElement } from "react";
 import { z } from "zod";
 import { WelcomeScreen } from "../../../../components/navigation/WelcomeScreen";
+import { PrivacyLink } from "../../../../components/settings/PrivacyLink";
 import { Button } from "../../../../components/ui/Button";
 import { Card } from "../../../../components/ui/Card";
 import { TextField } from "../../../../components/ui/Field";
@@ -99,6 +100,7 @@ export function AcceptInvite({ route }: ScreenProps<"AcceptInvite">): ReactEleme
         <PasteLink />
       )}
       <Button variant="ghost" label="I've already joined" onPress={restart} />
+      <PrivacyLink />
     </WelcomeScreen>
   );
 }

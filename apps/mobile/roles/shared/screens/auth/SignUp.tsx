@@ -1,6 +1,7 @@
 import { signupSchema } from "@rollaway/contracts";
 import type { ReactElement } from "react";
 import { WelcomeScreen } from "../../../../components/navigation/WelcomeScreen";
+import { PrivacyLink } from "../../../../components/settings/PrivacyLink";
 import { Card } from "../../../../components/ui/Card";
 import { TextField } from "../../../../components/ui/Field";
 import { Submit } from "../../../../components/ui/Submit";
@@ -32,6 +33,7 @@ export function SignUp(): ReactElement {
         />
         <Submit form={form} label="Create account" />
       </Card>
+      <PrivacyLink />
     </WelcomeScreen>
   );
 }

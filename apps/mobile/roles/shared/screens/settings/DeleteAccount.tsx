@@ -5,8 +5,7 @@ import { DeletionScreen } from "../../../../components/settings/DeletionScreen";
 import { LastAdminScreen } from "../../../../components/settings/LastAdminScreen";
 import { TextField } from "../../../../components/ui/Field";
 import { useAppForm } from "../../../../hooks/useAppForm";
-import { useMe } from "../../../../hooks/useMe";
-import { useMembers } from "../../../../hooks/useMembers";
+import { useIsOnlyAdmin } from "../../../../hooks/useIsOnlyAdmin";
 import { useAppDispatch, useAppSelector } from "../../../../hooks/useStore";
 import { deleteAccount } from "../../../../store/settings/deletion";
 import { selectUnsentWork } from "../../../../store/settings/unsentWork";
@@ -31,8 +30,7 @@ const OUTCOMES: Record<Role, typeof STAFF_OUTCOME> = {
 
 export function DeleteAccount(): ReactElement {
   const dispatch = useAppDispatch();
-  const me = useMe();
-  const admins = useMembers().filter(({ role, status }) => role === "admin" && status === "active");
+  const isOnlyAdmin = useIsOnlyAdmin();
   const memberships = useAppSelector((state) => state.account.account?.members);
   const unsentWork = useAppSelector(selectUnsentWork);
   const form = useAppForm(deletionSchema, { password: "" }, async ({ password }) => {
@@ -40,13 +38,13 @@ export function DeleteAccount(): ReactElement {
     Toast.show({ type: "success", text1: "Your account was deleted" });
   });
 
-  if (me.isAdmin && admins.length === 1) return <LastAdminScreen />;
+  if (isOnlyAdmin) return <LastAdminScreen />;
   const outcomes = [...new Set(memberships?.map(({ role }) => OUTCOMES[role]))];
   return (
     <DeletionScreen
       form={form}
       title="Delete account"
-      action="Delete my account"
+      submitLabel="Delete my account"
       erased={[
         "Your name, e-mail address and password, in every academy you joined.",
         ...outcomes.map((outcome) => outcome.erased),
