@@ -13,6 +13,7 @@ const SHIPPED_AS_SOURCE = [
   "standard-navigation",
   "d3-",
   "internmap",
+  "mediabunny",
 ];
 
 module.exports = {

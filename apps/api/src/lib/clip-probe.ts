@@ -63,14 +63,20 @@ function uprightSize({ width = 0, height = 0, sample_aspect_ratio = "", side_dat
   return isOnItsSide ? { width: height, height: shownWidth } : { width: shownWidth, height };
 }
 
-function pictureOf(stream: Stream, packets: Packet[]): Picture {
+function getLengthMs(frames: { startMs: number; durationMs: number }[]): number {
+  const [first, previous, last] = [frames[0], frames.at(-2), frames.at(-1)];
+  if (!first || !last) return 0;
+  // ffprobe 5.1 reports no packet durations for some streams with B-frames.
+  const lastDurationMs = last.durationMs || last.startMs - (previous ?? last).startMs;
+  return last.startMs + lastDurationMs - first.startMs;
+}
+
+function buildPicture(stream: Stream, packets: Packet[]): Picture {
   const frames = packets
     // D marks a frame that an edit has cut, which is kept only to decode its neighbours.
     .filter((packet) => packet.stream_index === stream.index && packet.pts_time && !packet.flags.includes("D"))
-    .map((packet) => ({ startMs: toMs(packet.pts_time), lastsMs: toMs(packet.duration_time) }))
+    .map((packet) => ({ startMs: toMs(packet.pts_time), durationMs: toMs(packet.duration_time) }))
     .sort((a, b) => a.startMs - b.startMs);
-  const [first, last] = [frames[0], frames.at(-1)];
-  const spanMs = first && last ? last.startMs + last.lastsMs - first.startMs : 0;
   return {
     ...uprightSize(stream),
     streamIndex: stream.index,
@@ -78,7 +84,7 @@ function pictureOf(stream: Stream, packets: Packet[]): Picture {
     timeBase: stream.time_base,
     isHdr: stream.color_transfer === "arib-std-b67" || stream.color_transfer === "smpte2084",
     frameTimesMs: frames.map((frame) => frame.startMs),
-    lengthMs: packets.length < MAX_PACKETS ? spanMs : Number.POSITIVE_INFINITY,
+    lengthMs: packets.length < MAX_PACKETS ? getLengthMs(frames) : Number.POSITIVE_INFINITY,
   };
 }
 
@@ -89,7 +95,7 @@ export async function probeClip(path: string): Promise<ClipProbe> {
   const { streams = [], packets = [], complaints } = report;
   const video = streams.find((stream) => stream.codec_type === "video" && !stream.disposition?.attached_pic);
   return {
-    picture: video && pictureOf(video, packets),
+    picture: video && buildPicture(video, packets),
     soundCodec: streams.find((stream) => stream.codec_type === "audio")?.codec_name,
     complaints,
   };

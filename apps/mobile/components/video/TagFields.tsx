@@ -61,17 +61,11 @@ export function TagFields({ value, onChange, compact }: TagFieldsProps): ReactEl
   const picker = { title: openPicker ?? "", onClose: () => setOpenPicker(undefined) };
 
   const controls = fields.map(({ label, icon, selection }) => {
-    const control = { icon, onPress: () => setOpenPicker(label) };
-    return compact ? (
-      <Chip
-        key={label}
-        {...control}
-        label={selection || label}
-        aria-label={selection ? `${label}: ${selection}` : label}
-      />
-    ) : (
-      <Row key={label} {...control} bare title={label} detail={selection || "None selection"} />
-    );
+    const onPress = (): void => setOpenPicker(label);
+    if (!compact)
+      return <Row key={label} bare icon={icon} title={label} detail={selection || "None chosen"} onPress={onPress} />;
+    if (!selection) return <Chip key={label} icon="add" label={label} onPress={onPress} />;
+    return <Chip key={label} icon={icon} label={selection} aria-label={`${label}: ${selection}`} onPress={onPress} />;
   });
 
   return (

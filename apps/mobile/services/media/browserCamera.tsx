@@ -12,6 +12,7 @@ import { pickFromLibrary } from "./pickFromLibrary";
 // The keyframes let Review step through the clip before the server has converted it.
 const RECORDER_OPTIONS = { videoBitsPerSecond: RECORDING_BITS_A_SECOND, videoKeyFrameIntervalDuration: 1000 };
 const SLICE_MS = 1000;
+const PREVIEW_STYLE = { position: "absolute", width: "100%", height: "100%" } as const;
 
 function release(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
@@ -50,7 +51,7 @@ function Viewfinder({ facing, onReady, onFailure }: ViewfinderProps): ReactEleme
       void opening.then((stream) => stream && release(stream));
     };
   }, [facing]);
-  return <video ref={preview} autoPlay muted playsInline className="absolute inset-0 size-full object-contain" />;
+  return <video ref={preview} autoPlay muted playsInline style={PREVIEW_STYLE} />;
 }
 
 async function tryDevices(wanted: MediaStreamConstraints, denied: CameraAccess): Promise<CameraAccess> {
