@@ -13,14 +13,14 @@ import { useStore } from "react-redux";
 import { useServices } from "../hooks/useServices";
 import { useAppSelector } from "../hooks/useStore";
 import type { Routes } from "../lib/routes";
+import { canOpenRoute, ROUTE_TABLE, type RouteName } from "../lib/routeTable";
 import type { RootState } from "../store";
-import { canOpenScreen, selectAudience } from "./audience";
+import { selectAudience } from "./audience";
 import { CrashRetryContext } from "./CrashBoundary";
 import { TABS } from "./RoleTabs";
-import { screens } from "./screens";
 
 interface DeferredLink {
-  screenName: string;
+  screenName: RouteName;
   action: NavigationAction;
 }
 
@@ -39,7 +39,10 @@ function buildLinkingConfig(): LinkingOptions<Routes>["config"] {
       .flat()
       .map(({ name }) => [name, name.toLowerCase()]),
   );
-  const paths = screens.map(([name, { path }]) => [name, name === "Tabs" ? { path, screens: tabs } : path]);
+  const paths = Object.entries(ROUTE_TABLE).map(([name, { path }]) => [
+    name,
+    name === "Tabs" ? { path, screens: tabs } : path,
+  ]);
   // `initialRouteName` puts the tabs beneath a screen that is opened by its URL.
   return { initialRouteName: "Tabs", screens: Object.fromEntries(paths) };
 }
@@ -59,12 +62,12 @@ export function useLinkingProps(): LinkingProps {
       config: buildLinkingConfig(),
       getStateFromPath(path, config) {
         const state = getStateFromPath(path, config);
-        const screenName = state?.routes.at(-1)?.name;
+        const screenName = state?.routes.at(-1)?.name as RouteName | undefined;
         const action = state && getActionFromState(state, config);
         if (!screenName || !action) return state;
         const currentAudience = selectAudience(store.getState());
-        const needsSignIn = currentAudience === "visitor" && !canOpenScreen("visitor", screenName);
-        const isDeferred = needsSignIn || currentAudience === "waiting";
+        const needsSignIn = currentAudience === "signedOut" && !canOpenRoute("signedOut", screenName);
+        const isDeferred = needsSignIn || currentAudience === "firstSync";
         deferredLink.current = isDeferred ? { screenName, action } : undefined;
         return isDeferred ? undefined : state;
       },
@@ -74,9 +77,9 @@ export function useLinkingProps(): LinkingProps {
 
   useEffect(() => {
     const link = deferredLink.current;
-    if (!link || audience === "visitor" || audience === "waiting") return;
+    if (!link || audience === "signedOut" || audience === "firstSync") return;
     deferredLink.current = undefined;
-    if (!canOpenScreen(audience, link.screenName)) return;
+    if (!canOpenRoute(audience, link.screenName)) return;
     const openLink = (): void => navigationRef.dispatch(link.action);
     if (!navigationRef.isReady()) return navigationRef.addListener("ready", openLink);
     openLink();

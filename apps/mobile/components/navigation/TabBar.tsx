@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useAppSelector } from "../../hooks/useStore";
-import type { TabName } from "../../lib/routes/core";
+import type { TabName } from "../../lib/routes";
 import type { RootState } from "../../store";
 import { Icon, type IconName } from "../ui/Icon";
 import { Badge } from "../ui/Pill";

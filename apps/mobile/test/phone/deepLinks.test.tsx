@@ -17,16 +17,8 @@ jest.mock("../../app/RoleTabs", () => ({ TABS: {} }));
 jest.mock("../../app/screens", () => {
   const { Text } = require("react-native");
   const RouteLabel = ({ route }) => <Text>{[route.name, route.params?.sessionId].join(" ")}</Text>;
-  return {
-    screens: [
-      ["Tabs", { component: RouteLabel, path: "app", for: ["parent"] }],
-      ["FirstSync", { component: RouteLabel, path: "app/opening", for: ["waiting"] }],
-      ["SignIn", { component: RouteLabel, path: "app/sign-in", for: ["visitor"] }],
-      ["AcceptInvite", { component: RouteLabel, path: "invite/:token", for: ["visitor", "parent"] }],
-      ["Session", { component: RouteLabel, path: "app/sessions/:sessionId", for: ["parent"] }],
-      ["Members", { component: RouteLabel, path: "app/members", for: ["admin"] }],
-    ],
-  };
+  const { ROUTE_NAMES } = require("../../lib/routeTable");
+  return { SCREENS: Object.fromEntries(ROUTE_NAMES.map((name) => [name, RouteLabel])) };
 });
 
 const SESSION_URL = "rollaway://app/sessions/42";

@@ -26,13 +26,8 @@ jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 // The real root navigator, with empty screens.
 jest.mock("../../app/screens", () => {
   const EmptyScreen = () => null;
-  const memberRoutes = ["Tabs", "Thread", "Session", "SkillProgress", "Watch", "Inbox"];
-  return {
-    screens: [
-      ["FirstSync", { component: EmptyScreen, for: ["waiting"] }],
-      ...memberRoutes.map((name) => [name, { component: EmptyScreen, for: ["parent", "coach"] }]),
-    ],
-  };
+  const { ROUTE_NAMES } = require("../../lib/routeTable");
+  return { SCREENS: Object.fromEntries(ROUTE_NAMES.map((name) => [name, EmptyScreen])) };
 });
 
 function buildNotice(kind, memberId = "parent-id") {

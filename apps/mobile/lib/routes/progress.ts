@@ -1,5 +1,0 @@
-export type ProgressRoutes = {
-  Athlete: { athleteId: string };
-  AthleteSessions: { athleteId: string };
-  SkillProgress: { athleteId: string; skillId: string; sessionId?: string };
-};
