@@ -4,7 +4,7 @@ import { academies } from "../../apps/api/src/db/schema/academies";
 import { users } from "../../apps/api/src/db/schema/accounts";
 import type { Context } from "../../apps/api/src/lib/context";
 import { generateAcademy } from "../generator";
-import { type Person, personWith } from "../harness/person";
+import { logIn, type Person } from "../harness/person";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "../logins";
 import { demoBlueprint } from "./blueprint";
 import { seedClips } from "./clips";
@@ -16,9 +16,8 @@ export interface Demo extends Record<"admin" | "coach" | "parent", Person> {
   context: Context;
 }
 
-function demoPerson(apiUrl: string, role: keyof typeof DEMO_LOGINS): Promise<Person> {
-  const { token } = DEMO_LOGINS[role];
-  return personWith(apiUrl, { accessToken: token, refreshToken: token }, DEMO_PASSWORD);
+export function logInToDemo(apiUrl: string, role: keyof typeof DEMO_LOGINS): Promise<Person> {
+  return logIn(apiUrl, { email: DEMO_LOGINS[role].email, password: DEMO_PASSWORD });
 }
 
 /** However long ago the demo was seeded, its coach has something to log. */
@@ -37,7 +36,7 @@ async function ensureSessionToday(coach: Person): Promise<void> {
 export async function ensureDemo(context: Context, apiUrl: string): Promise<void> {
   if ((await context.db.$count(academies)) > 0) {
     // The demo's coach may have been removed or deleted while trying the app.
-    return demoPerson(apiUrl, "coach")
+    return logInToDemo(apiUrl, "coach")
       .then(ensureSessionToday)
       .catch(() => {});
   }
@@ -46,9 +45,9 @@ export async function ensureDemo(context: Context, apiUrl: string): Promise<void
   await generateAcademy(context, demoBlueprint);
   const demo = {
     context,
-    admin: await demoPerson(apiUrl, "admin"),
-    coach: await demoPerson(apiUrl, "coach"),
-    parent: await demoPerson(apiUrl, "parent"),
+    admin: await logInToDemo(apiUrl, "admin"),
+    coach: await logInToDemo(apiUrl, "coach"),
+    parent: await logInToDemo(apiUrl, "parent"),
   };
   for (const seed of [seedCompetitions, seedClips, seedFeedback, seedMessages]) await seed(demo);
 }
