@@ -1,56 +1,34 @@
-import { readFile } from "node:fs/promises";
-import { resolve } from "node:path";
 import { type Counts, pool } from "@rollaway/progress";
 import Papa from "papaparse";
-import { z } from "zod";
-import { groupBy, unique } from "../apps/mobile/lib/lists";
+import { getMatchKey } from "../apps/api/src/services/import/identity";
+import { groupBy } from "../apps/mobile/lib/lists";
 import { logAttempt } from "../apps/mobile/store/logging";
 import { enqueue } from "../apps/mobile/store/queue";
 import { rowsOf } from "../apps/mobile/store/tables";
+import { type AttemptRow, parseAttemptSheet } from "./attempt-sheet";
 import { startBackend } from "./harness/backend";
 import { type Device, openDevice } from "./harness/device";
 import { foundAcademy, type Person } from "./harness/person";
+import { readInputFile, rethrowAsSetupError } from "./input-file";
 import { explainSetupErrors, SetupError } from "./prerequisites";
 
-const rowsSchema = z.array(
-  z.object({
-    session: z.string().trim().min(1),
-    athlete: z.string().trim().min(1),
-    landed: z.string().trim().pipe(z.stringbool()),
-  }),
-);
-type Rows = z.infer<typeof rowsSchema>;
+const USAGE = "Usage: npm run replay -- FILE, a CSV or XLSX file with the columns session, athlete and landed.";
 
-async function readRows(file: string | undefined): Promise<Rows> {
-  if (!file) throw new SetupError("Usage: npm run replay -- FILE, a CSV with the columns session, athlete and landed.");
-  const text = await readFile(resolve(process.env.INIT_CWD ?? "", file), "utf8");
-  const { data } = Papa.parse(text, {
-    header: true,
-    skipEmptyLines: "greedy",
-    transformHeader: (name) => name.trim().toLowerCase(),
-  });
-  const rows = rowsSchema.safeParse(data);
-  if (rows.success) return rows.data;
-  const [row, column] = rows.error.issues[0]?.path ?? [];
-  throw new SetupError(
-    `Attempt ${Number(row) + 1} has no usable "${String(column)}". The columns are session, athlete and landed (yes or no).`,
-  );
-}
-
-/** Taps every row into the app with no connection, as a coach would. */
-function tapIn({ dispatch }: Device, rows: Rows): void {
+/** Queues one attempt per row through the app's store, as the logger does. */
+function logAttempts({ dispatch }: Device, rows: AttemptRow[]): void {
   const disciplineId = dispatch(enqueue("createDiscipline", { body: { name: "Contest" } }));
   const levelId = dispatch(enqueue("createLevel", { body: { disciplineId, name: "Open" } }));
   const skillId = dispatch(enqueue("createSkill", { body: { levelId, name: "Best trick" } }));
-  const athleteIds = new Map(
-    unique(rows.map((row) => row.athlete)).map((displayName) => [
-      displayName,
-      dispatch(enqueue("createMember", { body: { role: "athlete", displayName } })),
-    ]),
-  );
-  for (const [title, attempts] of groupBy(rows, (row) => row.session)) {
+  const athleteIds = new Map<string, string>();
+  function findOrCreateAthlete(displayName: string): string {
+    const key = getMatchKey(displayName);
+    const id = athleteIds.get(key) ?? dispatch(enqueue("createMember", { body: { role: "athlete", displayName } }));
+    athleteIds.set(key, id);
+    return id;
+  }
+  for (const [key, attempts] of groupBy(rows, (row) => getMatchKey(row.session))) {
     const body = {
-      title,
+      title: attempts[0]?.session ?? key,
       startsAt: new Date().toISOString(),
       durationMin: 60,
       athleteIds: [],
@@ -58,7 +36,7 @@ function tapIn({ dispatch }: Device, rows: Rows): void {
     };
     const sessionId = dispatch(enqueue("createSession", { body }));
     for (const { athlete, landed } of attempts)
-      dispatch(logAttempt({ sessionId, skillId, landed, athleteId: athleteIds.get(athlete) ?? "" }));
+      dispatch(logAttempt({ sessionId, skillId, landed, athleteId: findOrCreateAthlete(athlete) }));
     dispatch(enqueue("finishSession", { params: { id: sessionId } }));
   }
 }
@@ -80,13 +58,15 @@ async function printServerTotals(admin: Person, sessionIds: string[]): Promise<v
 }
 
 await explainSetupErrors(async () => {
-  const rows = await readRows(process.argv[2]);
+  const path = process.argv[2];
+  if (!path) throw new SetupError(USAGE);
+  const rows = await parseAttemptSheet(await readInputFile(path)).catch(rethrowAsSetupError);
   const backend = await startBackend();
   try {
     const admin = await foundAcademy(backend.url);
     const offline = await (await openDevice(backend.url)).signIn(admin);
     offline.setOnline(false);
-    tapIn(offline, rows);
+    logAttempts(offline, rows);
     const device = await offline.restart();
     device.setOnline(true);
     await device.sync();

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { newEmail } from "../dev/harness/person";
-import { makeRoster, unzip } from "../dev/harness/sheets";
+import { buildRosterCsv, extractZip } from "../dev/harness/sheets";
 import { button, field, group, heading, sheet, tapMarks, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
@@ -45,7 +45,7 @@ test("from sign-up to a logged first attempt, by way of a starter curriculum and
 
   await expect(heading(page, "Add your first athlete")).toBeVisible();
   await button(page, "Import a spreadsheet").click();
-  await chooseFile(page, makeRoster(120));
+  await chooseFile(page, buildRosterCsv(120));
   await expect(text(page, "Adds 120 athletes, 60 parents.")).toBeVisible();
   await inspect(page, "import-preview");
   await button(page, "Save import").click();
@@ -137,7 +137,7 @@ test("a parent downloads their own family's data", async ({ phone, world }) => {
   await inspect(page, "export");
   const { name, bytes } = await download(page, "Download");
   expect(name).toMatch(/^rollaway-\d{4}-\d\d-\d\d\.zip$/);
-  const roster = (await unzip(bytes))["roster.csv"].toString();
+  const roster = (await extractZip(bytes))["roster.csv"].toString();
   expect(roster).toContain("Ava Stone");
   expect(roster).not.toContain("Rivers");
 });

@@ -1,4 +1,8 @@
-/** The headers that make a browser save a reply as a file. `name` is plain ASCII. */
-export function attachment(name: string, type: string): Record<string, string> {
-  return { "Content-Type": type, "Content-Disposition": `attachment; filename="${name}"`, "Cache-Control": "no-store" };
+/** The headers that make a browser save a reply as a file. `fileName` must be ASCII without quotes. */
+export function buildAttachmentHeaders(fileName: string, contentType: string): Record<string, string> {
+  return {
+    "Content-Type": contentType,
+    "Content-Disposition": `attachment; filename="${fileName}"`,
+    "Cache-Control": "no-store",
+  };
 }

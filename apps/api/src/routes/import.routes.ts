@@ -1,7 +1,7 @@
 import { MAX_IMPORT_BYTES } from "@rollaway/contracts";
-import { importSheet, importTemplate } from "../services/import.service";
+import { buildImportTemplate, importSheet } from "../services/import.service";
 import { addStarterCurriculum, listStarterCurricula } from "../services/starter.service";
-import { attachment } from "./attachment";
+import { buildAttachmentHeaders } from "./attachment";
 import { readBytes } from "./request";
 import type { Router } from "./router";
 
@@ -10,7 +10,11 @@ export function importRoutes({ on, write }: Router): void {
     item: await importSheet(scope, params.kind, await readBytes(http, MAX_IMPORT_BYTES), query),
   }));
   on("getImportTemplate", async (_context, { params: { kind }, http }) =>
-    http.body(importTemplate(kind), 200, attachment(`rollaway-${kind}.csv`, "text/csv; charset=utf-8")),
+    http.body(
+      buildImportTemplate(kind),
+      200,
+      buildAttachmentHeaders(`rollaway-${kind}.csv`, "text/csv; charset=utf-8"),
+    ),
   );
   on("listStarterCurricula", async () => ({ items: listStarterCurricula() }));
   write("addStarterCurriculum", (tx, { params }) => addStarterCurriculum(tx, params.sport));

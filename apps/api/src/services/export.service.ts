@@ -5,46 +5,46 @@ import { addMinutes } from "date-fns";
 import type { Scope } from "../lib/context";
 import { type ZipEntry, zipStream } from "../lib/zip";
 import { reloadActor } from "./actor.service";
-import { attemptFiles } from "./export/attempts";
-import { clipTables, mediaFiles } from "./export/clips";
-import { importableFiles } from "./export/importable";
-import { academyTables, messageTable } from "./export/people";
-import { loadSource, type Source } from "./export/source";
-import { trainingTables } from "./export/training";
+import { exportAttempts } from "./export/attempts";
+import { exportClipTables, exportMedia } from "./export/clips";
+import { exportImportableTables } from "./export/importable";
+import { buildMessagesFile, exportAcademy } from "./export/people";
+import { type ExportScope, loadExportScope } from "./export/scope";
+import { exportTraining } from "./export/training";
 import { signedLink } from "./media.service";
 import { type Limit, spend } from "./throttle.service";
 
-// The link opens a whole academy and stays in a browser's history, so it lasts far less long than a clip's.
-const LINK_MINUTES = 10;
+// The link gives access to a whole academy and stays in the browser's history, so it expires sooner than a clip's.
+const LINK_LIFETIME_MINUTES = 10;
 
-const DOWNLOADS: Limit = { name: "export", times: 20 };
+const DOWNLOAD_LIMIT: Limit = { name: "export", times: 20 };
 
-export function exportLink(scope: Scope, contents: ExportContents): string {
-  return signedLink(scope, `/media/exports/${addMinutes(scope.clock(), LINK_MINUTES).getTime()}/${contents}`);
+export function createExportLink(scope: Scope, contents: ExportContents): string {
+  return signedLink(scope, `/media/exports/${addMinutes(scope.clock(), LINK_LIFETIME_MINUTES).getTime()}/${contents}`);
 }
 
-export function requireFreshLink({ actor, clock }: Scope, until: string): void {
+export function requireValidLink({ actor, clock }: Scope, until: string): void {
   if (!EXPORTERS.some((role) => role === actor.role)) throw new ApiError("refused");
   if (clock().getTime() > Number(until))
     throw new ApiError("refused", "This link has expired. Start the download again from Rollaway.");
 }
 
-export function exportName({ actor, clock }: Scope): string {
+export function getExportFileName({ actor, clock }: Scope): string {
   return `rollaway-${dayOf(clock(), actor.timezone)}.zip`;
 }
 
-async function* filesOf(source: Source, contents: ExportContents): AsyncGenerator<ZipEntry> {
-  yield* academyTables(source);
-  yield* importableFiles(source);
-  yield* trainingTables(source);
-  yield* clipTables(source);
-  // The academy's copy gets passed on, so it holds no conversations, not even the admin's own.
-  yield* source.actor.role === "admin" ? attemptFiles(source) : [messageTable(source)];
-  if (contents === "everything") yield* mediaFiles(source);
+async function* generateEntries(scope: ExportScope, contents: ExportContents): AsyncGenerator<ZipEntry> {
+  yield* exportAcademy(scope);
+  yield* exportImportableTables(scope);
+  yield* exportTraining(scope);
+  yield* exportClipTables(scope);
+  // An academy export is shared with others, so it excludes all messages, including the admin's own.
+  yield* scope.actor.role === "admin" ? exportAttempts(scope) : [buildMessagesFile(scope)];
+  if (contents === "everything") yield* exportMedia(scope);
 }
 
-/** A download can take hours. It breaks off at the next file once its member's access has changed. */
-async function* whileAllowed(scope: Scope, files: AsyncIterable<ZipEntry>): AsyncGenerator<ZipEntry> {
+/** A download can take hours. It is aborted at the next entry if the member loses their role or an athlete. */
+async function* recheckAccessPerEntry(scope: Scope, files: AsyncIterable<ZipEntry>): AsyncGenerator<ZipEntry> {
   for await (const file of files) {
     const { role, athleteIds } = await reloadActor(scope, scope.actor);
     if (role !== scope.actor.role || scope.actor.athleteIds.some((id) => !athleteIds.includes(id)))
@@ -53,13 +53,13 @@ async function* whileAllowed(scope: Scope, files: AsyncIterable<ZipEntry>): Asyn
   }
 }
 
-/** Reads a small batch at a time, as the zip is taken, and holds no connection in between. */
-export async function exportZip(scope: Scope, contents: ExportContents): Promise<Readable> {
-  await spend(scope, DOWNLOADS, scope.actor.id);
-  const files = filesOf(await loadSource(scope), contents);
-  return zipStream(whileAllowed(scope, files), (error) => {
-    scope.log.warn({ err: error }, "export broke off");
-    // The HTTP server prints a stream's error, and a database's may quote what it was asked.
-    return new Error("The export broke off.");
+/** Queries in small batches as the stream is consumed, and holds no database connection between them. */
+export async function createExportStream(scope: Scope, contents: ExportContents): Promise<Readable> {
+  await spend(scope, DOWNLOAD_LIMIT, scope.actor.id);
+  const files = generateEntries(await loadExportScope(scope), contents);
+  return zipStream(recheckAccessPerEntry(scope, files), (error) => {
+    scope.log.warn({ err: error }, "export aborted");
+    // The HTTP server prints a stream's error, and a database error may contain query parameters.
+    return new Error("Export stream aborted");
   });
 }

@@ -1,13 +1,12 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { IMPORT_FIELDS, type ImportKind, type ImportOptions, type ImportPreview } from "@rollaway/contracts";
 import type { Scope } from "../lib/context";
-import { BYTE_ORDER_MARK, csvLines } from "../lib/sheets/csv";
+import { formatCsvHeader, formatCsvRows } from "../lib/sheets/csv";
 import { curriculumImporter } from "./import/curriculum";
-import type { Importer, SheetShape } from "./import/importer";
+import type { Importer } from "./import/importer";
+import { PreviewBuilder } from "./import/preview";
 import { resultsImporter } from "./import/results";
-import { Review } from "./import/review";
 import { rosterImporter } from "./import/roster";
-import { openSheet } from "./import/sheet";
+import { parseSheet } from "./import/sheet";
 import { statesImporter } from "./import/states";
 import { writeAcademy } from "./write.service";
 
@@ -18,7 +17,7 @@ const IMPORTERS: { [Kind in ImportKind]: Importer<Kind> } = {
   results: resultsImporter,
 };
 
-/** A repeat needs no idempotency key: the second time, every row is found as it is. */
+/** Idempotent without a key: on a repeat, every row matches a saved record and is unchanged. */
 export async function importSheet(
   scope: Scope,
   kind: ImportKind,
@@ -26,25 +25,25 @@ export async function importSheet(
   { commit, columns, ...answers }: ImportOptions & { commit: boolean },
 ): Promise<ImportPreview> {
   const importer = IMPORTERS[kind];
-  const review = new Review(answers);
-  const sheet = await openSheet(bytes, { ...importer, labels: IMPORT_FIELDS[kind] }, columns, review);
-  await letOthersRun();
-  const plan = importer.read(sheet.rows, review);
+  const preview = new PreviewBuilder(answers);
+  const sheet = await parseSheet(bytes, { ...importer, labels: IMPORT_FIELDS[kind] }, preview, columns);
+  const planChanges = await importer.parseRows(sheet.rows, preview);
   if (commit) {
     await writeAcademy(scope, scope.actor.academyId, async (write) => {
-      const save = await plan(write);
-      review.requireWhole();
-      await save(write);
+      const saveChanges = await planChanges(write);
+      preview.requireCommittable();
+      await saveChanges(write);
     });
   } else {
-    await plan(scope);
+    await planChanges(scope);
   }
-  return { saved: commit, columns: sheet.columns, ...review.findings() };
+  return { saved: commit, columns: sheet.columns, ...preview.buildSummary() };
 }
 
-export function importTemplate(kind: ImportKind): string {
+export function buildImportTemplate(kind: ImportKind): string {
   const labels: Record<string, string> = IMPORT_FIELDS[kind];
-  const { examples }: SheetShape<string> = IMPORTERS[kind];
-  const fields = Object.keys(examples[0] ?? {});
-  return BYTE_ORDER_MARK + csvLines([labels, ...examples].map((row) => fields.map((field) => row[field])));
+  const rows: Record<string, string>[] = IMPORTERS[kind].templateRows;
+  const fields = Object.keys(rows[0] ?? {});
+  const header = formatCsvHeader(fields.map((field) => labels[field]));
+  return header + formatCsvRows(rows.map((row) => fields.map((field) => row[field])));
 }

@@ -1,7 +1,7 @@
 import type { StarterCurriculum } from "@rollaway/contracts";
 import type { Write } from "../lib/context";
 import { planCurriculum } from "./import/curriculum";
-import { Review } from "./import/review";
+import { PreviewBuilder } from "./import/preview";
 import { BMX } from "./starters/bmx";
 import { SCOOTER } from "./starters/scooter";
 import { SKATEBOARDING } from "./starters/skateboarding";
@@ -9,7 +9,7 @@ import { SNOWBOARDING } from "./starters/snowboarding";
 
 type Sport = StarterCurriculum["sport"];
 
-/** Levels, then skills, in teaching order. Each skill has a line on what counts as landed. */
+/** `levels` maps level name to skill name to description. Key order is teaching order. */
 const STARTERS: Record<Sport, { name: string; levels: Record<string, Record<string, string>> }> = {
   skateboarding: { name: "Skateboarding", levels: SKATEBOARDING },
   bmx: { name: "BMX", levels: BMX },
@@ -17,7 +17,7 @@ const STARTERS: Record<Sport, { name: string; levels: Record<string, Record<stri
   snowboarding: { name: "Snowboarding", levels: SNOWBOARDING },
 };
 
-function starterFor(sport: Sport): StarterCurriculum {
+function buildStarter(sport: Sport): StarterCurriculum {
   const levels = Object.entries(STARTERS[sport].levels).map(([level, skills]) => ({
     name: level,
     skills: Object.entries(skills).map(([name, description]) => ({ name, description })),
@@ -26,14 +26,14 @@ function starterFor(sport: Sport): StarterCurriculum {
 }
 
 export function listStarterCurricula(): StarterCurriculum[] {
-  return (Object.keys(STARTERS) as Sport[]).map(starterFor);
+  return (Object.keys(STARTERS) as Sport[]).map(buildStarter);
 }
 
 export async function addStarterCurriculum(write: Write, sport: Sport): Promise<void> {
-  const { name: discipline, levels } = starterFor(sport);
+  const { name: discipline, levels } = buildStarter(sport);
   const rows = levels
     .flatMap(({ name: level, skills }) => skills.map((skill) => ({ discipline, level, skill })))
     .map((row, index) => ({ ...row, row: index + 1 }));
-  const save = await planCurriculum(write, rows, new Review(), { addOnly: true });
-  await save(write);
+  const saveChanges = await planCurriculum(write, rows, new PreviewBuilder(), { addOnly: true });
+  await saveChanges(write);
 }

@@ -1,59 +1,63 @@
-import { isUtf8 } from "node:buffer";
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-import { MAX_IMPORT_ROWS } from "@rollaway/contracts";
+import { Readable } from "node:stream";
 import Papa from "papaparse";
-import { type GridRow, gridRow, TOP_ROWS, tooManyRows } from "./grid";
+import { iterateInTimeSlices } from "../time-slices";
+import { appendRow, createRowLimitError, type Grid } from "./grid";
 
-export const SEPARATORS = [",", ";", "\t", "|"] as const;
+export const DELIMITERS = [",", ";", "\t", "|"] as const;
 
-/** Without it, Excel reads a file as Windows-1252. */
-export const BYTE_ORDER_MARK = Papa.BYTE_ORDER_MARK;
+/** Excel's row count. A saved file can be that long with nearly every line empty. */
+export const MAX_SPREADSHEET_ROWS = 2 ** 20;
 
-/** As many as a spreadsheet can save, most of them empty. */
-const MAX_LINES = 2 ** 20 + 1;
+const CHUNK_LENGTH = 64 * 1024;
 
-// Text that already starts with apostrophes gets one more too, so that reading can always take one off.
+// A formula that already starts with apostrophes is escaped too, so that unescaping always removes exactly one.
 const FORMULA = /^'*[=+\-@\t\r]/;
 
 export type Cell = string | number | null | undefined;
 
-export function csvLines(rows: Cell[][]): string {
+export function formatCsvRows(rows: Cell[][]): string {
   return rows.length === 0 ? "" : `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 }
 
-/** Undoes what `csvLines` does to a cell that a spreadsheet would run. */
+/** A file's first line. Without the byte-order mark, Excel decodes the file as Windows-1252. */
+export function formatCsvHeader(headers: Cell[]): string {
+  return Papa.BYTE_ORDER_MARK + formatCsvRows([headers]);
+}
+
+/** The inverse of the formula escaping in `formatCsvRows`. */
 export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 }
 
-export function decodeText(bytes: Buffer): string {
-  return legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252").replace(/\r\n?/g, "\n");
+// Papa treats a quote as literal unless it is the first character of its cell, and people type `a, "b, c"`.
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
 }
 
-// Papa takes a quote for text unless it is the very first character of its cell, and people type `a, "b, c"`.
-function withoutSpaceBeforeQuotes(text: string, separator: string): string {
-  return text.replace(new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
+function* splitIntoChunks(text: string): Generator<string> {
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) yield text.slice(start, start + CHUNK_LENGTH);
 }
 
-export interface CsvRows {
-  rows: GridRow[];
-  /** Reading stops at a row whose quotes don't pair up, since the rows after it would run together. */
-  badQuoteRow?: number;
-}
-
-export function readCsv(text: string, separator: string, limit = MAX_IMPORT_ROWS + TOP_ROWS + 1): CsvRows {
-  const result: CsvRows = { rows: [] };
+/** Parses `text` until it ends or `maxRows` non-empty rows have been read. */
+export async function parseCsv(text: string, delimiter: string, maxRows: number): Promise<Grid> {
+  const normalized = removeSpacesBeforeQuotes(text.replace(/\r\n?/g, "\n"), delimiter);
+  const input = Readable.from(iterateInTimeSlices(splitIntoChunks(normalized)));
+  const grid: Grid = { name: "", rows: [] };
   let row = 0;
-  Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, separator), {
-    delimiter: separator,
-    newline: "\n",
-    fastMode: false,
-    step({ data, errors }, parser) {
-      if (++row > MAX_LINES) throw tooManyRows();
-      if (errors.length > 0) result.badQuoteRow = row;
-      else result.rows.push(...gridRow(row, data));
-      if (result.badQuoteRow || result.rows.length === limit) parser.abort();
-    },
-  });
-  return result;
+  await new Promise((resolve, reject) => {
+    Papa.parse<string[]>(input, {
+      delimiter,
+      newline: "\n",
+      complete: resolve,
+      error: reject,
+      step({ data, errors }, parser) {
+        row++;
+        if (row > MAX_SPREADSHEET_ROWS) throw createRowLimitError();
+        if (errors.length > 0) grid.unbalancedQuoteRow = row;
+        else appendRow(grid, row, data);
+        if (grid.unbalancedQuoteRow || grid.rows.length === maxRows) parser.abort();
+      },
+    });
+  }).finally(() => input.destroy());
+  return grid;
 }

@@ -1,11 +1,14 @@
 import { NO_FIELD } from "@rollaway/contracts";
 
-/** The headers that each field goes by, the likeliest first. */
-export type Vocabulary = Record<string, readonly string[]>;
+/** The accepted headers of each field, in order of preference. */
+export type HeaderAliases = Record<string, readonly string[]>;
+
+/** Returns the field of each cell, or `NO_FIELD`. A field is assigned to one cell at most. */
+export type HeaderMatcher = (cells: readonly string[]) => string[];
 
 const MAX_HEADER_LENGTH = 100;
 
-const REWORDINGS: [RegExp, string][] = [
+const REPLACEMENTS: [RegExp, string][] = [
   [/\p{M}|['’]s\b|\(s\)/gu, ""],
   [/[^\p{L}\d]+|(?<=\p{L})(?=\d)/gu, " "],
   [/\b(e ?)?mail( address)?\b/g, "email"],
@@ -19,31 +22,31 @@ const REWORDINGS: [RegExp, string][] = [
 ];
 
 /** `Guardian 1's E-mail` and `email (parent)` have the same key. */
-function headerKey(header: string): string {
-  const plain = header
+function getHeaderKey(header: string): string {
+  let text = header
     .normalize("NFKD")
     .replace(/(?<=[a-z]{2})(?=[A-Z])/g, " ")
     .toLowerCase();
-  const reworded = REWORDINGS.reduce((text, [pattern, word]) => text.replace(pattern, word), plain);
-  const words = new Set(reworded.split(" ").filter(Boolean));
-  if (words.size > 1) words.delete("name");
-  return [...words].sort().join(" ");
+  for (const [pattern, replacement] of REPLACEMENTS) text = text.replace(pattern, replacement);
+  const tokens = new Set(text.split(" ").filter(Boolean));
+  if (tokens.size > 1) tokens.delete("name");
+  return [...tokens].sort().join(" ");
 }
 
-/** Gives each of a row's cells the field that it names as a header, and each field to one cell at most. */
-export function headerMatcher(vocabulary: Vocabulary): (cells: readonly string[]) => string[] {
-  const guesses = Object.entries(vocabulary)
-    .flatMap(([field, headers]) => headers.map((header, rank) => ({ field, rank, key: headerKey(header) })))
+export function createHeaderMatcher(aliases: HeaderAliases): HeaderMatcher {
+  const candidates = Object.entries(aliases)
+    .flatMap(([field, headers]) => headers.map((header, rank) => ({ field, rank, key: getHeaderKey(header) })))
     .sort((a, b) => a.rank - b.rank);
   return (cells) => {
     const fields = cells.map(() => NO_FIELD);
-    const headers = cells.map((cell) => cell.slice(0, MAX_HEADER_LENGTH));
-    // Brackets may say whose a column is, as in "Name (parent)", or only how to fill it in.
-    for (const spellings of [headers, headers.map((header) => header.replace(/[([].*/, ""))]) {
-      const keys = spellings.map((spelling) => spelling && headerKey(spelling));
-      for (const guess of guesses) {
-        const column = keys.findIndex((key, index) => key === guess.key && fields[index] === NO_FIELD);
-        if (column >= 0 && !fields.includes(guess.field)) fields[column] = guess.field;
+    const fullHeaders = cells.map((cell) => cell.slice(0, MAX_HEADER_LENGTH));
+    // A bracketed suffix may qualify the field, as in "Name (parent)", or be only a hint, as in "Born (dd/mm/yyyy)".
+    const headersWithoutSuffix = fullHeaders.map((header) => header.replace(/[([].*/, ""));
+    for (const headers of [fullHeaders, headersWithoutSuffix]) {
+      const keys = headers.map((header) => header && getHeaderKey(header));
+      for (const candidate of candidates) {
+        const column = keys.findIndex((key, index) => key === candidate.key && fields[index] === NO_FIELD);
+        if (column >= 0 && !fields.includes(candidate.field)) fields[column] = candidate.field;
       }
     }
     return fields;

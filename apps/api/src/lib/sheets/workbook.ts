@@ -2,73 +2,87 @@ import { buffer, text } from "node:stream/consumers";
 import { ApiError } from "@rollaway/contracts";
 import readSheets from "read-excel-file/universal";
 import { fromBufferPromise } from "yauzl";
-import { type ZipEntry, zipStream } from "../zip";
-import { type Grid, gridRow } from "./grid";
+import { iterateInTimeSlices } from "../time-slices";
+import { createZipStream, type ZipEntry } from "../zip";
+import { MAX_SPREADSHEET_ROWS } from "./csv";
+import { appendRow, type Grid } from "./grid";
 
 const MAX_UNPACKED_MB = 30;
-const MAX_PARTS = 2000;
+const MAX_ZIP_ENTRIES = 2000;
 const MAX_CELLS = 10_000_000;
-const MAX_ROW = 2 ** 20;
 
 export function isZip(bytes: Buffer): boolean {
   return bytes.toString("latin1", 0, 4) === "PK\x03\x04";
 }
 
-function tooLarge(cause: string): ApiError {
+function createLimitError(cause: string): ApiError {
   return new ApiError("too_large", `This workbook ${cause}. Copy the rows to import into a new one, or save as CSV.`);
 }
 
-/** The cells in the rectangle from A1 to a sheet's last filled one, all of which the reader allocates. */
-function cellsSpanned(xml: string): number {
-  let [rows, columns] = [0, 0];
-  for (const [tag, name] of xml.matchAll(/<(?:[^\s<>:/]+:)?(c|row)\s[^<]*/g)) {
+/** `A` is 1 and `AA` is 27. */
+function parseColumnNumber(letters: string): number {
+  return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+}
+
+/** Counts the cells from A1 to a sheet's last non-empty row and column. read-excel-file allocates all of them. */
+async function countAllocatedCells(sheetXml: string): Promise<number> {
+  let rowCount = 0;
+  let columnCount = 0;
+  for await (const [tag, tagName] of iterateInTimeSlices(sheetXml.matchAll(/<(?:[^\s<>:/]+:)?(c|row)\s[^<]*/g))) {
+    const isSelfClosing = tag.indexOf(">") === tag.indexOf("/>") + 1;
     for (const [, address = ""] of tag.matchAll(/\br\s*=\s*["']([^"']*)/g)) {
-      const [, letters = "", row] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
-      if (!(Number(row) <= MAX_ROW)) return Number.POSITIVE_INFINITY;
-      if (name === "row" || tag.indexOf(">") === tag.indexOf("/>") + 1) continue;
-      const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-      [rows, columns] = [Math.max(rows, Number(row)), Math.max(columns, column)];
+      const [, letters = "", digits] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
+      if (!digits || Number(digits) > MAX_SPREADSHEET_ROWS) return Number.POSITIVE_INFINITY;
+      if (tagName === "row" || isSelfClosing) continue;
+      rowCount = Math.max(rowCount, Number(digits));
+      columnCount = Math.max(columnCount, parseColumnNumber(letters));
     }
   }
-  return rows * columns;
+  return rowCount * columnCount;
 }
 
-/** The workbook's XML. The reader has no limits of its own, so it is handed only what passed these. */
-async function* checkedParts(bytes: Buffer): AsyncGenerator<ZipEntry> {
+/** Yields the workbook's XML entries. read-excel-file has no limits, so it receives only entries that pass these. */
+async function* readEntriesWithinLimits(bytes: Buffer): AsyncGenerator<ZipEntry> {
   const zip = await fromBufferPromise(bytes);
-  if (zip.entryCount > MAX_PARTS) throw tooLarge("has too many sheets or pictures");
-  let [unpacked, sheets, widestSpan] = [0, 0, 0];
+  if (zip.entryCount > MAX_ZIP_ENTRIES) throw createLimitError("has too many sheets or pictures");
+  let unpackedBytes = 0;
+  let sheetCount = 0;
+  let maxCellsPerSheet = 0;
   for await (const entry of zip.eachEntry()) {
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
-    // yauzl fails an entry that unpacks to more than it declares.
-    unpacked += entry.uncompressedSize;
-    if (unpacked > MAX_UNPACKED_MB * 1e6) throw tooLarge(`unpacks to more than ${MAX_UNPACKED_MB} MB`);
+    // yauzl rejects an entry that unpacks to more than its declared `uncompressedSize`.
+    unpackedBytes += entry.uncompressedSize;
+    if (unpackedBytes > MAX_UNPACKED_MB * 1e6) throw createLimitError(`unpacks to more than ${MAX_UNPACKED_MB} MB`);
     const xml = await text(await zip.openReadStreamPromise(entry));
-    sheets += xml.match(/[<:]sheet\s/g)?.length ?? 0;
-    if (xml.includes("sheetData")) widestSpan = Math.max(widestSpan, cellsSpanned(xml));
-    if (sheets * widestSpan > MAX_CELLS) throw tooLarge("has cells too far down or across");
-    // The reader would take an error such as #REF! for an empty cell. As text, it is reported with its row.
-    yield { name: entry.fileName, content: [xml.replaceAll(' t="e">', ' t="str">')], stored: true };
+    sheetCount += xml.match(/[<:]sheet\s/g)?.length ?? 0;
+    if (xml.includes("sheetData")) maxCellsPerSheet = Math.max(maxCellsPerSheet, await countAllocatedCells(xml));
+    if (sheetCount * maxCellsPerSheet > MAX_CELLS) throw createLimitError("has cells too far down or across");
+    // read-excel-file returns an error cell such as #REF! as empty. As a string, it is reported with its row.
+    yield { name: entry.fileName, content: [xml.replaceAll(' t="e">', ' t="str">')], compress: false };
   }
 }
 
-function cellText(value: unknown): string {
+function formatCellValue(value: unknown): string {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? "#NUM!";
-  // A spreadsheet shows 15 digits, and stores 0.1 + 0.2 with 17.
-  return typeof value === "number" ? String(Number(value.toPrecision(15))) : String(value ?? "");
+  // A spreadsheet displays 15 significant digits, but stores 0.1 + 0.2 with 17.
+  if (typeof value === "number") return String(Number(value.toPrecision(15)));
+  return String(value ?? "");
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<Grid[]> {
-  const sheets = await buffer(zipStream(checkedParts(bytes)))
-    .then((checked) => readSheets(new Blob([checked])))
+export async function parseWorkbook(bytes: Buffer): Promise<Grid[]> {
+  const sheets = await buffer(createZipStream(readEntriesWithinLimits(bytes)))
+    .then((repacked) => readSheets(new Blob([repacked])))
     .catch((error: unknown) => {
       if (error instanceof ApiError) throw error;
       throw new ApiError("bad_input", "This file is damaged, or isn't an XLSX workbook. Save it again as XLSX or CSV.");
     });
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.flatMap((cells, index) =>
-      cells.some((cell) => cell !== null) ? gridRow(index + 1, cells.map(cellText)) : [],
-    ),
-  }));
+  const grids: Grid[] = [];
+  for (const { sheet, data } of sheets) {
+    const grid: Grid = { name: sheet, rows: [] };
+    for await (const [index, values] of iterateInTimeSlices(data.entries())) {
+      if (values.some((value) => value !== null)) appendRow(grid, index + 1, values.map(formatCellValue));
+    }
+    grids.push(grid);
+  }
+  return grids;
 }

@@ -2,11 +2,10 @@ import { sql } from "drizzle-orm";
 import { preparedStatement } from "../../db/client";
 import { sessions } from "../../db/schema/sessions";
 import { groupBy } from "../../lib/maps";
-import { type Cell, csvLines } from "../../lib/sheets/csv";
+import { type Cell, formatCsvHeader, formatCsvRows } from "../../lib/sheets/csv";
 import type { ZipEntry } from "../../lib/zip";
 import { visibleSession } from "../access.service";
-import { inBatches, type Source } from "./source";
-import { headerLine } from "./tables";
+import { type ExportScope, splitIntoBatches } from "./scope";
 
 const HEADERS = [
   "Day",
@@ -23,55 +22,58 @@ const HEADERS = [
 const SESSIONS_PER_BATCH = 10;
 
 /** The attempts that one coach logged of one athlete at one skill in a session. */
-interface Run {
+interface AttemptGroup {
   sessionId: string;
   athleteId: string;
   skillId: string;
   loggedBy: string;
-  /** A line of the When and Landed cells for each. */
+  /** One `When,Landed` line per attempt. */
   outcomes: string;
 }
 
-// There can be millions, so they arrive in runs, and the cells that a run shares are written once.
-const selectRuns = preparedStatement<{ sessionIds: string[] }, Run>(
-  "export_attempt_runs",
+// An academy can have millions of attempts. Grouping them in SQL lets the shared cells be formatted once per group.
+const selectAttemptGroups = preparedStatement<{ sessionIds: string[] }, AttemptGroup>(
+  "export_attempt_groups",
   (value) => sql`
     select session_id as "sessionId", athlete_id as "athleteId", skill_id as "skillId", logged_by as "loggedBy",
       string_agg(
-        to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z,"') || case when landed then 'Yes' else 'No' end,
+        to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z,"') || case when landed then 'Yes' else 'No' end,
         chr(10) order by at, arrival
       ) as outcomes
     from attempts where session_id = any(${value("sessionIds")}::uuid[]) and not deleted
     group by 1, 2, 3, 4 order by array_position(${value("sessionIds")}::uuid[], session_id), athlete_id, min(at)`,
 );
 
-function joined(...cells: Cell[]): string {
-  return csvLines([cells]).slice(0, -2);
+function formatCells(...cells: Cell[]): string {
+  return formatCsvRows([cells]).trimEnd();
 }
 
-async function* attemptLines(source: Source, dated: { id: string; day: string }[]): AsyncGenerator<string> {
-  const { db, skills, nameOf } = source;
-  const days = new Map(dated.map(({ id, day }) => [id, day]));
-  const linesOfRun = ({ sessionId, athleteId, skillId, loggedBy, outcomes }: Run): string => {
+async function* generateAttemptsCsv(
+  scope: ExportScope,
+  sessionDays: { id: string; day: string }[],
+): AsyncGenerator<string> {
+  const { db, skills, getMemberName } = scope;
+  const days = new Map(sessionDays.map(({ id, day }) => [id, day]));
+  const formatGroup = ({ sessionId, athleteId, skillId, loggedBy, outcomes }: AttemptGroup): string => {
     const { discipline, level, skill } = skills.get(skillId) ?? {};
-    const before = joined(days.get(sessionId), nameOf(athleteId), discipline, level, skill);
-    const after = joined(nameOf(loggedBy), athleteId, sessionId);
-    return `${before},${outcomes.split("\n").join(`,${after}\r\n${before},`)},${after}\r\n`;
+    const prefix = formatCells(days.get(sessionId), getMemberName(athleteId), discipline, level, skill);
+    const suffix = formatCells(getMemberName(loggedBy), athleteId, sessionId);
+    return `${prefix},${outcomes.split("\n").join(`,${suffix}\r\n${prefix},`)},${suffix}\r\n`;
   };
-  yield headerLine(HEADERS);
-  for (const sessionIds of inBatches([...days.keys()], SESSIONS_PER_BATCH)) {
-    const runs = await selectRuns(db, { sessionIds });
-    if (runs.length > 0) yield runs.map(linesOfRun).join("");
+  yield formatCsvHeader(HEADERS);
+  for (const sessionIds of splitIntoBatches([...days.keys()], SESSIONS_PER_BATCH)) {
+    const groups = await selectAttemptGroups(db, { sessionIds });
+    if (groups.length > 0) yield groups.map(formatGroup).join("");
   }
 }
 
-/** For staff only. A file for each year keeps them within what a spreadsheet can open. */
-export async function* attemptFiles(source: Source): AsyncGenerator<ZipEntry> {
-  const dated = await source.db
+/** Admins only: it isn't filtered by athlete. One file per year keeps the row count within a spreadsheet's limit. */
+export async function* exportAttempts(scope: ExportScope): AsyncGenerator<ZipEntry> {
+  const sessionDays = await scope.db
     .select({ id: sessions.id, day: sessions.day })
     .from(sessions)
-    .where(visibleSession(source.actor))
+    .where(visibleSession(scope.actor))
     .orderBy(sessions.startsAt);
-  for (const [year, ofYear] of groupBy(dated, ({ day }) => day.slice(0, 4)))
-    yield { name: `attempts-${year}.csv`, content: attemptLines(source, ofYear) };
+  for (const [year, sessionsInYear] of groupBy(sessionDays, ({ day }) => day.slice(0, 4)))
+    yield { name: `attempts-${year}.csv`, content: generateAttemptsCsv(scope, sessionsInYear) };
 }

@@ -1,73 +1,71 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from "@rollaway/contracts";
-import { BYTE_ORDER_MARK, type Cell, csvLines } from "../../lib/sheets/csv";
+import { type Cell, formatCsvHeader, formatCsvRows } from "../../lib/sheets/csv";
 import type { ZipEntry } from "../../lib/zip";
-import type { Source } from "./source";
+import type { ExportScope } from "./scope";
 
-/** Each column's header, and how a row fills it. */
+/** Maps each column's header to the getter of its cell. */
 type Columns<Row> = Record<string, (row: Row) => Cell>;
 
 type Batches<Row> = Iterable<Row[]> | AsyncIterable<Row[]>;
 
-export function headerLine(headers: string[]): string {
-  return BYTE_ORDER_MARK + csvLines([headers]);
+function formatRows<Row>(rows: Row[], columns: Columns<Row>): string {
+  const getters = Object.values(columns);
+  return formatCsvRows(rows.map((row) => getters.map((getCell) => getCell(row))));
 }
 
-function linesOf<Row>(rows: Row[], columns: Columns<Row>): string {
-  const cells = Object.values(columns);
-  return csvLines(rows.map((row) => cells.map((cellOf) => cellOf(row))));
-}
-
-export function table<Row>(name: string, batches: Batches<Row>, columns: Columns<NoInfer<Row>>): ZipEntry {
+export function buildCsvFile<Row>(name: string, batches: Batches<Row>, columns: Columns<NoInfer<Row>>): ZipEntry {
   async function* content(): AsyncGenerator<string> {
-    yield headerLine(Object.keys(columns));
-    for await (const rows of batches) if (rows.length > 0) yield linesOf(rows, columns);
+    yield formatCsvHeader(Object.keys(columns));
+    for await (const rows of batches) if (rows.length > 0) yield formatRows(rows, columns);
   }
   return { name: `${name}.csv`, content: content() };
 }
 
-/** A table in as many files as it takes for each to be within the importer's limits. */
-export async function* importableTable<Row>(
+/** Splits a table into files that are each within `MAX_IMPORT_ROWS` and `MAX_IMPORT_BYTES`. */
+export async function* buildImportableFiles<Row>(
   name: string,
   batches: Batches<Row>,
   columns: Columns<NoInfer<Row>>,
 ): AsyncGenerator<ZipEntry> {
-  const header = headerLine(Object.keys(columns));
-  const room = MAX_IMPORT_BYTES - Buffer.byteLength(header);
+  const header = formatCsvHeader(Object.keys(columns));
+  const maxBodyBytes = MAX_IMPORT_BYTES - Buffer.byteLength(header);
   let part = { number: 1, lines: [] as string[], bytes: 0 };
-  const file = (): ZipEntry => ({
+  const buildPartFile = (): ZipEntry => ({
     name: part.number === 1 ? `${name}.csv` : `${name}-${part.number}.csv`,
     content: [header + part.lines.join("")],
   });
   for await (const rows of batches) {
     for (const row of rows) {
-      const line = linesOf([row], columns);
+      const line = formatRows([row], columns);
       const bytes = Buffer.byteLength(line);
-      if (part.lines.length === MAX_IMPORT_ROWS || part.bytes + bytes > room) {
-        yield file();
+      if (part.lines.length === MAX_IMPORT_ROWS || part.bytes + bytes > maxBodyBytes) {
+        yield buildPartFile();
         part = { number: part.number + 1, lines: [], bytes: 0 };
       }
       part.lines.push(line);
       part.bytes += bytes;
     }
   }
-  yield file();
+  yield buildPartFile();
 }
 
-/** Turns each row into any number of them. */
-export async function* expand<Row, Part>(batches: Batches<Row>, partsOf: (row: Row) => Part[]): AsyncGenerator<Part[]> {
-  for await (const rows of batches) yield rows.flatMap(partsOf);
+export async function* flatMapBatches<Row, Part>(
+  batches: Batches<Row>,
+  mapRow: (row: Row) => Part[],
+): AsyncGenerator<Part[]> {
+  for await (const rows of batches) yield rows.flatMap(mapRow);
 }
 
-/** Something with no parts still needs a row of its own. */
-export function orOneEmpty<Item>(items: Item[] = []): (Item | undefined)[] {
+/** Returns `[undefined]` for no items, so that a record without children still gets a row, as in a left join. */
+export function padIfEmpty<Item>(items: Item[] = []): (Item | undefined)[] {
   return items.length > 0 ? items : [undefined];
 }
 
-export function yes(isTrue: boolean | undefined): string {
+export function formatFlag(isTrue: boolean | undefined): string {
   return isTrue ? "Yes" : "";
 }
 
-export function skillColumns({ skills }: Source): Columns<{ skillId: string | null }> {
+export function buildSkillColumns({ skills }: ExportScope): Columns<{ skillId: string | null }> {
   return {
     Discipline: ({ skillId }) => skills.get(skillId)?.discipline,
     Level: ({ skillId }) => skills.get(skillId)?.level,

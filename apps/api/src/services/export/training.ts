@@ -8,63 +8,63 @@ import type { ZipEntry } from "../../lib/zip";
 import { listStateChanges } from "../mastery.service";
 import { sessionFeeds } from "../session-read.service";
 import { listTallies } from "../tally.service";
-import { byAthlete, readFeed, type Source } from "./source";
-import { expand, skillColumns, table, yes } from "./tables";
+import { type ExportScope, readFeed, readPerAthlete } from "./scope";
+import { buildCsvFile, buildSkillColumns, flatMapBatches, formatFlag } from "./tables";
 
-function readSessions(source: Source): AsyncGenerator<Session[]> {
-  return readFeed(source, sessionFeeds.sessions, sessions.id, desc(sessions.startsAt), desc(sessions.id));
+function readSessions(scope: ExportScope): AsyncGenerator<Session[]> {
+  return readFeed(scope, sessionFeeds.sessions, sessions.id, desc(sessions.startsAt), desc(sessions.id));
 }
 
-function sessionTable(source: Source): ZipEntry {
-  return table("sessions", readSessions(source), {
+function buildSessionsFile(scope: ExportScope): ZipEntry {
+  return buildCsvFile("sessions", readSessions(scope), {
     Day: (row) => row.day,
     Session: (row) => row.title,
     Starts: (row) => row.startsAt,
     Minutes: (row) => row.durationMin,
     Location: (row) => row.location,
-    Coach: (row) => source.nameOf(row.coachId),
+    Coach: (row) => scope.getMemberName(row.coachId),
     State: (row) => row.state,
     Note: (row) => row.note,
     "Session ID": (row) => row.id,
   });
 }
 
-function planTable(source: Source): ZipEntry {
-  const batches = expand(readSessions(source), (session) =>
+function buildPlansFile(scope: ExportScope): ZipEntry {
+  const batches = flatMapBatches(readSessions(scope), (session) =>
     session.blocks.flatMap((block, index) => block.skillIds.map((skillId) => ({ session, block, index, skillId }))),
   );
-  return table("session-plans", batches, {
+  return buildCsvFile("session-plans", batches, {
     Day: (row) => row.session.day,
     Session: (row) => row.session.title,
     Block: (row) => row.index + 1,
-    ...skillColumns(source),
+    ...buildSkillColumns(scope),
     "Target attempts": (row) => row.block.targetAttempts,
     Notes: (row) => row.block.notes,
     "Session ID": (row) => row.session.id,
   });
 }
 
-function attendanceTable(source: Source): ZipEntry {
-  const batches = expand(readSessions(source), (session) => session.roster.map((entry) => ({ session, entry })));
-  return table("session-athletes", batches, {
+function buildAttendanceFile(scope: ExportScope): ZipEntry {
+  const batches = flatMapBatches(readSessions(scope), (session) => session.roster.map((entry) => ({ session, entry })));
+  return buildCsvFile("session-athletes", batches, {
     Day: (row) => row.session.day,
     Session: (row) => row.session.title,
-    Athlete: (row) => source.nameOf(row.entry.athleteId),
-    Absent: (row) => yes(row.entry.absent),
+    Athlete: (row) => scope.getMemberName(row.entry.athleteId),
+    Absent: (row) => formatFlag(row.entry.absent),
     "Coach's note": (row) => row.entry.coachNote,
     "Athlete ID": (row) => row.entry.athleteId,
     "Session ID": (row) => row.session.id,
   });
 }
 
-function tallyTable(source: Source): ZipEntry {
-  const batches = byAthlete(source, async ({ id }) =>
-    (await listTallies(source, eq(tallies.athleteId, id))).filter(({ attempts }) => attempts > 0),
+function buildTalliesFile(scope: ExportScope): ZipEntry {
+  const batches = readPerAthlete(scope, async ({ id }) =>
+    (await listTallies(scope, eq(tallies.athleteId, id))).filter(({ attempts }) => attempts > 0),
   );
-  return table("session-results", batches, {
-    Athlete: (row) => source.nameOf(row.athleteId),
+  return buildCsvFile("session-results", batches, {
+    Athlete: (row) => scope.getMemberName(row.athleteId),
     Day: (row) => row.day,
-    ...skillColumns(source),
+    ...buildSkillColumns(scope),
     Attempts: (row) => row.attempts,
     Landings: (row) => row.landings,
     "Athlete ID": (row) => row.athleteId,
@@ -72,21 +72,23 @@ function tallyTable(source: Source): ZipEntry {
   });
 }
 
-function changeTable(source: Source): ZipEntry {
-  const batches = byAthlete(source, ({ id }) => listStateChanges(source, eq(stateChanges.athleteId, id)));
-  return table("state-changes", batches, {
-    Athlete: (row) => source.nameOf(row.athleteId),
+function buildStateChangesFile(scope: ExportScope): ZipEntry {
+  const batches = readPerAthlete(scope, ({ id }) => listStateChanges(scope, eq(stateChanges.athleteId, id)));
+  return buildCsvFile("state-changes", batches, {
+    Athlete: (row) => scope.getMemberName(row.athleteId),
     When: (row) => row.at,
-    ...skillColumns(source),
+    ...buildSkillColumns(scope),
     From: (row) => MASTERY_LABELS[row.from],
     To: (row) => MASTERY_LABELS[row.to],
-    By: (row) => source.nameOf(row.changedBy),
-    How: (row) => row.source,
+    By: (row) => scope.getMemberName(row.changedBy),
+    How: (row) => row.scope,
     "Athlete ID": (row) => row.athleteId,
     "Session ID": (row) => row.sessionId,
   });
 }
 
-export function trainingTables(source: Source): ZipEntry[] {
-  return [sessionTable, planTable, attendanceTable, tallyTable, changeTable].map((tableOf) => tableOf(source));
+export function exportTraining(scope: ExportScope): ZipEntry[] {
+  return [buildSessionsFile, buildPlansFile, buildAttendanceFile, buildTalliesFile, buildStateChangesFile].map(
+    (buildFile) => buildFile(scope),
+  );
 }

@@ -2,19 +2,19 @@ import { athleteProfileSchema, type Member, nameKey, nameText, newMemberSchema }
 import { saveRows } from "../../db/bulk";
 import { athleteProfiles, members } from "../../db/schema/members";
 import type { Scope, Write } from "../../lib/context";
-import { byId, fileUnder, groupBy } from "../../lib/maps";
-import { readYear } from "../../lib/sheets/spellings";
+import { addToGroup, groupBy, indexById } from "../../lib/maps";
+import { parseYear } from "../../lib/sheets/values";
 import { listMembers } from "../member-read.service";
-import type { Cells } from "./cells";
-import { findByReference, hasOtherReference, idFor, looseKey } from "./identity";
-import type { Save } from "./importer";
-import { quoted, type Review, RowProblem } from "./review";
+import { createRecordId, findByExternalId, getMatchKey, hasOtherExternalId } from "./identity";
+import type { SaveChanges } from "./importer";
+import { type PreviewBuilder, quoteText, RowError } from "./preview";
+import type { RowReader } from "./row-reader";
 
 type AthleteField = "athlete" | "firstName" | "lastName" | "birthYear" | "athleteId";
 
 const BIRTH_HEADERS = ["date of birth", "dob", "d.o.b.", "born", "birthday", "birthdate", "yob", "year born"];
 
-export const ATHLETE_HEADERS: Record<AthleteField, string[]> = {
+export const ATHLETE_HEADER_ALIASES: Record<AthleteField, string[]> = {
   athlete: ["name"],
   firstName: ["athlete first name", "first"],
   lastName: ["athlete last name", "last"],
@@ -22,127 +22,141 @@ export const ATHLETE_HEADERS: Record<AthleteField, string[]> = {
   athleteId: ["athlete number", "athlete no", "membership number"],
 };
 
-export const ATHLETE_NAME: AthleteField[] = ["athlete", "firstName"];
+export const ATHLETE_NAME_FIELDS: AthleteField[] = ["athlete", "firstName"];
+export const NOT_ON_ROSTER = "Not on the roster";
 
 export const personNameSchema = newMemberSchema.shape.displayName;
-export const referenceSchema = nameText("An ID").overwrite(nameKey);
+export const externalIdSchema = nameText("An ID").overwrite(nameKey);
 
-/** How a row says whom it is about. */
-export interface AthleteMention {
+/** The fields by which a row identifies an athlete. */
+export interface AthleteInput {
   row: number;
   displayName: string;
   birthYear?: number | null;
-  reference?: string;
+  externalId?: string;
 }
 
-/** A "Name" beside a "Surname" may be the first name or the whole one. */
-export function joinNames(name = "", lastName = ""): string | undefined {
-  const whole = nameKey(name).endsWith(` ${nameKey(lastName)}`) ? name : `${name} ${lastName}`.trim();
-  const problem = name && lastName && personNameSchema.safeParse(whole).error?.issues[0]?.message;
-  if (problem) throw new RowProblem(problem);
-  return whole || undefined;
+/** `name` may be a first name, or a full name that already ends with `lastName`. */
+export function joinNames(name: string | undefined, lastName: string | undefined): string | undefined {
+  if (!name || !lastName) return name ?? lastName;
+  if (nameKey(name).endsWith(` ${nameKey(lastName)}`)) return name;
+  const result = personNameSchema.safeParse(`${name} ${lastName}`);
+  if (!result.success) throw new RowError(result.error.issues[0]?.message);
+  return result.data;
 }
 
-export function readMention(cells: Cells<AthleteField>): AthleteMention {
-  const [whole, first, last] = (["athlete", "firstName", "lastName"] as const).map((field) =>
-    cells.name(field, personNameSchema),
-  );
-  const isSurname = first && whole && !looseKey(whole).includes(looseKey(first));
-  const displayName = first && (last || isSurname) ? joinNames(first, last ?? whole) : joinNames(whole ?? first, last);
-  const reference = cells.known("athleteId", referenceSchema);
-  if (displayName && !reference && !/\p{L}/u.test(displayName)) {
-    throw new RowProblem(`${quoted(displayName)} isn't an athlete's name.`);
+function readDisplayName(reader: RowReader<AthleteField>): string | undefined {
+  const name = reader.readName("athlete", personNameSchema);
+  const firstName = reader.readName("firstName", personNameSchema);
+  const lastName = reader.readName("lastName", personNameSchema);
+  if (!firstName) return joinNames(name, lastName);
+  if (!name || lastName) return joinNames(firstName, lastName);
+  // Beside "First name", a "Name" column holds either the full name or the surname.
+  return getMatchKey(name).includes(getMatchKey(firstName)) && name.includes(" ") ? name : joinNames(firstName, name);
+}
+
+export function readAthlete(reader: RowReader<AthleteField>): AthleteInput {
+  const displayName = readDisplayName(reader) ?? reader.throwMissing("athlete");
+  const externalId = reader.readOptional("athleteId", externalIdSchema);
+  if (!externalId && !/\p{L}/u.test(displayName)) {
+    throw new RowError(`${quoteText(displayName)} isn't an athlete's name.`);
   }
-  return {
-    row: cells.row,
-    displayName: displayName ?? cells.missing("athlete"),
-    birthYear: cells.known("birthYear", athleteProfileSchema.shape.birthYear, readYear),
-    reference,
-  };
+  const birthYear = reader.readOptional("birthYear", athleteProfileSchema.shape.birthYear, parseYear);
+  return { row: reader.row, displayName, birthYear, externalId };
 }
 
-/** An ID under another name may come from a renumbered sheet, and following it would give a child to the wrong family. */
-export function requireSameName(mention: AthleteMention, holder: { displayName: string }): void {
-  if (looseKey(mention.displayName) === looseKey(holder.displayName)) return;
-  throw new RowProblem(
-    `This Athlete ID belongs to ${holder.displayName}, not ${mention.displayName}. Correct the name, or clear the ID.`,
+/** An id under another name may come from a renumbered sheet. Matching by it would link a child to the wrong family. */
+export function requireSameName(input: AthleteInput, idOwner: { displayName: string }): void {
+  if (getMatchKey(input.displayName) === getMatchKey(idOwner.displayName)) return;
+  throw new RowError(
+    `This Athlete ID belongs to ${idOwner.displayName}, not ${input.displayName}. Correct the name, or clear the ID.`,
   );
 }
 
-export function newMember(fields: Pick<Member, "id" | "role" | "displayName"> & Partial<Member>): Member {
+export function createAmbiguousNameError({ displayName }: AthleteInput, matchCount: number): RowError {
+  return new RowError(
+    `${matchCount} athletes are named ${displayName}, and this row doesn't say which is meant. Add their birth year, or their Athlete ID from an export.`,
+  );
+}
+
+export function buildMember(fields: Pick<Member, "id" | "role" | "displayName"> & Partial<Member>): Member {
   return {
-    ...{ status: fields.email ? "invited" : "active", email: null, invitedAt: null, hasLogin: false, athleteIds: [] },
-    ...{ birthYear: null, stance: "n/a", groups: [], doNotFilm: false },
+    status: fields.email ? "invited" : "active",
+    email: null,
+    invitedAt: null,
+    hasLogin: false,
+    athleteIds: [],
+    birthYear: null,
+    stance: "n/a",
+    groups: [],
+    doNotFilm: false,
     ...fields,
   };
 }
 
 export async function saveMembers({ db, stamp }: Write, added: Member[], changed: Member[] = []): Promise<void> {
-  const rowsOf = (people: Member[]): (typeof members.$inferInsert)[] =>
+  const toRows = (people: Member[]): (typeof members.$inferInsert)[] =>
     people.map(({ id, role, displayName, email, status }) => ({ ...stamp, id, role, displayName, email, status }));
-  await saveRows(db, members, rowsOf(added));
-  await saveRows(db, members, rowsOf(changed), ["id"]);
+  await saveRows(db, members, toRows(added));
+  await saveRows(db, members, toRows(changed), ["id"]);
   const profiles = [...added, ...changed]
     .filter(({ role }) => role === "athlete")
     .map(({ id, birthYear, stance, groups, doNotFilm }) => ({ memberId: id, birthYear, stance, groups, doNotFilm }));
   await saveRows(db, athleteProfiles, profiles, ["memberId"]);
 }
 
-function likeliest(namesakes: Member[], { birthYear, reference }: AthleteMention): Member[] {
-  const possible = namesakes.filter(
-    (athlete) =>
-      !hasOtherReference(athlete.id, reference) && (!birthYear || (athlete.birthYear ?? birthYear) === birthYear),
-  );
-  const preferences = [
-    (athlete: Member) => athlete.birthYear === birthYear,
-    (athlete: Member) => athlete.status !== "removed",
-  ];
-  return preferences.reduce((left, prefers) => (left.some(prefers) ? left.filter(prefers) : left), possible);
+/** Of the namesakes that don't contradict `input`, prefers an equal birth year, and then a current member. */
+function findBestMatches(namesakes: Member[], { birthYear, externalId }: AthleteInput): Member[] {
+  const compatible = namesakes
+    .filter((athlete) => !hasOtherExternalId(athlete.id, externalId))
+    .filter((athlete) => !birthYear || !athlete.birthYear || athlete.birthYear === birthYear);
+  const sameYear = compatible.filter((athlete) => athlete.birthYear === birthYear);
+  const candidates = sameYear.length > 0 ? sameYear : compatible;
+  const current = candidates.filter((athlete) => athlete.status !== "removed");
+  return current.length > 0 ? current : candidates;
 }
 
-export interface AthleteFinder {
-  /** Nothing for someone who isn't on the roster and isn't to be added. */
-  find(mention: AthleteMention): Member | undefined;
-  save: Save;
+export interface AthleteResolver {
+  /** Returns undefined if the athlete isn't on the roster and the `newAthletes` answer isn't "add". */
+  resolveAthlete(input: AthleteInput): Member | undefined;
+  saveChanges: SaveChanges;
 }
 
-export const NOT_ON_ROSTER = "Not on the roster";
-
-/** For sheets whose rows are about athletes who are expected to be on the roster already. */
-export async function athleteFinder(scope: Scope, review: Review): Promise<AthleteFinder> {
+/** For the states and results importers, whose athletes are normally on the roster already. */
+export async function createAthleteResolver(scope: Scope, preview: PreviewBuilder): Promise<AthleteResolver> {
   const { academyId } = scope.actor;
   const athletes = (await listMembers(scope)).filter(({ role }) => role === "athlete");
-  const known = byId(athletes);
-  const byName = groupBy(athletes, ({ displayName }) => looseKey(displayName));
+  const athletesById = indexById(athletes);
+  const athletesByName = groupBy(athletes, ({ displayName }) => getMatchKey(displayName));
   const added: Member[] = [];
 
-  function addIfWanted({ row, displayName, birthYear = null, reference }: AthleteMention): Member | undefined {
-    const who = birthYear ? `${displayName}, born ${birthYear},` : displayName;
-    const answer = review.ask("newAthletes", `${who} in row ${row} isn't on the roster. What about names like this?`, [
+  function addAthleteIfConfirmed({ row, displayName, birthYear = null, externalId }: AthleteInput): Member | undefined {
+    const subject = birthYear ? `${displayName}, born ${birthYear},` : displayName;
+    const question = `${subject} in row ${row} isn't on the roster. What about names like this?`;
+    const answer = preview.askQuestion("newAthletes", question, [
       { value: "add", label: "Add them as athletes" },
       { value: "skip", label: "Leave their rows out" },
     ]);
     if (answer !== "add") return undefined;
-    const athlete = newMember({ id: idFor(academyId, reference), role: "athlete", displayName, birthYear });
+    const athlete = buildMember({ id: createRecordId(academyId, externalId), role: "athlete", displayName, birthYear });
     added.push(athlete);
-    known.set(athlete.id, athlete);
-    fileUnder(byName, looseKey(displayName), athlete);
-    review.note({ row, noun: "athlete", outcome: "added", title: displayName }, birthYear && `Born ${birthYear}`);
+    athletesById.set(athlete.id, athlete);
+    addToGroup(athletesByName, getMatchKey(displayName), athlete);
+    preview.addLine({ row, noun: "athlete", outcome: "added", title: displayName }, birthYear && `Born ${birthYear}`);
     return athlete;
   }
 
   return {
-    save: (write) => saveMembers(write, added),
-    find(mention) {
-      const holder = findByReference(known, academyId, mention.reference);
-      if (holder) requireSameName(mention, holder);
-      const matches = holder ? [holder] : likeliest(byName.get(looseKey(mention.displayName)) ?? [], mention);
-      if (matches.length < 2) return matches[0] ?? addIfWanted(mention);
-      throw new RowProblem(cannotTell(mention, matches.length));
+    saveChanges: (write) => saveMembers(write, added),
+    resolveAthlete(input) {
+      const idOwner = findByExternalId(athletesById, academyId, input.externalId);
+      if (idOwner) {
+        requireSameName(input, idOwner);
+        return idOwner;
+      }
+      const matches = findBestMatches(athletesByName.get(getMatchKey(input.displayName)) ?? [], input);
+      if (matches.length > 1) throw createAmbiguousNameError(input, matches.length);
+      return matches[0] ?? addAthleteIfConfirmed(input);
     },
   };
-}
-
-export function cannotTell({ displayName }: AthleteMention, count: number): string {
-  return `${count} athletes are named ${displayName}, and this row doesn't say which is meant. Add their birth year, or their Athlete ID from an export.`;
 }

@@ -3,117 +3,134 @@ import { formatDay } from "@rollaway/progress";
 import { saveRows } from "../../db/bulk";
 import { competitions } from "../../db/schema/competitions";
 import type { Scope } from "../../lib/context";
-import { byId, groupBy } from "../../lib/maps";
+import { groupBy, indexById } from "../../lib/maps";
 import { listCompetitions } from "../competition-read.service";
-import { disciplineFinder } from "./curriculum";
-import { findByReference, hasOtherReference, idFor, looseKey } from "./identity";
-import type { Save } from "./importer";
-import type { CompetitionMention, ResultRow } from "./result-rows";
-import { merge, type Review, RowProblem } from "./review";
+import { createDisciplineResolver } from "./curriculum";
+import { createRecordId, findByExternalId, getMatchKey, hasOtherExternalId } from "./identity";
+import type { SaveChanges } from "./importer";
+import { mergeFields } from "./merge";
+import { type PreviewBuilder, RowError } from "./preview";
+import type { CompetitionInput, ResultRow } from "./result-rows";
 
 const DETAIL_LABELS = { location: "Location", fieldSize: "Field size" };
 
 /** For results that name no discipline, in an academy that has none yet. */
-const FIRST_DISCIPLINE = "General";
+const DEFAULT_DISCIPLINE_NAME = "General";
 
-export interface PlannedCompetition {
+/** The rows of one competition. `row` is the number of the first. */
+interface CompetitionGroup {
   row: number;
-  competition: Competition;
   rows: ResultRow[];
+  input: CompetitionInput;
 }
 
-function eventKey({ name, date }: Pick<Competition, "name" | "date">): string {
-  return `${date} ${looseKey(name)}`;
+export interface PlannedCompetition extends CompetitionGroup {
+  competition: Competition;
 }
 
-/** The rows of each competition, with what they say of it between them. */
-function gather(rows: ResultRow[], review: Review): (ResultRow & { rows: ResultRow[] })[] {
-  const gathered = new Map<string, ResultRow & { rows: ResultRow[] }>();
-  review.eachRow(rows, (row) => {
-    const given = row.competition;
-    const key = given.reference ?? `${eventKey(given)}\0${looseKey(given.discipline ?? "")}`;
-    const first = gathered.get(key) ?? { ...row, rows: [] };
-    const { location = given.location, fieldSize = given.fieldSize } = first.competition;
-    const clash =
-      (eventKey(given) !== eventKey(first.competition) && "name or date") ||
-      (location && given.location && looseKey(location) !== looseKey(given.location) && "location") ||
-      (given.fieldSize && given.fieldSize !== fieldSize && "field size");
-    if (clash) throw new RowProblem(`This competition starts in row ${first.row}, and has another ${clash} there.`);
-    first.rows.push(row);
-    gathered.set(key, { ...first, competition: { ...first.competition, location, fieldSize } });
+function getEventKey({ name, date }: Pick<Competition, "name" | "date">): string {
+  return `${date} ${getMatchKey(name)}`;
+}
+
+/** Returns the label of the first field on which `a` and `b` disagree. */
+function findConflict(a: CompetitionInput, b: CompetitionInput): string | undefined {
+  if (getEventKey(a) !== getEventKey(b)) return "name or date";
+  if (a.location && b.location && getMatchKey(a.location) !== getMatchKey(b.location)) return "location";
+  if (a.fieldSize && b.fieldSize && a.fieldSize !== b.fieldSize) return "field size";
+  return undefined;
+}
+
+/** Any row of a competition may supply its location and field size. */
+async function groupByCompetition(rows: ResultRow[], preview: PreviewBuilder): Promise<CompetitionGroup[]> {
+  const groups = new Map<string, CompetitionGroup>();
+  await preview.forEachRow(rows, (row) => {
+    const input = row.competition;
+    const key = input.externalId ?? `${getEventKey(input)}\0${getMatchKey(input.discipline ?? "")}`;
+    const group: CompetitionGroup = groups.get(key) ?? { row: row.row, rows: [], input: { ...input } };
+    const conflict = findConflict(group.input, input);
+    if (conflict) throw new RowError(`This competition starts in row ${group.row}, and has another ${conflict} there.`);
+    group.input.location ??= input.location;
+    group.input.fieldSize ??= input.fieldSize;
+    group.rows.push(row);
+    groups.set(key, group);
   });
-  return [...gathered.values()];
+  return [...groups.values()];
 }
 
 export async function planCompetitions(
   scope: Scope,
   rows: ResultRow[],
-  review: Review,
-): Promise<{ planned: PlannedCompetition[]; save: Save }> {
+  preview: PreviewBuilder,
+): Promise<{ planned: PlannedCompetition[]; saveChanges: SaveChanges }> {
   const { academyId } = scope.actor;
-  const disciplines = await disciplineFinder(scope, review);
-  const saved = await listCompetitions(scope);
-  const [known, byEvent] = [byId(saved), groupBy(saved, eventKey)];
-  const claims = new Map<string, number>();
-  const toSave = { added: [] as Competition[], changed: [] as Competition[] };
-  const choices = disciplines.saved.map(({ id, name }) => ({ value: id, label: name }));
+  const disciplines = await createDisciplineResolver(scope, preview);
+  const disciplineChoices = disciplines.saved.map(({ id, name }) => ({ value: id, label: name }));
+  const savedCompetitions = await listCompetitions(scope);
+  const savedById = indexById(savedCompetitions);
+  const savedByEventKey = groupBy(savedCompetitions, getEventKey);
+  const rowByCompetitionKey = new Map<string, number>();
+  const added: Competition[] = [];
+  const changed: Competition[] = [];
 
-  function unnamedDisciplineId(row: number): string | undefined {
-    if (choices.length < 2) return choices[0]?.value ?? disciplines.findOrAdd(row, FIRST_DISCIPLINE).id;
-    return review.ask("disciplineId", `Row ${row} names no discipline. Which are these results for?`, choices);
-  }
-
-  function findSaved(given: CompetitionMention, disciplineId: string | undefined): Competition | undefined {
-    const holder = findByReference(known, academyId, given.reference);
-    if (holder && eventKey(holder) !== eventKey(given)) {
-      throw new RowProblem(`This Competition ID belongs to ${holder.name} on ${holder.date}. Correct or clear the ID.`);
+  function resolveDefaultDisciplineId(row: number): string | undefined {
+    if (disciplineChoices.length > 1) {
+      const question = `Row ${row} names no discipline. Which are these results for?`;
+      return preview.askQuestion("disciplineId", question, disciplineChoices);
     }
-    const namesakes = (byEvent.get(eventKey(given)) ?? []).filter(
-      (other) =>
-        !hasOtherReference(other.id, given.reference) && other.disciplineId === (disciplineId ?? other.disciplineId),
-    );
-    if (holder || namesakes.length < 2) return holder ?? namesakes[0];
-    throw new RowProblem(
-      `Several competitions are named ${given.name} on this date. Add its discipline, or its Competition ID from an export.`,
+    return (disciplines.saved[0] ?? disciplines.resolveDiscipline(row, DEFAULT_DISCIPLINE_NAME)).id;
+  }
+
+  function findSavedCompetition(input: CompetitionInput, disciplineId: string | undefined): Competition | undefined {
+    const idOwner = findByExternalId(savedById, academyId, input.externalId);
+    if (idOwner) {
+      if (getEventKey(idOwner) === getEventKey(input)) return idOwner;
+      throw new RowError(`This Competition ID belongs to ${idOwner.name} on ${idOwner.date}. Correct or clear the ID.`);
+    }
+    const matches = (savedByEventKey.get(getEventKey(input)) ?? [])
+      .filter((saved) => !hasOtherExternalId(saved.id, input.externalId))
+      .filter((saved) => !disciplineId || saved.disciplineId === disciplineId);
+    if (matches.length < 2) return matches[0];
+    throw new RowError(
+      `Several competitions are named ${input.name} on this date. Add its discipline, or its Competition ID from an export.`,
     );
   }
 
-  const planned = review.eachRow(gather(rows, review), ({ row, rows, competition: given }) => {
-    const namedId = given.discipline && disciplines.findOrAdd(row, given.discipline).id;
-    const before = findSaved(given, namedId);
-    const disciplineId = before?.disciplineId ?? namedId ?? unnamedDisciplineId(row);
+  function planCompetition(group: CompetitionGroup): PlannedCompetition | undefined {
+    const { row, input } = group;
+    const { name, date, externalId } = input;
+    const namedDisciplineId = input.discipline && disciplines.resolveDiscipline(row, input.discipline).id;
+    const saved = findSavedCompetition(input, namedDisciplineId);
+    const disciplineId = saved?.disciplineId ?? namedDisciplineId ?? resolveDefaultDisciplineId(row);
     if (!disciplineId) return undefined;
-    const { name, date, reference } = given;
-    const blank = { id: idFor(academyId, reference), name, date, disciplineId, location: "", fieldSize: null };
-    const { merged, changes, outcome } = merge<Competition, keyof typeof DETAIL_LABELS>(
-      before ?? blank,
-      given,
-      DETAIL_LABELS,
-    );
-    const claim = before?.id ?? reference ?? `${eventKey(given)} ${disciplineId}`;
-    if (claims.has(claim)) {
-      throw new RowProblem(`This competition is in row ${claims.get(claim)} too. Give its rows one discipline and ID.`);
+
+    const key = saved?.id ?? externalId ?? `${getEventKey(input)} ${disciplineId}`;
+    const earlierRow = rowByCompetitionKey.get(key);
+    if (earlierRow) {
+      throw new RowError(`This competition is in row ${earlierRow} too. Give its rows one discipline and ID.`);
     }
-    claims.set(claim, row);
-    if (!before || outcome === "changed") toSave[before ? "changed" : "added"].push(merged);
-    review.note(
-      { row, noun: "competition", outcome: before ? outcome : "added", title: merged.name },
-      formatDay(date),
-      ...(before ? changes : [merged.location, merged.fieldSize && `Field of ${merged.fieldSize}`]),
-    );
-    return { row, rows, competition: merged };
-  });
+    rowByCompetitionKey.set(key, row);
+
+    if (saved) {
+      const { merged, changes, outcome } = mergeFields(saved, input, DETAIL_LABELS);
+      if (outcome === "changed") changed.push(merged);
+      preview.addLine({ row, noun: "competition", outcome, title: merged.name }, formatDay(date), ...changes);
+      return { ...group, competition: merged };
+    }
+    const { location = "", fieldSize = null } = input;
+    const competition = { id: createRecordId(academyId, externalId), name, date, disciplineId, location, fieldSize };
+    added.push(competition);
+    const details = [formatDay(date), location, fieldSize && `Field of ${fieldSize}`];
+    preview.addLine({ row, noun: "competition", outcome: "added", title: name }, ...details);
+    return { ...group, competition };
+  }
 
   return {
-    planned,
-    async save(write) {
-      const stamp = (competition: Competition): typeof competitions.$inferInsert => ({
-        ...write.stamp,
-        ...competition,
-      });
-      await disciplines.save(write);
-      await saveRows(write.db, competitions, toSave.added.map(stamp));
-      await saveRows(write.db, competitions, toSave.changed.map(stamp), ["id"]);
+    planned: await preview.mapRows(await groupByCompetition(rows, preview), planCompetition),
+    async saveChanges(write) {
+      const toRow = (item: Competition): typeof competitions.$inferInsert => ({ ...write.stamp, ...item });
+      await disciplines.saveChanges(write);
+      await saveRows(write.db, competitions, added.map(toRow));
+      await saveRows(write.db, competitions, changed.map(toRow), ["id"]);
     },
   };
 }

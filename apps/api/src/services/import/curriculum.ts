@@ -15,11 +15,13 @@ import { DEFAULT_THRESHOLD } from "@rollaway/progress";
 import { saveRows } from "../../db/bulk";
 import { disciplines, levels, skills } from "../../db/schema/curriculum";
 import type { Scope, Write } from "../../lib/context";
-import { readWholeNumber } from "../../lib/sheets/spellings";
+import { parseInteger } from "../../lib/sheets/values";
 import { listDisciplines, listLevels, listSkills } from "../curriculum-read.service";
-import type { Cells } from "./cells";
-import type { Importer, Save } from "./importer";
-import { merge, quoted, type Review, RowProblem } from "./review";
+import { getMatchKey } from "./identity";
+import type { Importer, SaveChanges } from "./importer";
+import { mergeFields } from "./merge";
+import { type PreviewBuilder, quoteText, RowError } from "./preview";
+import type { RowReader } from "./row-reader";
 
 const SKILL_LABELS = {
   description: "Description",
@@ -28,128 +30,143 @@ const SKILL_LABELS = {
   archived: "Archived",
 };
 
-type GivenSkill = Pick<Skill, "name"> & Partial<Pick<Skill, keyof typeof SKILL_LABELS>>;
+type CurriculumReader = RowReader<ImportField<"curriculum">>;
+type SkillInput = Pick<Skill, "name"> & Partial<Pick<Skill, keyof typeof SKILL_LABELS>>;
 
 /** A row without a skill adds an empty level, or an empty discipline. */
-export interface CurriculumRow {
+interface CurriculumRow {
   row: number;
   discipline: string;
   level?: string;
-  skill?: GivenSkill;
+  skill?: SkillInput;
 }
 
-function readSkill(cells: Cells<ImportField<"curriculum">>): GivenSkill | undefined {
+function readSkill(reader: CurriculumReader): SkillInput | undefined {
   const { shape } = skillFieldsSchema;
-  const name = cells.name("skill", shape.name);
+  const name = reader.readName("skill", shape.name);
   const fields = {
-    description: cells.text("description", shape.description),
-    masteryLandings: cells.known("landings", shape.masteryLandings, readWholeNumber),
-    masteryWindow: cells.known("window", shape.masteryWindow, readWholeNumber),
-    archived: cells.flag("archived"),
+    description: reader.readValue("description", shape.description),
+    masteryLandings: reader.readOptional("landings", shape.masteryLandings, parseInteger),
+    masteryWindow: reader.readOptional("window", shape.masteryWindow, parseInteger),
+    archived: reader.readBoolean("archived"),
   };
   if (name) return { name, ...fields };
-  return Object.values(fields).some(Boolean) ? cells.missing("skill") : undefined;
+  if (Object.values(fields).some(Boolean)) reader.throwMissing("skill");
+  return undefined;
 }
 
-/** Merged cells, and lists that name each level once, leave the cells below empty. */
-function readCurriculum(sheet: Cells<ImportField<"curriculum">>[], review: Review): CurriculumRow[] {
-  let above: Partial<CurriculumRow> = {};
-  return review.eachRow(sheet, (cells) => {
+/** An empty discipline or level is inherited from the previous row, which is how merged cells are saved. */
+function readCurriculumRows(readers: CurriculumReader[], preview: PreviewBuilder): Promise<CurriculumRow[]> {
+  let previous: Partial<CurriculumRow> = {};
+  return preview.mapRows(readers, (reader) => {
     const discipline =
-      cells.name("discipline", disciplineNameSchema.shape.name) ?? above.discipline ?? cells.missing("discipline");
-    const level =
-      cells.name("level", levelNameSchema.shape.name) ?? (discipline === above.discipline ? above.level : undefined);
-    above = { discipline, level };
-    const skill = readSkill(cells);
-    return skill && !level ? cells.missing("level") : { row: cells.row, discipline, level, skill };
+      reader.readName("discipline", disciplineNameSchema.shape.name) ??
+      previous.discipline ??
+      reader.throwMissing("discipline");
+    const inheritedLevel = discipline === previous.discipline ? previous.level : undefined;
+    const level = reader.readName("level", levelNameSchema.shape.name) ?? inheritedLevel;
+    previous = { discipline, level };
+    const skill = readSkill(reader);
+    if (skill && !level) reader.throwMissing("level");
+    return { row: reader.row, discipline, level, skill };
   });
 }
 
-function placeKey(parentId: string, name: string): string {
+/** The key of a level within its discipline, or of a skill within its level. */
+function getChildKey(parentId: string, name: string): string {
   return `${parentId} ${nameKey(name)}`;
 }
 
-function stamped<Row extends { name: string }>(
+function toDatabaseRows<Item extends { name: string }>(
   { stamp }: Write,
-  rows: Row[],
-): (Row & Write["stamp"] & { nameKey: string })[] {
-  return rows.map((row) => ({ ...stamp, ...row, nameKey: nameKey(row.name) }));
+  items: Item[],
+): (Item & Write["stamp"] & { nameKey: string })[] {
+  return items.map((item) => ({ ...stamp, ...item, nameKey: nameKey(item.name) }));
 }
 
-interface DisciplineFinder {
+interface DisciplineResolver {
   saved: Discipline[];
-  findOrAdd(row: number, name: string): Discipline;
-  save: Save;
+  /** Finds the discipline named `name`, or plans to add it. */
+  resolveDiscipline(row: number, name: string): Discipline;
+  saveChanges: SaveChanges;
 }
 
-export async function disciplineFinder(scope: Scope, review: Review): Promise<DisciplineFinder> {
+export async function createDisciplineResolver(scope: Scope, preview: PreviewBuilder): Promise<DisciplineResolver> {
   const saved = await listDisciplines(scope);
-  const known = new Map(saved.map((discipline) => [nameKey(discipline.name), discipline]));
+  const disciplinesByName = new Map(saved.map((discipline) => [nameKey(discipline.name), discipline]));
+  const disciplinesByMatchKey = new Map(saved.map((discipline) => [getMatchKey(discipline.name), discipline]));
   const added: Discipline[] = [];
-  function add(row: number, name: string): Discipline {
+  function addDiscipline(row: number, name: string): Discipline {
     const discipline = { id: randomUUID(), name };
-    known.set(nameKey(name), discipline);
+    disciplinesByMatchKey.set(getMatchKey(name), discipline);
     added.push(discipline);
-    review.note({ row, noun: "discipline", outcome: "added", title: name });
+    preview.addLine({ row, noun: "discipline", outcome: "added", title: name });
     return discipline;
   }
   return {
     saved,
-    findOrAdd: (row, name) => known.get(nameKey(name)) ?? add(row, name),
-    save: (write) => saveRows(write.db, disciplines, stamped(write, added)),
+    resolveDiscipline: (row, name) =>
+      disciplinesByName.get(nameKey(name)) ?? disciplinesByMatchKey.get(getMatchKey(name)) ?? addDiscipline(row, name),
+    saveChanges: (write) => saveRows(write.db, disciplines, toDatabaseRows(write, added)),
   };
 }
 
-/** New levels and skills go after the saved ones, in the rows' order. With `addOnly`, saved skills stay as they are. */
+/** Appends new levels and skills in the order of `rows`. With `addOnly`, saved skills are not updated. */
 export async function planCurriculum(
   scope: Scope,
   rows: CurriculumRow[],
-  review: Review,
+  preview: PreviewBuilder,
   { addOnly = false } = {},
-): Promise<Save> {
-  const finder = await disciplineFinder(scope, review);
-  const [savedLevels, savedSkills] = [await listLevels(scope), await listSkills(scope)];
-  const knownLevels = new Map(savedLevels.map((level) => [placeKey(level.disciplineId, level.name), level]));
-  const knownSkills = new Map(savedSkills.map((skill) => [placeKey(skill.levelId, skill.name), skill]));
-  // Both lists are in order, so each parent is left with its last child's place.
-  const lastOrders = new Map([
+): Promise<SaveChanges> {
+  const disciplineResolver = await createDisciplineResolver(scope, preview);
+  const savedLevels = await listLevels(scope);
+  const savedSkills = await listSkills(scope);
+  const levelsByKey = new Map(savedLevels.map((level) => [getChildKey(level.disciplineId, level.name), level]));
+  const skillsByKey = new Map(savedSkills.map((skill) => [getChildKey(skill.levelId, skill.name), skill]));
+  // Both lists are sorted by `order`, so the last entry for each parent id has its maximum.
+  const maxOrderByParentId = new Map([
     ...savedLevels.map((level) => [level.disciplineId, level.order] as const),
     ...savedSkills.map((skill) => [skill.levelId, skill.order] as const),
   ]);
-  const skillRows = new Map<string, number>();
-  const toSave = { levels: [] as Level[], skills: [] as Skill[] };
+  const rowBySkillKey = new Map<string, number>();
+  const levelsToSave: Level[] = [];
+  const skillsToSave: Skill[] = [];
 
-  function nextOrder(parentId: string): number {
-    const order = (lastOrders.get(parentId) ?? -1) + 1;
-    lastOrders.set(parentId, order);
+  function allocateOrder(parentId: string): number {
+    const order = (maxOrderByParentId.get(parentId) ?? -1) + 1;
+    maxOrderByParentId.set(parentId, order);
     return order;
   }
 
-  function addLevel(row: number, discipline: Discipline, name: string): Level {
-    const level = { id: randomUUID(), disciplineId: discipline.id, name, order: nextOrder(discipline.id) };
-    knownLevels.set(placeKey(discipline.id, name), level);
-    toSave.levels.push(level);
-    review.note({ row, noun: "level", outcome: "added", title: name }, discipline.name);
+  function resolveLevel(row: number, discipline: Discipline, name: string): Level {
+    const key = getChildKey(discipline.id, name);
+    const existing = levelsByKey.get(key);
+    if (existing) return existing;
+    const level = { id: randomUUID(), disciplineId: discipline.id, name, order: allocateOrder(discipline.id) };
+    levelsByKey.set(key, level);
+    levelsToSave.push(level);
+    preview.addLine({ row, noun: "level", outcome: "added", title: name }, discipline.name);
     return level;
   }
 
-  function blankSkill(levelId: string, name: string): Skill {
-    const order = nextOrder(levelId);
+  function buildDefaultSkill(levelId: string, name: string): Skill {
+    const order = allocateOrder(levelId);
     return { id: randomUUID(), levelId, name, order, description: "", ...DEFAULT_THRESHOLD, archived: false };
   }
 
-  function planSkill(row: number, discipline: Discipline, level: Level, given: GivenSkill): void {
-    const key = placeKey(level.id, given.name);
-    const earlier = skillRows.get(key);
-    if (earlier) throw new RowProblem(`${quoted(given.name)} is already in this level, in row ${earlier}.`);
-    skillRows.set(key, row);
-    const saved = knownSkills.get(key);
+  function planSkill(row: number, discipline: Discipline, level: Level, input: SkillInput): void {
+    const key = getChildKey(level.id, input.name);
+    const earlierRow = rowBySkillKey.get(key);
+    if (earlierRow) throw new RowError(`${quoteText(input.name)} is already in this level, in row ${earlierRow}.`);
+    rowBySkillKey.set(key, row);
+    const saved = skillsByKey.get(key);
     if (saved && addOnly) return;
-    const { merged, changes, outcome } = merge(saved ?? blankSkill(level.id, given.name), given, SKILL_LABELS);
+    const base = saved ?? buildDefaultSkill(level.id, input.name);
+    const { merged, changes, outcome } = mergeFields(base, input, SKILL_LABELS);
     const threshold = `${merged.masteryLandings} of ${merged.masteryWindow}`;
-    if (!isReachable(merged)) throw new RowProblem(`The threshold would be ${threshold}. ${THRESHOLD_MESSAGE}`);
-    if (!saved || outcome === "changed") toSave.skills.push(merged);
-    review.note(
+    if (!isReachable(merged)) throw new RowError(`The threshold would be ${threshold}. ${THRESHOLD_MESSAGE}`);
+    if (!saved || outcome === "changed") skillsToSave.push(merged);
+    preview.addLine(
       { row, noun: "skill", outcome: saved ? outcome : "added", title: merged.name },
       discipline.name,
       level.name,
@@ -157,44 +174,48 @@ export async function planCurriculum(
     );
   }
 
-  review.eachRow(rows, ({ row, ...given }) => {
-    const discipline = finder.findOrAdd(row, given.discipline);
-    if (!given.level) return;
-    const level = knownLevels.get(placeKey(discipline.id, given.level)) ?? addLevel(row, discipline, given.level);
-    if (given.skill) planSkill(row, discipline, level, given.skill);
+  await preview.forEachRow(rows, ({ row, ...input }) => {
+    const discipline = disciplineResolver.resolveDiscipline(row, input.discipline);
+    if (!input.level) return;
+    const level = resolveLevel(row, discipline, input.level);
+    if (input.skill) planSkill(row, discipline, level, input.skill);
   });
 
   return async (write) => {
-    await finder.save(write);
-    await saveRows(write.db, levels, stamped(write, toSave.levels));
-    await saveRows(write.db, skills, stamped(write, toSave.skills), ["id"]);
+    await disciplineResolver.saveChanges(write);
+    await saveRows(write.db, levels, toDatabaseRows(write, levelsToSave));
+    await saveRows(write.db, skills, toDatabaseRows(write, skillsToSave), ["id"]);
   };
 }
 
-export const CURRICULUM_HEADERS = {
+export const CURRICULUM_HEADER_ALIASES = {
   discipline: ["sport"],
   level: ["stage", "tier", "grade"],
   skill: ["trick", "move"],
 };
 
 export const curriculumImporter: Importer<"curriculum"> = {
-  required: [["discipline"], ["level"], ["skill"]],
-  otherHeaders: {
-    ...CURRICULUM_HEADERS,
-    skill: [...CURRICULUM_HEADERS.skill, "name"],
+  requiredFields: [["discipline"], ["level"], ["skill"]],
+  headerAliases: {
+    ...CURRICULUM_HEADER_ALIASES,
+    skill: [...CURRICULUM_HEADER_ALIASES.skill, "name"],
     description: ["skill description", "what counts as landed", "criteria", "details"],
     landings: ["mastery landings", "landings needed", "landed"],
-    window: ["mastery window", "attempts", "out of"],
+    window: ["mastery window", "attempts", "out of", "of the last"],
   },
-  examples: [
+  templateRows: [
     {
-      ...{ discipline: "Skateboarding", level: "Level 1", skill: "Kickturn" },
-      ...{ description: "Turns on the back wheels and rolls on", landings: "8", window: "10" },
+      discipline: "Skateboarding",
+      level: "Level 1",
+      skill: "Kickturn",
+      description: "Turns on the back wheels and rolls on",
+      landings: "8",
+      window: "10",
     },
     { discipline: "Skateboarding", level: "Level 2", skill: "Ollie", description: "All four wheels leave the ground" },
   ],
-  read(sheet, review) {
-    const rows = readCurriculum(sheet, review);
-    return (scope) => planCurriculum(scope, rows, review);
+  async parseRows(readers, preview) {
+    const rows = await readCurriculumRows(readers, preview);
+    return (scope) => planCurriculum(scope, rows, preview);
   },
 };

@@ -1,34 +1,36 @@
 import { nameKey } from "@rollaway/contracts";
 import { v4, v5 } from "uuid";
 
-const REFERENCE_NAMESPACE = "0c1c7a4e-52f6-4c0b-9a53-6f1d2b8e7c34";
+// An external id is the "Athlete ID" or "Competition ID" of a row: a club's own number, or an id from an export.
 
-/** Equal for names that differ only as typing and word processors make them: `Zoe O’Neil` and `zoë o'neil`. */
-export function looseKey(name: string): string {
+const EXTERNAL_ID_NAMESPACE = "0c1c7a4e-52f6-4c0b-9a53-6f1d2b8e7c34";
+const UUID_VERSION_INDEX = 14;
+
+/** Ignores case, accents, typographic punctuation and a final period: `Zoe O’Neil` equals `zoë o'neil.` */
+export function getMatchKey(name: string): string {
   return nameKey(name)
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]|\u200b/g, "")
     .replace(/[‘’ʼ`]/g, "'")
-    .replace(/\p{Pd}/gu, "-");
+    .replace(/\p{Pd}/gu, "-")
+    .replace(/\.$/, "");
 }
 
-/**
- * The id for something new. One with an ID in the sheet gets an id made from it, so that any later sheet with the same
- * ID finds it again: a club's own member number, or the id in another academy's export.
- */
-export function idFor(academyId: string, reference: string | undefined): string {
-  return reference ? v5(`${academyId}/${reference}`, REFERENCE_NAMESPACE) : v4();
+/** Derives a new record's id from `externalId`, so that a later sheet with the same value finds the record again. */
+export function createRecordId(academyId: string, externalId: string | undefined): string {
+  return externalId ? v5(`${academyId}/${externalId}`, EXTERNAL_ID_NAMESPACE) : v4();
 }
 
-export function findByReference<Item>(
-  items: Map<string, Item>,
+export function findByExternalId<Item>(
+  itemsById: Map<string, Item>,
   academyId: string,
-  reference: string | undefined,
+  externalId: string | undefined,
 ): Item | undefined {
-  return reference ? (items.get(reference) ?? items.get(idFor(academyId, reference))) : undefined;
+  if (!externalId) return undefined;
+  return itemsById.get(externalId) ?? itemsById.get(createRecordId(academyId, externalId));
 }
 
-/** Whether a row whose ID is new here can't mean `id`, because that came in under another ID. */
-export function hasOtherReference(id: string, reference: string | undefined): boolean {
-  return reference !== undefined && id.charAt(14) === "5";
+/** For an `externalId` that matched no record: whether `recordId` was derived from a different one. */
+export function hasOtherExternalId(recordId: string, externalId: string | undefined): boolean {
+  return externalId !== undefined && recordId.charAt(UUID_VERSION_INDEX) === "5";
 }

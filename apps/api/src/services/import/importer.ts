@@ -1,23 +1,23 @@
 import type { ImportField, ImportKind } from "@rollaway/contracts";
 import type { Scope, Write } from "../../lib/context";
-import type { Cells } from "./cells";
-import type { Review } from "./review";
+import type { PreviewBuilder } from "./preview";
+import type { RowReader } from "./row-reader";
 
-export type Save = (write: Write) => Promise<void>;
+export type SaveChanges = (write: Write) => Promise<void>;
 
-/** Compares checked rows with the academy and notes what would change. It runs under the lock when saving. */
-export type Plan = (scope: Scope) => Promise<Save>;
+/** Compares parsed rows with the academy and adds the differences to the preview. On commit it holds the lock. */
+type PlanChanges = (scope: Scope) => Promise<SaveChanges>;
 
-export interface SheetShape<Field extends string> {
-  /** What people call a field, besides its label. */
-  otherHeaders: { [Key in Field]?: string[] };
-  /** One field of each list must have a column. */
-  required: Field[][];
-  /** The rows of the template. The first names its columns. */
-  examples: { [Key in Field]?: string }[];
+export interface ColumnRules<Field extends string> {
+  /** The headers accepted for a field, besides its label. */
+  headerAliases: { [Key in Field]?: string[] };
+  /** At least one field of each inner list must have a column. */
+  requiredFields: Field[][];
 }
 
-export interface Importer<Kind extends ImportKind> extends SheetShape<ImportField<Kind>> {
-  /** Checks each row by itself, with no database. */
-  read(rows: Cells<ImportField<Kind>>[], review: Review): Plan;
+export interface Importer<Kind extends ImportKind> extends ColumnRules<ImportField<Kind>> {
+  /** The keys of the first row are the template's columns. */
+  templateRows: { [Key in ImportField<Kind>]?: string }[];
+  /** Validates the rows without the database. */
+  parseRows(readers: RowReader<ImportField<Kind>>[], preview: PreviewBuilder): Promise<PlanChanges>;
 }

@@ -8,111 +8,136 @@ import {
   type ImportField,
 } from "@rollaway/contracts";
 import { formatDay } from "@rollaway/progress";
-import { type DateOrder, type DecimalMark, readDay, readNumber, readWholeNumber } from "../../lib/sheets/spellings";
-import { type AthleteMention, readMention, referenceSchema } from "./athletes";
-import type { Cells } from "./cells";
-import { quoted, type Review } from "./review";
+import type { Cell } from "../../lib/sheets/csv";
+import { type DateOrder, type DecimalMark, parseDay, parseInteger, parseNumber } from "../../lib/sheets/values";
+import { iterateInTimeSlices } from "../../lib/time-slices";
+import { type AthleteInput, externalIdSchema, readAthlete } from "./athletes";
+import { type PreviewBuilder, quoteText } from "./preview";
+import type { RowReader } from "./row-reader";
 
-type ResultCells = Cells<ImportField<"results">>;
+type ResultReader = RowReader<ImportField<"results">>;
 
-export interface CompetitionMention extends Partial<Pick<CompetitionFields, "location" | "fieldSize">> {
+export interface CompetitionInput extends Partial<Pick<CompetitionFields, "location" | "fieldSize">> {
   name: string;
   date: string;
   discipline?: string;
-  reference?: string;
+  externalId?: string;
 }
 
 /** A row without an entry adds only its competition. */
 export interface ResultRow {
   row: number;
-  competition: CompetitionMention;
-  entry?: AthleteMention & Partial<EntryFields>;
+  competition: CompetitionInput;
+  entry?: AthleteInput & Partial<EntryFields>;
 }
+
+type FormatQuestion = "dateOrder" | "decimalMark";
+type Format<Question extends FormatQuestion> = NonNullable<ImportAnswers[Question]>;
+
+/** A column that is written in one of two formats. */
+interface AmbiguousColumn<Question extends FormatQuestion> {
+  question: Question;
+  field: ImportField<"results">;
+  formats: [Format<Question>, Format<Question>];
+  /** Returns the value as the question shows it, or undefined if `text` is invalid in `format`. */
+  describeValue(text: string, format: Format<Question>): string | undefined;
+}
+
+const DATE_COLUMN: AmbiguousColumn<"dateOrder"> = {
+  question: "dateOrder",
+  field: "date",
+  formats: ["day-first", "month-first"],
+  describeValue(text, order) {
+    const day = parseDay(text, order);
+    return day && formatDay(day, "d MMMM yyyy");
+  },
+};
+
+const SCORE_COLUMN: AmbiguousColumn<"decimalMark"> = {
+  question: "decimalMark",
+  field: "score",
+  formats: ["point", "comma"],
+  describeValue: (text, mark) => parseNumber(text, mark)?.toString(),
+};
 
 const NO_FINISH = /^(dnf|dns|dnq|dq|dsq|did not (finish|start))$/i;
 const ENTRY_FIELDS = ["athlete", "firstName", "lastName", "athleteId", "placing", "score", "notes"] as const;
 
 /**
- * Which of two ways a column is written. Its own cells decide where they can: 30/07 shows that 01/08 is in August.
- * Otherwise the admin is asked, and nothing is returned until they answer.
+ * Infers a column's format from its unambiguous cells: 30/07 shows that 01/08 is in August.
+ * If there are none, or they disagree, asks the admin, and returns undefined until there is an answer.
  */
-function settle<Name extends "dateOrder" | "decimalMark", Way extends NonNullable<ImportAnswers[Name]>>(
-  name: Name,
-  ways: [Way, Way],
-  column: { row: number; text: string }[],
-  read: (text: string, way: Way) => string | undefined,
-  review: Review,
-): ImportAnswers[Name] {
-  const texts = [...new Set(column.map(({ text }) => text))];
-  const readings = texts.map((text) => ({ text, first: read(text, ways[0]), second: read(text, ways[1]) }));
-  const doubtful = readings.find(({ first, second }) => first && second && first !== second);
-  const proven = new Set(readings.flatMap(({ first, second }) => (!first === !second ? [] : ways[first ? 0 : 1])));
-  if (!doubtful || proven.size === 1) return [...proven][0] ?? ways[0];
-  const row = column.find(({ text }) => text === doubtful.text)?.row;
-  return review.ask(
-    name,
-    `Row ${row} has ${quoted(doubtful.text)}, which could be ${doubtful.first} or ${doubtful.second}. Which is it?`,
-    ways.map((value) => ({ value, label: read(doubtful.text, value) ?? "" })),
-  );
+async function resolveFormat<Question extends FormatQuestion>(
+  { question, field, formats, describeValue }: AmbiguousColumn<Question>,
+  readers: ResultReader[],
+  preview: PreviewBuilder,
+): Promise<Format<Question> | undefined> {
+  const seenTexts = new Set<string>();
+  const provenFormats = new Set<Format<Question>>();
+  let ambiguous: { row: number; text: string } | undefined;
+  for await (const reader of iterateInTimeSlices(readers)) {
+    const text = reader.getText(field);
+    if (seenTexts.has(text)) continue;
+    seenTexts.add(text);
+    const [first, second] = formats.map((format) => describeValue(text, format));
+    if (first === second) continue;
+    if (first && second) ambiguous ??= { row: reader.row, text };
+    else provenFormats.add(first ? formats[0] : formats[1]);
+  }
+  if (!ambiguous || provenFormats.size === 1) return [...provenFormats][0] ?? formats[0];
+  const { row, text } = ambiguous;
+  const choices = formats.map((value) => ({ value, label: describeValue(text, value) ?? "" }));
+  const alternatives = choices.map(({ label }) => label).join(" or ");
+  const prompt = `Row ${row} has ${quoteText(text)}, which could be ${alternatives}. Which is it?`;
+  return preview.askQuestion(question, prompt, choices);
 }
 
-function settleSpellings(sheet: ResultCells[], review: Review): { order?: DateOrder; mark?: DecimalMark } {
-  const column = (field: "date" | "score") => sheet.map((cells) => ({ row: cells.row, text: cells.written(field) }));
-  const spellDay = (text: string, order: DateOrder): string | undefined => {
-    const day = readDay(text, order);
-    return day && formatDay(day, "d MMMM yyyy");
-  };
-  const spellNumber = (text: string, mark: DecimalMark): string | undefined => readNumber(text, mark)?.toString();
-  const scores = column("score");
-  return {
-    order: settle("dateOrder", ["day-first", "month-first"], column("date"), spellDay, review),
-    mark: scores.some(({ text }) => text.includes(","))
-      ? settle("decimalMark", ["point", "comma"], scores, spellNumber, review)
-      : "point",
-  };
+/** Parses `3`, `3rd`, `3.`, and a tie's `T3` or `=3`. */
+function parsePlacing(text: string): number | undefined {
+  return parseInteger(text.replace(/^(T-?|[=#]) ?(?=\d)|(?<=\d) ?(st|nd|rd|th|=|T)( place)?$/gi, ""));
 }
 
-/** `3rd`, `3.`, and a tie's `T3` or `=3`. */
-function readPlacing(text: string): number | undefined {
-  return readWholeNumber(text.replace(/^(T-?|[=#]) ?(?=\d)|(?<=\d) ?(st|nd|rd|th|=|T)( place)?$/gi, ""));
-}
-
-function readEntry(cells: ResultCells, mark: DecimalMark): ResultRow["entry"] {
-  if (!ENTRY_FIELDS.some((field) => cells.written(field))) return undefined;
+function readEntry(reader: ResultReader, mark: DecimalMark): ResultRow["entry"] {
+  if (!ENTRY_FIELDS.some((field) => reader.getText(field))) return undefined;
   const { placing, score, notes } = entryFieldsSchema.shape;
-  const [noPlacing, noScore] = (["placing", "score"] as const).map(
-    (field) => NO_FINISH.exec(cells.written(field))?.[0],
-  );
-  const readScore = (text: string): number | undefined =>
-    readNumber(text, mark) ?? readNumber(text, mark === "point" ? "comma" : "point");
+  const noPlacingReason = NO_FINISH.exec(reader.getText("placing"))?.[0];
+  const noScoreReason = NO_FINISH.exec(reader.getText("score"))?.[0];
+  const otherMark = mark === "point" ? "comma" : "point";
+  const parseScore = (text: string): number | undefined => parseNumber(text, mark) ?? parseNumber(text, otherMark);
   return {
-    ...readMention(cells),
-    placing: noPlacing ? null : cells.known("placing", placing, readPlacing),
-    score: noScore ? null : cells.known("score", score, readScore),
-    notes: cells.text("notes", notes) ?? noPlacing ?? noScore,
+    ...readAthlete(reader),
+    placing: noPlacingReason ? null : reader.readOptional("placing", placing, parsePlacing),
+    score: noScoreReason ? null : reader.readOptional("score", score, parseScore),
+    notes: reader.readValue("notes", notes) ?? noPlacingReason ?? noScoreReason,
   };
 }
 
-function readCompetition(cells: ResultCells, order: DateOrder): CompetitionMention {
+function readCompetition(reader: ResultReader, order: DateOrder): CompetitionInput {
   const { name, date, location, fieldSize } = competitionFieldsSchema.shape;
-  const readDate = (text: string): string | undefined =>
-    readDay(text, order) ?? readDay(text, order === "day-first" ? "month-first" : "day-first");
+  const otherOrder = order === "day-first" ? "month-first" : "day-first";
+  const parseDate = (text: string): string | undefined => parseDay(text, order) ?? parseDay(text, otherOrder);
   return {
-    name: cells.name("competition", name) ?? cells.missing("competition"),
-    date: cells.text("date", date, readDate) ?? cells.missing("date"),
-    discipline: cells.name("discipline", disciplineNameSchema.shape.name),
-    location: cells.text("location", location),
-    fieldSize: cells.known("fieldSize", fieldSize, readWholeNumber),
-    reference: cells.known("competitionId", referenceSchema),
+    name: reader.readName("competition", name) ?? reader.throwMissing("competition"),
+    date: reader.readValue("date", date, parseDate) ?? reader.throwMissing("date"),
+    discipline: reader.readName("discipline", disciplineNameSchema.shape.name),
+    location: reader.readValue("location", location),
+    fieldSize: reader.readOptional("fieldSize", fieldSize, parseInteger),
+    externalId: reader.readOptional("competitionId", externalIdSchema),
   };
 }
 
-export function readResults(sheet: ResultCells[], review: Review): ResultRow[] {
-  const { order, mark } = settleSpellings(sheet, review);
+export async function readResultRows(readers: ResultReader[], preview: PreviewBuilder): Promise<ResultRow[]> {
+  const order = await resolveFormat(DATE_COLUMN, readers, preview);
+  const mark = await resolveFormat(SCORE_COLUMN, readers, preview);
   if (!order || !mark) return [];
-  return review.eachRow(sheet, (cells) => ({
-    row: cells.row,
-    competition: readCompetition(cells, order),
-    entry: readEntry(cells, mark),
+  return preview.mapRows(readers, (reader) => ({
+    row: reader.row,
+    competition: readCompetition(reader, order),
+    entry: readEntry(reader, mark),
   }));
+}
+
+/** Pads a score such as 31.422 with a zero, so that importing it doesn't ask whether it means 31422. */
+export function formatUnambiguousScore(score: number | null | undefined): Cell {
+  return /^\d{1,3}\.\d{3}$/.test(String(score)) ? `${score}0` : score;
 }

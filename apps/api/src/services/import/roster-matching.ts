@@ -1,143 +1,154 @@
 import type { Member } from "@rollaway/contracts";
-import { byId, groupBy } from "../../lib/maps";
-import { cannotTell, requireSameName } from "./athletes";
-import { findByReference, hasOtherReference, looseKey } from "./identity";
-import { type Review, RowProblem } from "./review";
+import { addToGroup, groupBy, indexById } from "../../lib/maps";
+import { createAmbiguousNameError, requireSameName } from "./athletes";
+import { findByExternalId, getMatchKey, hasOtherExternalId } from "./identity";
+import { type PreviewBuilder, RowError } from "./preview";
 import type { RosterRow } from "./roster-rows";
 
-// A wrong match would show one family another's child, so a doubt is reported and never settled by a guess.
+// A wrong match would show one family another's child, so every ambiguity is reported as a problem.
 
-export interface KnownAthlete extends Member {
+interface SavedAthlete extends Member {
   parents: { email: string | null }[];
 }
 
-export interface Match extends RosterRow {
-  /** Left out for someone new. */
-  athlete?: KnownAthlete;
+export interface RosterMatch extends RosterRow {
+  /** Undefined for a new athlete. */
+  athlete?: SavedAthlete;
   hasNamesake?: boolean;
 }
 
-type Traits = Pick<KnownAthlete, "parents"> & Pick<RosterRow, "birthYear">;
-type Agreement = "same" | "neither" | "one" | "other";
+/** `oneMissing` and `bothMissing` mean that one side, or each side, has no value to compare. */
+type Comparison = "equal" | "bothMissing" | "oneMissing" | "different";
 
-/** Namesakes are compared in pairs, so there is a limit to how many can be told apart without IDs. */
+/** The number of the row that matched each athlete. */
+type RowByAthlete = Map<SavedAthlete, number>;
+
+/** Namesakes are compared pairwise. This bounds the quadratic cost for one name. */
 const MAX_PAIRS = 50 * 50;
 
-function compare(a: Traits, b: Traits): { year: Agreement; parents: Agreement } {
-  const agreement = (known: number, isSame: boolean): Agreement =>
-    known === 2 ? (isSame ? "same" : "other") : known === 1 ? "one" : "neither";
-  const emails = new Set(a.parents.map(({ email }) => email));
-  return {
-    year: agreement([a, b].filter(({ birthYear }) => birthYear).length, a.birthYear === b.birthYear),
-    parents: agreement(
-      [a, b].filter(({ parents }) => parents.length > 0).length,
-      b.parents.some(({ email }) => emails.has(email)),
-    ),
-  };
-}
-
-/** How surely a row means an athlete of its name, by their parents and then their birth years. 0 is not at all. */
-const LIKENESS: Record<Agreement, Record<Agreement, number>> = {
-  same: { same: 9, neither: 8, one: 7, other: 4 },
-  neither: { same: 6, neither: 3, one: 2, other: 0 },
-  one: { same: 5, neither: 2, one: 2, other: 0 },
-  other: { same: 0, neither: 0, one: 0, other: 0 },
+/** The score of a row against a namesake, by the comparison of parents and then of birth years. 0 is no match. */
+const MATCH_SCORES: Record<Comparison, Record<Comparison, number>> = {
+  equal: { equal: 9, bothMissing: 8, oneMissing: 7, different: 4 },
+  bothMissing: { equal: 6, bothMissing: 3, oneMissing: 2, different: 0 },
+  oneMissing: { equal: 5, bothMissing: 2, oneMissing: 2, different: 0 },
+  different: { equal: 0, bothMissing: 0, oneMissing: 0, different: 0 },
 };
 
-function likeness(row: RosterRow, athlete: KnownAthlete): number {
-  const { year, parents } = compare(row, athlete);
-  const score = hasOtherReference(athlete.id, row.reference) ? 0 : LIKENESS[parents][year];
-  return score > 0 && athlete.status !== "removed" ? score + 0.5 : score;
+/** Breaks a tie between a current and a removed athlete. */
+const CURRENT_MEMBER_BONUS = 0.5;
+
+function compareBirthYears(a: RosterRow, b: RosterRow | SavedAthlete): Comparison {
+  if (!a.birthYear && !b.birthYear) return "bothMissing";
+  if (!a.birthYear || !b.birthYear) return "oneMissing";
+  return a.birthYear === b.birthYear ? "equal" : "different";
 }
 
-function requireDistinct(row: RosterRow, namesakes: RosterRow[]): void {
-  const twin = namesakes.find(
-    (other) =>
-      other.row < row.row &&
-      !(other.reference && row.reference) &&
-      !Object.values(compare(row, other)).includes("other"),
-  );
-  if (!twin) return;
-  throw new RowProblem(
-    `${row.displayName} is in row ${twin.row} too, and nothing tells the two apart. Delete one row, or give each its own birth year or Athlete ID.`,
+/** One shared e-mail address counts as equal. */
+function compareParents(a: RosterRow, b: RosterRow | SavedAthlete): Comparison {
+  if (a.parents.length === 0 && b.parents.length === 0) return "bothMissing";
+  if (a.parents.length === 0 || b.parents.length === 0) return "oneMissing";
+  const emails = new Set(b.parents.map(({ email }) => email));
+  return a.parents.some(({ email }) => emails.has(email)) ? "equal" : "different";
+}
+
+function scoreMatch(row: RosterRow, athlete: SavedAthlete): number {
+  if (hasOtherExternalId(athlete.id, row.externalId)) return 0;
+  const score = MATCH_SCORES[compareParents(row, athlete)][compareBirthYears(row, athlete)];
+  return score > 0 && athlete.status !== "removed" ? score + CURRENT_MEMBER_BONUS : score;
+}
+
+function isDistinguishable(a: RosterRow, b: RosterRow): boolean {
+  return compareBirthYears(a, b) === "different" || compareParents(a, b) === "different";
+}
+
+function requireDistinctRow(row: RosterRow, namesakes: RosterRow[]): void {
+  const duplicate = namesakes.find((other) => other.row < row.row && !isDistinguishable(row, other));
+  if (!duplicate) return;
+  throw new RowError(
+    `${row.displayName} is in row ${duplicate.row} too, and nothing tells the two apart. Delete one row, or give each its own birth year or Athlete ID.`,
   );
 }
 
-/** The same name with other parents may be a namesake, or the same child's second parent. */
-function requireNew(row: RosterRow, unclaimed: KnownAthlete[]): void {
-  const mayBeKnown = (athlete: KnownAthlete): boolean =>
-    athlete.status !== "removed" && compare(row, athlete).year !== "other";
-  if (row.reference || !unclaimed.some(mayBeKnown)) return;
-  throw new RowProblem(
+/** A saved name with different parents may be a namesake, or the same child with a second parent. */
+function requireNewAthlete(row: RosterRow, unmatchedAthletes: SavedAthlete[]): void {
+  const isPossibleMatch = (athlete: SavedAthlete): boolean =>
+    athlete.status !== "removed" && compareBirthYears(row, athlete) !== "different";
+  if (row.externalId || !unmatchedAthletes.some(isPossibleMatch)) return;
+  throw new RowError(
     `The academy already has a ${row.displayName}, with other parents. For the same child, put one of those parents in this row too. For another child, add a different birth year or a new Athlete ID.`,
   );
 }
 
-/** Pairs off the surest first, so that a namesake who is accounted for raises no doubt about another row. */
-function pairOff(rows: RosterRow[], athletes: KnownAthlete[]): Map<RosterRow, KnownAthlete[]> {
-  const found = new Map<RosterRow, KnownAthlete[]>();
+/** Assigns athletes to rows greedily, highest score first. A row with several candidates is ambiguous. */
+function findCandidates(rows: RosterRow[], athletes: SavedAthlete[]): Map<RosterRow, SavedAthlete[]> {
+  const candidates = new Map<RosterRow, SavedAthlete[]>();
   let pairs = rows
-    .flatMap((row) => athletes.map((athlete) => ({ row, athlete, score: likeness(row, athlete) })))
+    .flatMap((row) => athletes.map((athlete) => ({ row, athlete, score: scoreMatch(row, athlete) })))
     .filter(({ score }) => score > 0);
   while (pairs.length > 0) {
-    const top = Math.max(...pairs.map(({ score }) => score));
-    const surest = pairs.filter(({ score }) => score === top);
-    for (const { row, athlete } of surest) found.set(row, [...(found.get(row) ?? []), athlete]);
-    const taken = new Set(surest.map(({ athlete }) => athlete));
-    pairs = pairs.filter(({ row, athlete }) => !found.has(row) && !taken.has(athlete));
+    const bestScore = Math.max(...pairs.map(({ score }) => score));
+    const bestPairs = pairs.filter(({ score }) => score === bestScore);
+    for (const { row, athlete } of bestPairs) addToGroup(candidates, row, athlete);
+    const assigned = new Set(bestPairs.map(({ athlete }) => athlete));
+    pairs = pairs.filter(({ row, athlete }) => !candidates.has(row) && !assigned.has(athlete));
   }
-  return found;
+  return candidates;
 }
 
-function matchNamesakes(rows: RosterRow[], athletes: KnownAthlete[], review: Review): Match[] {
-  const withoutIds = rows.filter(({ reference }) => !reference);
-  const areTooMany = rows.length * Math.max(withoutIds.length, athletes.length) > MAX_PAIRS;
-  const found = pairOff(rows, areTooMany ? [] : athletes);
-  const taken = new Set([...found.values()].flat());
-  const unclaimed = athletes.filter((athlete) => !taken.has(athlete));
-  const claims = new Map<KnownAthlete, number>();
-  return review.eachRow(rows, (row): Match => {
-    if (areTooMany) throw new RowProblem(`Too many athletes are named ${row.displayName} to tell them apart.`);
-    requireDistinct(row, row.reference ? withoutIds : rows);
-    const [athlete, ...others] = found.get(row) ?? [];
-    if (!athlete) {
-      requireNew(row, unclaimed);
-      return { ...row, hasNamesake: rows.length + athletes.length > 1 };
-    }
-    if (others.length > 0) throw new RowProblem(cannotTell(row, others.length + 1));
-    return claim(claims, row, athlete);
-  });
-}
-
-function claim(claims: Map<KnownAthlete, number>, row: RosterRow, athlete: KnownAthlete): Match {
-  const rival = claims.get(athlete);
-  if (rival) {
-    throw new RowProblem(
-      `This row and row ${rival} both fit the academy's ${athlete.displayName}. Give one of them that athlete's ID from an export.`,
+function recordMatch(rowByAthlete: RowByAthlete, row: RosterRow, athlete: SavedAthlete): RosterMatch {
+  const earlierRow = rowByAthlete.get(athlete);
+  if (earlierRow) {
+    throw new RowError(
+      `This row and row ${earlierRow} both fit the academy's ${athlete.displayName}. Give one of them that athlete's ID from an export.`,
     );
   }
-  claims.set(athlete, row.row);
+  rowByAthlete.set(athlete, row.row);
   return { ...row, athlete };
 }
 
-/** Finds the athlete that each row means: by ID, or else by name, parents and birth year. */
-export function matchRoster(rows: RosterRow[], athletes: KnownAthlete[], academyId: string, review: Review): Match[] {
-  const known = byId(athletes);
-  const claims = new Map<KnownAthlete, number>();
-  const unmatched: RosterRow[] = [];
-  const byReference = review.eachRow(rows, (row) => {
-    const athlete = findByReference(known, academyId, row.reference);
-    if (athlete) requireSameName(row, athlete);
-    else unmatched.push(row);
-    return athlete && claim(claims, row, athlete);
+/** `rows` and `athletes` all have the same name. */
+function matchNamesakes(rows: RosterRow[], athletes: SavedAthlete[], preview: PreviewBuilder): Promise<RosterMatch[]> {
+  const rowsWithoutId = rows.filter(({ externalId }) => !externalId);
+  const isOverLimit = rows.length * Math.max(rowsWithoutId.length, athletes.length) > MAX_PAIRS;
+  const candidatesByRow = findCandidates(rows, isOverLimit ? [] : athletes);
+  const assigned = new Set([...candidatesByRow.values()].flat());
+  const unmatchedAthletes = athletes.filter((athlete) => !assigned.has(athlete));
+  const rowByAthlete: RowByAthlete = new Map();
+  return preview.mapRows(rows, (row): RosterMatch => {
+    if (isOverLimit) throw new RowError(`Too many athletes are named ${row.displayName} to tell them apart.`);
+    // Two rows that both have an external id are distinct already.
+    requireDistinctRow(row, row.externalId ? rowsWithoutId : rows);
+    const candidates = candidatesByRow.get(row) ?? [];
+    if (candidates.length > 1) throw createAmbiguousNameError(row, candidates.length);
+    if (candidates[0]) return recordMatch(rowByAthlete, row, candidates[0]);
+    requireNewAthlete(row, unmatchedAthletes);
+    return { ...row, hasNamesake: rows.length + athletes.length > 1 };
   });
-  const nameOf = ({ displayName }: { displayName: string }): string => looseKey(displayName);
-  const candidates = groupBy(
-    athletes.filter((athlete) => !claims.has(athlete)),
-    nameOf,
-  );
-  const byName = [...groupBy(unmatched, nameOf)].flatMap(([name, namesakes]) =>
-    matchNamesakes(namesakes, candidates.get(name) ?? [], review),
-  );
-  return [...byReference, ...byName].sort((a, b) => a.row - b.row);
+}
+
+/** Matches each row to a saved athlete: by external id, or else by name, parents and birth year. */
+export async function matchRoster(
+  rows: RosterRow[],
+  athletes: SavedAthlete[],
+  academyId: string,
+  preview: PreviewBuilder,
+): Promise<RosterMatch[]> {
+  const athletesById = indexById(athletes);
+  const rowByAthlete: RowByAthlete = new Map();
+  const rowsByName = new Map<string, RosterRow[]>();
+  const matches = await preview.mapRows(rows, (row) => {
+    const athlete = findByExternalId(athletesById, academyId, row.externalId);
+    if (!athlete) {
+      addToGroup(rowsByName, getMatchKey(row.displayName), row);
+      return undefined;
+    }
+    requireSameName(row, athlete);
+    return recordMatch(rowByAthlete, row, athlete);
+  });
+  const unmatchedAthletes = athletes.filter((athlete) => !rowByAthlete.has(athlete));
+  const athletesByName = groupBy(unmatchedAthletes, ({ displayName }) => getMatchKey(displayName));
+  for (const [name, namesakes] of rowsByName) {
+    matches.push(...(await matchNamesakes(namesakes, athletesByName.get(name) ?? [], preview)));
+  }
+  return matches.sort((a, b) => a.row - b.row);
 }

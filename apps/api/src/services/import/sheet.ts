@@ -1,36 +1,54 @@
 import { ApiError, fieldError, type ImportColumn, MAX_IMPORT_ROWS, NO_FIELD } from "@rollaway/contracts";
-import { filledWidth, type GridRow, tooManyRows } from "../../lib/sheets/grid";
-import { BAD_QUOTE, readTables, type Table } from "../../lib/sheets/table";
-import { Cells } from "./cells";
-import type { SheetShape } from "./importer";
-import { quoted, type Review, RowProblem, shortened } from "./review";
+import { createRowLimitError, type GridRow, getUsedWidth } from "../../lib/sheets/grid";
+import type { HeaderAliases } from "../../lib/sheets/headers";
+import { parseTables, type Table, UNBALANCED_QUOTE_MESSAGE } from "../../lib/sheets/table";
+import type { ColumnRules } from "./importer";
+import { type PreviewBuilder, quoteText, RowError, truncateText } from "./preview";
+import { RowReader } from "./row-reader";
 
-type Shape = SheetShape<string> & { labels: Record<string, string> };
-
-function lacking({ required }: Shape, fields: string[]): string[] {
-  return required.flatMap((choices) => (choices.some((field) => fields.includes(field)) ? [] : choices.slice(0, 1)));
+export interface SheetSchema extends ColumnRules<string> {
+  labels: Record<string, string>;
 }
 
-function chooseTable(tables: Table[], shape: Shape, review: Review): Table {
-  const fitting = tables.filter((table) => lacking(shape, table.fields).length === 0);
-  const [best, next] = (fitting.length > 0 ? fitting : tables).toSorted((a, b) => b.matched - a.matched);
+interface Sheet {
+  columns: ImportColumn[];
+  rows: RowReader<string>[];
+}
+
+function getAcceptedHeaders({ labels, headerAliases }: SheetSchema): HeaderAliases {
+  return Object.fromEntries(
+    Object.entries(labels).map(([field, label]) => [field, [label, ...(headerAliases[field] ?? [])]]),
+  );
+}
+
+function findMissingFields({ requiredFields }: SheetSchema, fields: string[]): string[] {
+  return requiredFields
+    .filter((alternatives) => !alternatives.some((field) => fields.includes(field)))
+    .flatMap((alternatives) => alternatives.slice(0, 1));
+}
+
+function chooseTable(tables: Table[], schema: SheetSchema, preview: PreviewBuilder): Table {
+  const complete = tables.filter((table) => findMissingFields(schema, table.fields).length === 0);
+  const candidates = complete.length > 0 ? complete : tables;
+  const [best, secondBest] = candidates.toSorted((a, b) => b.matchCount - a.matchCount);
   if (!best) throw new ApiError("bad_input", "This file is empty.");
   if (tables.length === 1) return best;
-  const name = review.ask(
+  const name = preview.askQuestion(
     "sheet",
     "This workbook has several sheets. Which one is to be imported?",
     tables.map((table) => ({ value: table.name, label: table.name })),
-    best.matched === next?.matched ? undefined : best.name,
+    best.matchCount === secondBest?.matchCount ? undefined : best.name,
   );
   return tables.find((table) => table.name === name) ?? best;
 }
 
-function withHeaderSettled(table: Table, review: Review): Table {
-  if (table.matched > 0) return table;
+/** If no header is recognised, asks whether the first row is data. */
+function resolveFirstRow(table: Table, preview: PreviewBuilder): Table {
+  if (table.matchCount > 0) return table;
   const { header, rows } = table;
-  const answer = review.ask(
+  const answer = preview.askQuestion(
     "firstRow",
-    `Row ${header.row} starts with ${quoted(header.cells.find(Boolean) ?? "")}. Does it hold the columns' names?`,
+    `Row ${header.row} starts with ${quoteText(header.cells.find(Boolean) ?? "")}. Does it hold the columns' names?`,
     [
       { value: "header", label: "Yes" },
       { value: "data", label: "No, import it too" },
@@ -40,63 +58,65 @@ function withHeaderSettled(table: Table, review: Review): Table {
   return { ...table, header: { row: header.row, cells: header.cells.map(() => "") }, rows: [header, ...rows] };
 }
 
-function chosenFields(columns: string, { labels }: Shape): string[] {
-  const fields = columns.split(",").map((field) => field.trim() || NO_FIELD);
+function parseColumnsOption(columnsOption: string, { labels }: SheetSchema): string[] {
+  const fields = columnsOption.split(",").map((field) => field.trim() || NO_FIELD);
   const used = fields.filter((field) => field !== NO_FIELD);
   if (new Set(used).size === used.length && used.every((field) => Object.hasOwn(labels, field))) return fields;
-  const known = Object.keys(labels).join(", ");
-  throw fieldError("bad_input", "columns", `Give each column "${NO_FIELD}" or a field of its own: ${known}.`);
+  const allowed = Object.keys(labels).join(", ");
+  throw fieldError("bad_input", "columns", `Give each column "${NO_FIELD}" or a field of its own: ${allowed}.`);
 }
 
-/** Leaves out a header that is repeated further down, and a total at the end. */
-function dataRows({ header, rows }: Table): GridRow[] {
-  const headerText = header.cells.join();
-  const hasTotal = /^(grand )?totals?[\d\s:.,]*$/i.test(rows.at(-1)?.cells.join("") ?? "");
-  return rows.slice(0, hasTotal ? -1 : undefined).filter(({ cells }) => cells.join() !== headerText);
+/** Omits repeats of the header row, and a final totals row. */
+function getDataRows({ header, rows }: Table): GridRow[] {
+  const hasTotalsRow = /^(grand )?totals?[\d\s:.,]*$/i.test(rows.at(-1)?.cells.join("") ?? "");
+  const isHeader = ({ cells }: GridRow): boolean => header.cells.every((cell, index) => cell === (cells[index] ?? ""));
+  return (hasTotalsRow ? rows.slice(0, -1) : rows).filter((row) => !isHeader(row));
 }
 
-/** A separator inside a cell pushes the later cells into the wrong columns, even where the last of them is empty. */
-function alignedRows(header: GridRow, rows: GridRow[], review: Review): GridRow[] {
-  const width = header.cells.length;
-  const usualLength = Math.max(width, Math.min(...rows.map(({ cells }) => cells.length)));
-  return review.eachRow(rows, (row) => {
-    const extra = row.cells.slice(row.cells.length > usualLength ? filledWidth(header.cells) : width).find(Boolean);
-    if (!extra && row.cells.length <= usualLength) return row;
-    throw new RowProblem(
-      `There is an extra cell${extra ? `, ${quoted(extra)}` : ""}: the row has ${row.cells.length} and the header has ${width}. Text with a comma or semicolon in it needs "quotation marks" around it.`,
+/** An unquoted delimiter shifts the later cells into the wrong columns, even if the last of them is empty. */
+function rejectShiftedRows(header: GridRow, rows: GridRow[], preview: PreviewBuilder): Promise<GridRow[]> {
+  const headerLength = header.cells.length;
+  // Some programs end every data row, but not the header, with a delimiter.
+  const expectedLength = Math.max(headerLength, Math.min(...rows.map(({ cells }) => cells.length)));
+  return preview.mapRows(rows, (row) => {
+    const isTooLong = row.cells.length > expectedLength;
+    const extraText = row.cells.slice(isTooLong ? getUsedWidth(header.cells) : headerLength).find(Boolean);
+    if (!extraText && !isTooLong) return row;
+    const cause = extraText ? `There is an extra cell, ${quoteText(extraText)}` : "There is an extra cell";
+    throw new RowError(
+      `${cause}: the row has ${row.cells.length} and the header has ${headerLength}. Text with a comma or semicolon in it needs "quotation marks" around it.`,
     );
   });
 }
 
-/** Finds the table in a file and the field of each column, which `columns` overrules. */
-export async function openSheet(
+/** Finds the table in `bytes` and matches its columns to fields. `columnsOption` overrides the matching. */
+export async function parseSheet(
   bytes: Buffer,
-  shape: Shape,
-  columns: string | undefined,
-  review: Review,
-): Promise<{ columns: ImportColumn[]; rows: Cells<string>[] }> {
-  const { labels, otherHeaders } = shape;
-  const vocabulary = Object.entries(labels).map(([field, label]) => [field, [label, ...(otherHeaders[field] ?? [])]]);
-  const tables = await readTables(bytes, Object.fromEntries(vocabulary));
-  const table = withHeaderSettled(chooseTable(tables, shape, review), review);
-  if (table.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  schema: SheetSchema,
+  preview: PreviewBuilder,
+  columnsOption?: string,
+): Promise<Sheet> {
+  const { labels } = schema;
+  const tables = await parseTables(bytes, getAcceptedHeaders(schema));
+  const table = resolveFirstRow(chooseTable(tables, schema, preview), preview);
+  if (table.rows.length > MAX_IMPORT_ROWS) throw createRowLimitError();
 
-  const { header } = table;
-  const data = dataRows(table);
-  const rows = alignedRows(header, data, review);
-  const width = Math.max(...[header, ...rows].map(({ cells }) => filledWidth(cells)));
-  const fields = (columns ? chosenFields(columns, shape) : table.fields).slice(0, width);
-  const unmatched = lacking(shape, fields);
-  for (const field of unmatched) review.problem(header.row, `No column is matched to ${labels[field]}.`);
-  if (table.badQuoteRow) review.problem(table.badQuoteRow, BAD_QUOTE);
-  else if (data.length === 0) review.problem(header.row, "There are no rows below the header.");
+  const { header, unbalancedQuoteRow } = table;
+  const dataRows = getDataRows(table);
+  const rows = await rejectShiftedRows(header, dataRows, preview);
+  const width = Math.max(...[header, ...rows].map(({ cells }) => getUsedWidth(cells)));
+  const fields = (columnsOption ? parseColumnsOption(columnsOption, schema) : table.fields).slice(0, width);
+  const missingFields = findMissingFields(schema, fields);
+  for (const field of missingFields) preview.addProblem(header.row, `No column is matched to ${labels[field]}.`);
+  if (unbalancedQuoteRow) preview.addProblem(unbalancedQuoteRow, UNBALANCED_QUOTE_MESSAGE);
+  else if (dataRows.length === 0) preview.addProblem(header.row, "There are no rows below the header.");
 
-  const layout = { labels, columns: new Map(fields.map((field, column) => [field, column])) };
+  const layout = { labels, columnByField: new Map(fields.map((field, column) => [field, column])) };
   return {
-    rows: unmatched.length > 0 ? [] : rows.map((row) => new Cells(row, layout)),
+    rows: missingFields.length > 0 ? [] : rows.map((row) => new RowReader(row, layout)),
     columns: Array.from({ length: width }, (_, column) => ({
-      header: shortened(header.cells[column] || `Column ${column + 1}`),
-      example: shortened(rows.find(({ cells }) => cells[column])?.cells[column] ?? ""),
+      header: truncateText(header.cells[column] || `Column ${column + 1}`),
+      example: truncateText(rows.find(({ cells }) => cells[column])?.cells[column] ?? ""),
       field: fields[column] ?? NO_FIELD,
     })),
   };

@@ -12,161 +12,187 @@ import { saveRows } from "../../db/bulk";
 import { isAnyId } from "../../db/client";
 import { skillStatuses, stateChanges } from "../../db/schema/mastery";
 import type { Scope, Write } from "../../lib/context";
-import { fileUnder } from "../../lib/maps";
-import { listPlacedSkills, type PlacedSkill } from "../placed-skills.service";
+import { addToGroup } from "../../lib/maps";
+import { listSkillPaths, type SkillPath } from "../skill-path.service";
 import type { AthleteSkill } from "../tally.service";
 import {
-  ATHLETE_HEADERS,
-  ATHLETE_NAME,
-  type AthleteMention,
-  athleteFinder,
+  ATHLETE_HEADER_ALIASES,
+  ATHLETE_NAME_FIELDS,
+  type AthleteInput,
+  createAthleteResolver,
   NOT_ON_ROSTER,
-  readMention,
+  readAthlete,
 } from "./athletes";
-import { type Cells, keywords } from "./cells";
-import { CURRICULUM_HEADERS } from "./curriculum";
-import { looseKey } from "./identity";
-import type { Importer, Save } from "./importer";
-import { quoted, type Review, RowProblem } from "./review";
+import { CURRICULUM_HEADER_ALIASES } from "./curriculum";
+import { getMatchKey } from "./identity";
+import type { Importer, SaveChanges } from "./importer";
+import { type PreviewBuilder, quoteText, RowError } from "./preview";
+import { createKeywordParser, type RowReader } from "./row-reader";
 
-type SkillMention = Pick<PlacedSkill, "skill"> & Partial<Pick<PlacedSkill, "discipline" | "level">>;
+interface SkillInput {
+  discipline?: string;
+  level?: string;
+  skill: string;
+}
 
-interface StateRow extends AthleteMention, SkillMention {
+interface StateRow extends AthleteInput, SkillInput {
   state?: MasteryState;
+}
+
+interface SavedState {
+  state: MasteryState;
+  updatedAt: string | null;
 }
 
 interface Change extends AthleteSkill {
   from: MasteryState;
   to: MasteryState;
-  /** When the state that it replaces was set. */
-  after?: string | null;
+  previousUpdatedAt: string | null;
 }
+
+const UNSET_STATE: SavedState = { state: "not_started", updatedAt: null };
 
 const stateSchema = z.enum(MASTERY_STATES, "A state is not started, learning, consistent or mastered.");
 
-const readState = keywords<MasteryState>({
+const parseState = createKeywordParser<MasteryState>({
   not_started: ["not yet", "untried"],
   learning: ["in progress", "started", "working on it"],
   consistent: [],
   mastered: ["complete", "completed", "done", "passed"],
 });
 
-function readRow(cells: Cells<ImportField<"states">>): StateRow {
+function readStateRow(reader: RowReader<ImportField<"states">>): StateRow {
   return {
-    ...readMention(cells),
-    discipline: cells.name("discipline", disciplineNameSchema.shape.name),
-    level: cells.name("level", levelNameSchema.shape.name),
-    skill: cells.name("skill", skillFieldsSchema.shape.name) ?? cells.missing("skill"),
-    state: cells.known("state", stateSchema, readState),
+    ...readAthlete(reader),
+    discipline: reader.readName("discipline", disciplineNameSchema.shape.name),
+    level: reader.readName("level", levelNameSchema.shape.name),
+    skill: reader.readName("skill", skillFieldsSchema.shape.name) ?? reader.throwMissing("skill"),
+    state: reader.readOptional("state", stateSchema, parseState),
   };
 }
 
-function skillFinder(skills: PlacedSkill[]): (mention: SkillMention) => PlacedSkill {
-  const pathOf = ({ discipline = "", level = "", skill }: SkillMention): string =>
-    [discipline, level, skill].join("\0");
-  const indexes = [nameKey, looseKey].map((keyOf) => {
-    const index = new Map<string, PlacedSkill[]>();
-    for (const placed of skills) {
-      const { discipline, level, skill } = placed;
-      for (const mention of [placed, { discipline, skill }, { level, skill }, { skill }])
-        fileUnder(index, keyOf(pathOf(mention)), placed);
+/** Indexes each skill under its name, with and without its discipline and level. */
+function createSkillLookup(
+  paths: SkillPath[],
+  normalizeName: (name: string) => string,
+): (input: SkillInput) => SkillPath[] | undefined {
+  const getKey = ({ discipline = "", level = "", skill }: SkillInput): string =>
+    [discipline, level, skill].map(normalizeName).join("\0");
+  const index = new Map<string, SkillPath[]>();
+  for (const path of paths) {
+    const { discipline, level, skill } = path;
+    for (const input of [path, { discipline, skill }, { level, skill }, { skill }]) {
+      addToGroup(index, getKey(input), path);
     }
-    return (mention: SkillMention) => index.get(keyOf(pathOf(mention)));
-  });
-  return (mention) => {
-    const [skill, other] = indexes.map((lookUp) => lookUp(mention)).find(Boolean) ?? [];
-    if (skill && !other) return skill;
-    const name = quoted(mention.skill);
-    const place = [mention.discipline, mention.level].filter(Boolean).join(", ") || "the curriculum";
-    throw new RowProblem(
-      other
-        ? `Several skills are named ${name}. Add its discipline and level to say which is meant.`
-        : `There is no skill named ${name} in ${place}. Check its spelling, or add it to the curriculum first.`,
+  }
+  return (input) => index.get(getKey(input));
+}
+
+function createSkillResolver(paths: SkillPath[]): (input: SkillInput) => SkillPath {
+  const findExactMatches = createSkillLookup(paths, nameKey);
+  const findLooseMatches = createSkillLookup(paths, getMatchKey);
+  return (input) => {
+    const matches = findExactMatches(input) ?? findLooseMatches(input) ?? [];
+    const name = quoteText(input.skill);
+    if (matches.length > 1) {
+      throw new RowError(`Several skills are named ${name}. Add its discipline and level to say which is meant.`);
+    }
+    if (matches[0]) return matches[0];
+    const parent = [input.discipline, input.level].filter(Boolean).join(", ") || "the curriculum";
+    throw new RowError(
+      `There is no skill named ${name} in ${parent}. Check its spelling, or add it to the curriculum first.`,
     );
   };
 }
 
-function pairKey({ athleteId, skillId }: AthleteSkill): string {
+function getPairKey({ athleteId, skillId }: AthleteSkill): string {
   return athleteId + skillId;
 }
 
-async function savedStates({ db, actor }: Scope, athleteIds: string[]): Promise<Map<string, Omit<Change, "to">>> {
+async function loadSavedStates({ db, actor }: Scope, athleteIds: Set<string>): Promise<Map<string, SavedState>> {
   const { athleteId, skillId, state, updatedAt, academyId } = skillStatuses;
   const rows = await db
-    .select({ athleteId, skillId, from: state, after: updatedAt })
+    .select({ athleteId, skillId, state, updatedAt })
     .from(skillStatuses)
-    .where(and(eq(academyId, actor.academyId), isAnyId(athleteId, [...new Set(athleteIds)])));
-  return new Map(rows.map((row) => [pairKey(row), row]));
+    .where(and(eq(academyId, actor.academyId), isAnyId(athleteId, [...athleteIds])));
+  return new Map(rows.map((row) => [getPairKey(row), row]));
 }
 
-/** Imported states tell no family, and never count as mastered this term. */
-async function saveChanges({ db, stamp, now, actor }: Write, changes: Change[]): Promise<void> {
-  const rows = changes.map(({ after, ...change }) => ({
-    ...{ ...stamp, ...change, changedBy: actor.id, source: "imported" as const },
-    at: after && after >= now ? new Date(Date.parse(after) + 1).toISOString() : now,
-  }));
-  const statuses = rows.map(({ athleteId, skillId, to, at }) => ({
-    ...{ ...stamp, athleteId, skillId, state: to, updatedAt: at, updatedBy: actor.id },
-  }));
+/** An imported change notifies nobody, and doesn't count as mastered in the term. */
+async function saveStateChanges({ db, stamp, now, actor }: Write, changes: Change[]): Promise<void> {
+  const statuses: (typeof skillStatuses.$inferInsert)[] = [];
+  const history: (typeof stateChanges.$inferInsert)[] = [];
+  for (const { previousUpdatedAt, from, to, ...pair } of changes) {
+    // History is ordered by `at`, so it must be later than the change that this one replaces.
+    const isClockBehind = previousUpdatedAt !== null && previousUpdatedAt >= now;
+    const at = isClockBehind ? new Date(Date.parse(previousUpdatedAt) + 1).toISOString() : now;
+    statuses.push({ ...stamp, ...pair, state: to, updatedAt: at, updatedBy: actor.id });
+    history.push({ ...stamp, ...pair, from, to, at, changedBy: actor.id, source: "imported" });
+  }
   await saveRows(db, skillStatuses, statuses, ["athleteId", "skillId"]);
-  await saveRows(db, stateChanges, rows);
+  await saveRows(db, stateChanges, history);
 }
 
-async function planStates(scope: Scope, rows: StateRow[], review: Review): Promise<Save> {
-  const athletes = await athleteFinder(scope, review);
-  const findSkill = skillFinder(await listPlacedSkills(scope));
-  const pairRows = new Map<string, number>();
-  const wanted = review.eachRow(rows, (given) => {
-    const skill = findSkill(given);
-    const athlete = given.state && athletes.find(given);
-    const line = { row: given.row, noun: "state", title: `${(athlete ?? given).displayName}: ${skill.skill}` } as const;
-    if (!given.state || !athlete) {
-      return void review.note({ ...line, outcome: "skipped" }, given.state ? NOT_ON_ROSTER : "No state given");
+async function planStates(scope: Scope, rows: StateRow[], preview: PreviewBuilder): Promise<SaveChanges> {
+  const athletes = await createAthleteResolver(scope, preview);
+  const resolveSkill = createSkillResolver(await listSkillPaths(scope));
+  const rowByPair = new Map<string, number>();
+  const resolved = await preview.mapRows(rows, (input) => {
+    const { row, state } = input;
+    const skill = resolveSkill(input);
+    const athlete = state && athletes.resolveAthlete(input);
+    const line = { row, noun: "state", title: `${(athlete ?? input).displayName}: ${skill.skill}` } as const;
+    if (!state || !athlete) {
+      preview.addLine({ ...line, outcome: "skipped" }, state ? NOT_ON_ROSTER : "No state given");
+      return undefined;
     }
     const pair = { athleteId: athlete.id, skillId: skill.id };
-    const earlier = pairRows.get(pairKey(pair));
-    if (earlier)
-      throw new RowProblem(`Row ${earlier} already gives ${athlete.displayName} a state for ${skill.skill}.`);
-    pairRows.set(pairKey(pair), given.row);
-    return { line, pair, to: given.state };
+    const earlierRow = rowByPair.get(getPairKey(pair));
+    if (earlierRow) {
+      throw new RowError(`Row ${earlierRow} already gives ${athlete.displayName} a state for ${skill.skill}.`);
+    }
+    rowByPair.set(getPairKey(pair), row);
+    return { row, line, pair, to: state };
   });
 
-  const saved = await savedStates(
-    scope,
-    wanted.map(({ pair }) => pair.athleteId),
-  );
-  const changes = wanted.flatMap(({ line, pair, to }): Change[] => {
-    const { from = "not_started", after } = saved.get(pairKey(pair)) ?? {};
-    const outcome = from === to ? "unchanged" : from === "not_started" ? "added" : "changed";
-    review.note(
-      { ...line, outcome },
-      `${outcome === "changed" ? `${MASTERY_LABELS[from]} → ` : ""}${MASTERY_LABELS[to]}`,
-    );
-    return from === to ? [] : [{ ...pair, from, to, after }];
+  const savedStates = await loadSavedStates(scope, new Set(resolved.map(({ pair }) => pair.athleteId)));
+  const changes = await preview.mapRows(resolved, ({ line, pair, to }): Change | undefined => {
+    const { state: from, updatedAt } = savedStates.get(getPairKey(pair)) ?? UNSET_STATE;
+    if (from === to) {
+      preview.addLine({ ...line, outcome: "unchanged" }, MASTERY_LABELS[to]);
+      return undefined;
+    }
+    if (from === "not_started") preview.addLine({ ...line, outcome: "added" }, MASTERY_LABELS[to]);
+    else preview.addLine({ ...line, outcome: "changed" }, `${MASTERY_LABELS[from]} → ${MASTERY_LABELS[to]}`);
+    return { ...pair, from, to, previousUpdatedAt: updatedAt };
   });
 
   return async (write) => {
-    await athletes.save(write);
-    await saveChanges(write, changes);
+    await athletes.saveChanges(write);
+    await saveStateChanges(write, changes);
   };
 }
 
 export const statesImporter: Importer<"states"> = {
-  required: [ATHLETE_NAME, ["skill"], ["state"]],
-  otherHeaders: {
-    ...ATHLETE_HEADERS,
-    ...CURRICULUM_HEADERS,
+  requiredFields: [ATHLETE_NAME_FIELDS, ["skill"], ["state"]],
+  headerAliases: {
+    ...ATHLETE_HEADER_ALIASES,
+    ...CURRICULUM_HEADER_ALIASES,
     state: ["skill state", "mastery state", "status", "mastery", "progress"],
   },
-  examples: [
+  templateRows: [
     {
-      ...{ athlete: "Mia Example", birthYear: "2016" },
-      ...{ discipline: "Skateboarding", level: "Level 1", skill: "Kickturn", state: "Mastered" },
+      athlete: "Mia Example",
+      birthYear: "2016",
+      discipline: "Skateboarding",
+      level: "Level 1",
+      skill: "Kickturn",
+      state: "Mastered",
     },
     { athlete: "Leo Example", skill: "Ollie", state: "Learning" },
   ],
-  read(sheet, review) {
-    const rows = review.eachRow(sheet, readRow);
-    return (scope) => planStates(scope, rows, review);
+  async parseRows(readers, preview) {
+    const rows = await preview.mapRows(readers, readStateRow);
+    return (scope) => planStates(scope, rows, preview);
   },
 };
