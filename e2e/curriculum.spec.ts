@@ -46,6 +46,7 @@ test("deleting archives a skill with attempts, hides it from planning, and its n
   await field(page, "Skill name").fill(" manual");
   await button(page, "Save skill").click();
   await expect(text(page, "Level 1 already has a skill with this name.")).toBeVisible();
+  await inspect(page, "skill-form-error");
   await field(page, "Skill name").fill("BUNNY  HOP");
   await button(page, "Save skill").click();
   await button(sheet(page), "Restore").click();

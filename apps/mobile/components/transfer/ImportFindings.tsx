@@ -1,6 +1,6 @@
 import type { ImportOptions, ImportPreview } from "@rollaway/contracts";
 import { type ComponentProps, type ReactElement, useState } from "react";
-import { listOf, type Readiness, readinessOf } from "../../lib/imports";
+import { describeOutcomes, getImportStatus, type ImportStatus } from "../../lib/imports";
 import { counted, formatNumber } from "../../lib/text";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -8,13 +8,9 @@ import { ChipChoice } from "../ui/Chip";
 import { Banner } from "../ui/States";
 import { Text } from "../ui/Text";
 
-function verdictOn(preview: ImportPreview): ComponentProps<typeof Banner> {
-  const verbs = { added: "Adds", changed: "Changes", skipped: "Leaves out" } as const;
-  const effects = (["added", "changed", "skipped"] as const)
-    .filter((outcome) => listOf(preview, outcome))
-    .map((outcome) => `${verbs[outcome]} ${listOf(preview, outcome)}.`)
-    .join(" ");
-  const verdicts: Record<Readiness, ComponentProps<typeof Banner>> = {
+function getStatusBanner(preview: ImportPreview): ComponentProps<typeof Banner> {
+  const summary = describeOutcomes(preview, { added: "Adds", changed: "Changes", skipped: "Leaves out" });
+  const banners: Record<ImportStatus, ComponentProps<typeof Banner>> = {
     questions: {
       icon: "help-circle",
       tone: "warning",
@@ -31,30 +27,32 @@ function verdictOn(preview: ImportPreview): ComponentProps<typeof Banner> {
       icon: "checkmark-circle",
       tone: "info",
       title: "Nothing new",
-      detail: effects || "The academy already has everything in this file.",
+      detail: summary || "The academy already has everything in this file.",
     },
-    ready: { icon: "checkmark-circle", tone: "accent", title: "Ready to import", detail: effects },
+    ready: { icon: "checkmark-circle", tone: "accent", title: "Ready to import", detail: summary },
   };
-  return verdicts[readinessOf(preview)];
+  return banners[getImportStatus(preview)];
 }
 
-/** A wrongly matched column makes a problem of every row, and the columns must stay in reach below them. */
-const PROBLEMS_AT_FIRST = 4;
+/** A mismatched column causes a problem in every row. A short list keeps the column editor below it reachable. */
+const COLLAPSED_PROBLEM_COUNT = 4;
 
 function Problems({ problems, problemCount }: ImportPreview): ReactElement {
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? problems : problems.slice(0, PROBLEMS_AT_FIRST);
+  const [isExpanded, setExpanded] = useState(false);
+  const visible = isExpanded ? problems : problems.slice(0, COLLAPSED_PROBLEM_COUNT);
   return (
     <Card role="group" aria-label="Problems">
-      {shown.map(({ message }) => (
+      {visible.map(({ message }) => (
         <Text key={message} selectable>
           {message}
         </Text>
       ))}
-      {shown.length < problems.length ? (
-        <Button variant="soft" size="small" label="Show more problems" onPress={() => setShowsAll(true)} />
+      {visible.length < problems.length ? (
+        <Button variant="soft" size="small" label="Show more problems" onPress={() => setExpanded(true)} />
       ) : (
-        problemCount > shown.length && <Text tone="muted">And {formatNumber(problemCount - shown.length)} more.</Text>
+        problemCount > visible.length && (
+          <Text tone="muted">And {formatNumber(problemCount - visible.length)} more.</Text>
+        )
       )}
     </Card>
   );
@@ -66,11 +64,11 @@ interface ImportFindingsProps {
   onAnswer(answer: ImportOptions): void;
 }
 
-/** Whether the file can be saved, and the questions and problems in its way. */
+/** The import's status, with the questions and problems that block it. */
 export function ImportFindings({ preview, options, onAnswer }: ImportFindingsProps): ReactElement {
   return (
     <>
-      <Banner {...verdictOn(preview)} />
+      <Banner {...getStatusBanner(preview)} />
       {preview.questions.map(({ name, text, choices, answer }) => (
         <Card key={name}>
           <Text variant="row">{text}</Text>

@@ -1,7 +1,7 @@
 import { IMPORT_OUTCOMES, type ImportKind, type ImportNoun, type ImportOutcome } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
 import type { ImportDraft, ImportFlow } from "../../hooks/useImport";
-import { countOf, KIND_LABELS, readinessOf } from "../../lib/imports";
+import { countOutcome, getImportStatus, KIND_LABELS } from "../../lib/imports";
 import { formatNumber } from "../../lib/text";
 import type { SoftTone } from "../../theme/tones";
 import { ListScreen } from "../navigation/Screen";
@@ -40,22 +40,22 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ kind, draft, flow }: ImportReviewProps): ReactElement {
-  const { file, options, preview, busy, error } = draft;
-  const [chosen, setChosen] = useState<ImportOutcome>();
-  const tabs = IMPORT_OUTCOMES.map((value) => ({ value, count: preview ? countOf(preview, value) : 0 }))
+  const { file, options, preview, isPending, error } = draft;
+  const [selectedOutcome, selectOutcome] = useState<ImportOutcome>();
+  const tabs = IMPORT_OUTCOMES.map((value) => ({ value, count: preview ? countOutcome(preview, value) : 0 }))
     .filter(({ count }) => count > 0)
     .map((tab) => ({ ...tab, label: `${OUTCOMES[tab.value].label} · ${formatNumber(tab.count)}` }));
-  const tab = tabs.find(({ value }) => value === chosen) ?? tabs[0];
+  const tab = tabs.find(({ value }) => value === selectedOutcome) ?? tabs[0];
   const lines = (preview?.lines ?? [])
     .map((line, index) => ({ ...line, key: String(index) }))
     .filter(({ outcome }) => outcome === tab?.value);
-  const isReady = preview && error === undefined && readinessOf(preview) === "ready";
+  const isReady = preview && error === undefined && getImportStatus(preview) === "ready";
 
   return (
     <ListScreen
       title="Import"
       subtitle={KIND_LABELS[kind]}
-      actions={<IconButton label="Start over" icon="close" onPress={flow.reset} />}
+      actions={<IconButton label="Start over" icon="close" disabled={flow.isCommitting} onPress={flow.clearDraft} />}
       items={lines}
       keyOf={(line) => line.key}
       renderItem={({ row, noun, outcome, title, detail }) => (
@@ -76,7 +76,7 @@ export function ImportReview({ kind, draft, flow }: ImportReviewProps): ReactEle
           ) : null}
         </Row>
       )}
-      empty={busy && !preview && <Skeleton shapes={["row", "card", "row"]} />}
+      empty={isPending && !preview && <Skeleton shapes={["row", "card", "row"]} />}
       end={
         tab &&
         tab.count > lines.length && (
@@ -86,31 +86,42 @@ export function ImportReview({ kind, draft, flow }: ImportReviewProps): ReactEle
         )
       }
       footer={
-        (error !== undefined && preview && <ErrorBanner error={error} retry={flow.retry} />) ||
-        (isReady && <Button size="main" icon="checkmark" label="Save import" busy={busy} onPress={flow.save} />)
+        (error !== undefined && preview && <ErrorBanner error={error} retry={flow.retryRequest} />) ||
+        (isReady && (
+          <Button size="main" icon="checkmark" label="Save import" busy={isPending} onPress={flow.commitImport} />
+        ))
       }
     >
       <Row
         icon="document-text"
         title={file.name}
-        action={<Button variant="soft" size="small" label="Choose again" onPress={flow.pickFile} />}
+        action={
+          <Button
+            variant="soft"
+            size="small"
+            label="Change"
+            aria-label="Change file"
+            disabled={flow.isCommitting}
+            onPress={flow.pickFile}
+          />
+        }
       />
       {preview ? (
         <>
-          <ImportFindings preview={preview} options={options} onAnswer={flow.adjust} />
+          <ImportFindings preview={preview} options={options} onAnswer={flow.updateOptions} />
           <ColumnMatches
             kind={kind}
             columns={preview.columns}
-            chosen={options.columns}
-            onChange={(columns) => flow.adjust({ columns })}
+            columnsOption={options.columns}
+            onChange={(columns) => flow.updateOptions({ columns })}
           />
         </>
       ) : (
-        <ErrorBanner error={error} retry={flow.retry} />
+        <ErrorBanner error={error} retry={flow.retryRequest} />
       )}
       {tab && (
         <Section title="Preview">
-          <ChipChoice scrolls label="Show" options={tabs} value={tab.value} onChange={setChosen} />
+          <ChipChoice scrolls label="Show" options={tabs} value={tab.value} onChange={selectOutcome} />
         </Section>
       )}
     </ListScreen>

@@ -13,43 +13,43 @@ import { CheckRow } from "../ui/Choice";
 import type { IconName } from "../ui/Icon";
 import { Heading, Text } from "../ui/Text";
 
-const KINDS: Record<ImportKind, { icon: IconName; detail: string; layout: string }> = {
+const KINDS: Record<ImportKind, { icon: IconName; detail: string; instructions: string }> = {
   roster: {
     icon: "people",
     detail: "Athletes and their parents",
-    layout:
+    instructions:
       "One athlete a row. A name is enough; birth year or date, stance, groups and two parents with their e-mail addresses are optional. Nobody is invited until you say so.",
   },
   curriculum: {
     icon: "layers",
     detail: "Disciplines, levels and skills",
-    layout:
+    instructions:
       "One skill a row, in teaching order, with its discipline and level. A description and a mastery threshold are optional.",
   },
   states: {
     icon: "ribbon",
     detail: "Where each athlete stands today",
-    layout:
+    instructions:
       "An athlete, a skill and a state on each row: learning, consistent or mastered. Bring in the roster and the curriculum first.",
   },
   results: {
     icon: "trophy",
     detail: "Placings and scores",
-    layout:
+    instructions:
       "A competition, its date and an athlete on each row. Placing, score, notes, discipline, location and field size are optional.",
   },
 };
 
 interface ImportStartProps {
   kind: ImportKind;
-  onKind(kind: ImportKind): void;
+  onChangeKind(kind: ImportKind): void;
   onPickFile(): void;
 }
 
-export function ImportStart({ kind, onKind, onPickFile }: ImportStartProps): ReactElement {
+export function ImportStart({ kind, onChangeKind, onPickFile }: ImportStartProps): ReactElement {
   const { documents, apiUrl } = useServices();
   const { run } = useAction();
-  const template = apiUrl + endpoints.getImportTemplate.path.replace(":kind", kind);
+  const templateUrl = apiUrl + endpoints.getImportTemplate.path.replace(":kind", kind);
   return (
     <Screen
       title="Import"
@@ -65,14 +65,14 @@ export function ImportStart({ kind, onKind, onPickFile }: ImportStartProps): Rea
               title={label}
               detail={KINDS[value].detail}
               checked={value === kind}
-              onChange={() => onKind(value)}
+              onChange={() => onChangeKind(value)}
             />
           ))}
         </View>
       </Card>
       <Card>
         <Heading>Your spreadsheet</Heading>
-        <Text tone="secondary">{KINDS[kind].layout}</Text>
+        <Text tone="secondary">{KINDS[kind].instructions}</Text>
         <Text variant="caption" tone="muted">
           CSV or Excel (.xlsx), up to 5 MB and {formatNumber(MAX_IMPORT_ROWS)} rows. You see a preview before anything
           is saved.
@@ -81,7 +81,7 @@ export function ImportStart({ kind, onKind, onPickFile }: ImportStartProps): Rea
           variant="soft"
           icon="download-outline"
           label="Download a template"
-          onPress={() => run(() => documents.download(template))}
+          onPress={() => run(() => documents.downloadFile(templateUrl))}
         />
       </Card>
     </Screen>

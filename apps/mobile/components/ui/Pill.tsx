@@ -15,7 +15,7 @@ export function Pill({ label, tone, icon }: PillLook): ReactElement {
   return (
     <View className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${SOFT_GROUNDS[tone]}`}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
-      <Text variant="small" tone={tone}>
+      <Text variant="small" tone={tone} className="shrink">
         {label}
       </Text>
     </View>

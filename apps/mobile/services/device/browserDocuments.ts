@@ -9,7 +9,7 @@ export const browserDocuments: Documents = {
     URL.revokeObjectURL(uri);
     return { name, bytes: file.size > maxBytes ? undefined : new Uint8Array(await file.arrayBuffer()) };
   },
-  async download(url) {
+  async downloadFile(url) {
     Object.assign(document.createElement("a"), { href: url, download: "" }).click();
   },
 };

@@ -1,13 +1,13 @@
 export interface PickedFile {
   name: string;
-  /** Left out, and never read, where the file is over the limit. */
+  /** Undefined if the file is larger than `maxBytes`; it is then never read. */
   bytes?: Uint8Array<ArrayBuffer>;
 }
 
-/** The files that people bring to the app, and take away from it. */
+/** The system's file picker and downloads. */
 export interface Documents {
-  /** Resolves to nothing when the person backs out. */
+  /** Resolves to undefined if the user cancels. */
   pickSpreadsheet(maxBytes: number): Promise<PickedFile | undefined>;
-  /** Hands an address to the system, which streams the file to disk and shows its progress. */
-  download(url: string): Promise<void>;
+  /** Passes `url` to the system, which streams the file to disk and shows its progress. */
+  downloadFile(url: string): Promise<void>;
 }

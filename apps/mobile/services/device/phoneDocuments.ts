@@ -5,7 +5,7 @@ import type { Documents } from "./documents";
 
 export const phoneDocuments: Documents = {
   async pickSpreadsheet(maxBytes) {
-    // Any type: apps give a CSV file half a dozen different ones, and the picker greys out whatever isn't listed.
+    // No `type` filter: providers report CSV under many MIME types, and the picker disables any that isn't listed.
     const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
     if (!picked) return undefined;
     const copy = new File(picked.uri);
@@ -15,8 +15,8 @@ export const phoneDocuments: Documents = {
       copy.delete();
     }
   },
-  // The phone's browser carries on with gigabytes of clips after the app is put away, and leaves no copy in its cache.
-  async download(url) {
+  // The system browser continues a large download while the app is suspended, and leaves no copy in the app's cache.
+  async downloadFile(url) {
     await openURL(url);
   },
 };

@@ -14,7 +14,7 @@ const ATHLETE_FIELDS = {
   athleteId: "Athlete ID",
 } as const;
 
-/** What each kind of sheet can hold. The labels are the headers of templates and exports. */
+/** The fields of each kind of sheet. Their labels are the headers of templates and exports. */
 export const IMPORT_FIELDS = {
   roster: {
     ...ATHLETE_FIELDS,
@@ -79,7 +79,7 @@ const optionsSchema = answersSchema.extend({
 });
 export type ImportOptions = z.infer<typeof optionsSchema>;
 
-/** Stands for a column that isn't imported. */
+/** The field of a column that isn't imported. */
 export const NO_FIELD = "-";
 
 const questionSchema = z.object({
@@ -130,7 +130,7 @@ const starterSchema = z.object({
 });
 export type StarterCurriculum = z.infer<typeof starterSchema>;
 
-const byKind = z.object({ kind: importKindSchema });
+const kindParams = z.object({ kind: importKindSchema });
 
 export const importEndpoints = {
   importSheet: {
@@ -138,7 +138,7 @@ export const importEndpoints = {
     path: "/imports/:kind",
     summary: "Preview a CSV or XLSX file, or save all of it",
     access: ADMINS,
-    params: byKind,
+    params: kindParams,
     query: optionsSchema.extend({ commit: z.stringbool().default(false) }),
     maxUploadBytes: MAX_IMPORT_BYTES,
     reply: itemOf(previewSchema),
@@ -148,7 +148,7 @@ export const importEndpoints = {
     path: "/imports/:kind/template",
     summary: "Download a CSV file to fill in",
     access: "public",
-    params: byKind,
+    params: kindParams,
     reply: "text/csv",
   },
   listStarterCurricula: {

@@ -12,6 +12,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { z } from "zod";
 import { FormScreen } from "../../../components/navigation/FormScreen";
+import { MissingScreen } from "../../../components/navigation/MissingScreen";
 import { Card } from "../../../components/ui/Card";
 import { ChipChoice } from "../../../components/ui/Chip";
 import { useConfirm } from "../../../components/ui/Confirm";
@@ -25,13 +26,13 @@ import { useAppDispatch } from "../../../hooks/useStore";
 import type { ScreenProps } from "../../../lib/routes";
 import { enqueue } from "../../../store/queue";
 
-// The place is typed by name, so a new discipline and level come into being with their first skill.
+// The discipline and level are entered by name, and are created with the skill if they don't exist.
 const formSchema = skillFieldsSchema
   .omit({ levelId: true })
   .extend({ discipline: disciplineNameSchema.shape.name, level: levelNameSchema.shape.name })
   .refine(isReachable, { path: ["masteryLandings"], message: THRESHOLD_MESSAGE });
 
-function named<Row extends { name: string }>(rows: readonly Row[] | undefined, name: string): Row | undefined {
+function findByName<Row extends { name: string }>(rows: readonly Row[] | undefined, name: string): Row | undefined {
   return rows?.find((row) => nameKey(row.name) === nameKey(name));
 }
 
@@ -49,7 +50,7 @@ function ExistingNames({ label, rows = [], typed, onChoose }: ExistingNamesProps
       scrolls
       label={label}
       options={rows.map(({ name }) => ({ value: name, label: name }))}
-      value={named(rows, typed)?.name}
+      value={findByName(rows, typed)?.name}
       onChange={onChoose}
     />
   );
@@ -64,23 +65,23 @@ export function SkillForm({ route }: ScreenProps<"SkillForm">): ReactElement {
   const startLevel = useRow("levels", skill?.levelId ?? route.params?.levelId);
   const startDiscipline = useRow("disciplines", startLevel?.disciplineId) ?? disciplines[0];
 
-  async function save({
+  async function saveSkill({
     discipline: disciplineName,
     level: levelName,
     ...fields
   }: z.output<typeof formSchema>): Promise<void> {
-    const discipline = named(disciplines, disciplineName);
-    const level = named(discipline?.levels, levelName);
-    const neighbours = level && [...level.skills, ...level.archivedSkills].filter(({ id }) => id !== skill?.id);
-    const namesake = named(neighbours, fields.name);
+    const discipline = findByName(disciplines, disciplineName);
+    const level = findByName(discipline?.levels, levelName);
+    const siblings = level && [...level.skills, ...level.archivedSkills].filter(({ id }) => id !== skill?.id);
+    const namesake = findByName(siblings, fields.name);
     if (namesake) {
-      const offer = {
+      const question = {
         title: `Restore ${namesake.name}?`,
         detail: "This level has an archived skill of that name. Restoring it keeps its history.",
         action: "Restore",
         harmless: true,
       };
-      if (skill || !namesake.archived || !(await confirm(offer)))
+      if (skill || !namesake.archived || !(await confirm(question)))
         throw fieldError("conflict", "name", `${levelName} already has a skill with this name.`);
       dispatch(enqueue("updateSkill", { params: namesake, body: { archived: false } }));
     } else {
@@ -92,9 +93,17 @@ export function SkillForm({ route }: ScreenProps<"SkillForm">): ReactElement {
     goBack();
   }
 
-  const place = { discipline: startDiscipline?.name ?? "", level: startLevel?.name ?? "Level 1" };
-  const form = useAppForm(formSchema, { name: "", description: "", ...DEFAULT_THRESHOLD, ...skill, ...place }, save);
+  const parentNames = {
+    discipline: startDiscipline?.name ?? "",
+    level: startLevel?.name ?? disciplines[0]?.levels[0]?.name ?? "Level 1",
+  };
+  const form = useAppForm(
+    formSchema,
+    { name: "", description: "", ...DEFAULT_THRESHOLD, ...skill, ...parentNames },
+    saveSkill,
+  );
   const { control, watch, setValue } = form;
+  if (route.params?.skillId && !skill) return <MissingScreen noun="skill" />;
   return (
     <FormScreen form={form} title={skill ? "Edit skill" : "New skill"} action="Save skill">
       <Card>
@@ -124,7 +133,7 @@ export function SkillForm({ route }: ScreenProps<"SkillForm">): ReactElement {
         <TextField control={control} name="level" label="Level" kind="name" />
         <ExistingNames
           label="Existing levels"
-          rows={named(disciplines, watch("discipline"))?.levels}
+          rows={findByName(disciplines, watch("discipline"))?.levels}
           typed={watch("level")}
           onChoose={(name) => setValue("level", name)}
         />

@@ -12,27 +12,31 @@ import { useBack } from "../../../hooks/useNav";
 import { useRemote } from "../../../hooks/useRemote";
 import { useRows } from "../../../hooks/useRows";
 import { useAppDispatch } from "../../../hooks/useStore";
+import { counted } from "../../../lib/text";
 import { writeNow } from "../../../store/calls";
 
 function AddButton({ sport, name }: StarterCurriculum): ReactElement {
   const dispatch = useAppDispatch();
   const goBack = useBack();
   const { run, busy } = useAction();
-  const add = async (): Promise<void> => {
+  const addStarter = async (): Promise<void> => {
     await dispatch(writeNow("addStarterCurriculum", { params: { sport } }));
     goBack();
   };
-  return <Button size="main" icon="add" label={`Add ${name}`} busy={busy} onPress={() => run(add, `${name} added`)} />;
+  return (
+    <Button size="main" icon="add" label={`Add ${name}`} busy={busy} onPress={() => run(addStarter, `${name} added`)} />
+  );
 }
 
 function Levels({ name, levels }: StarterCurriculum): ReactElement {
-  const isTaught = useRows("disciplines").some((discipline) => nameKey(discipline.name) === nameKey(name));
+  const skillCount = levels.reduce((count, level) => count + level.skills.length, 0);
+  const hasDiscipline = useRows("disciplines").some((discipline) => nameKey(discipline.name) === nameKey(name));
   return (
     <>
       <Banner
         icon="information-circle"
-        title="A starting point, yours to edit"
-        detail={`No qualified coach has reviewed it, so check it before you teach from it.${isTaught ? ` The ${name} skills that you already have stay as they are.` : ""}`}
+        title={`${counted(skillCount, "skill")} in ${counted(levels.length, "level")}, yours to edit`}
+        detail={`No qualified coach has reviewed them, so check them before you teach.${hasDiscipline ? ` The ${name} skills that you already have stay as they are.` : ""}`}
       />
       {levels.map((level) => (
         <Section key={level.name} title={level.name}>
@@ -61,6 +65,7 @@ export function StarterCurricula(): ReactElement {
       <Loaded remote={remote} shapes={["row", "card", "card"]}>
         {({ items }) => (
           <ChipChoice
+            scrolls
             label="Sport"
             options={items.map((item) => ({ value: item.sport, label: item.name }))}
             value={sport}

@@ -15,9 +15,9 @@ import { counted } from "../../../lib/text";
 export function Curriculum(): ReactElement {
   const { isAdmin } = useMe();
   const disciplines = useCurriculum();
-  const [chosenId, choose] = useState<string>();
-  const discipline = disciplines.find(({ id }) => id === chosenId) ?? disciplines[0];
-  const nothingYet = isAdmin ? (
+  const [selectedId, setSelectedId] = useState<string>();
+  const discipline = disciplines.find(({ id }) => id === selectedId) ?? disciplines[0];
+  const emptyState = isAdmin ? (
     <FirstSkillPrompt />
   ) : (
     <EmptyState
@@ -27,17 +27,26 @@ export function Curriculum(): ReactElement {
     />
   );
   return (
-    <Screen title="Curriculum" actions={isAdmin && <DisciplineMenu discipline={discipline} onAdded={choose} />}>
+    <Screen title="Curriculum" actions={isAdmin && <DisciplineMenu discipline={discipline} onAdded={setSelectedId} />}>
       {discipline ? (
         <ChipChoice
           scrolls
           label="Discipline"
           options={disciplines.map(({ id, name }) => ({ value: id, label: name }))}
           value={discipline.id}
-          onChange={choose}
+          onChange={setSelectedId}
         />
       ) : (
-        nothingYet
+        emptyState
+      )}
+      {discipline?.levels.length === 0 && (
+        <EmptyState
+          icon="layers-outline"
+          title="No levels yet"
+          detail={
+            isAdmin ? "Add a level, then the skills that you teach in it." : "They show here once an admin adds them."
+          }
+        />
       )}
       {discipline?.levels.map((level) => (
         <Card key={level.id} role="group" aria-label={level.name}>

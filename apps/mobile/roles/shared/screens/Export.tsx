@@ -40,14 +40,14 @@ export function Export(): ReactElement {
   const dispatch = useAppDispatch();
   const { documents, apiUrl } = useServices();
   const { run, busy } = useAction();
-  const [withClips, setWithClips] = useState(false);
+  const [includesClips, setIncludesClips] = useState(false);
   const { lead, rows, note } = CONTENTS[useMe().isAdmin ? "academy" : "family"];
-  const download = async (): Promise<void> => {
-    // Work that is still queued on this device goes first, so that the zip has it.
+  const startDownload = async (): Promise<void> => {
+    // `writeNow` sends this device's queued writes first, so that the export includes them.
     const { item } = await dispatch(
-      writeNow("createExportLink", { body: { contents: withClips ? "everything" : "tables" } }),
+      writeNow("createExportLink", { body: { contents: includesClips ? "everything" : "tables" } }),
     );
-    await documents.download(mediaUrl(apiUrl, item.url));
+    await documents.downloadFile(mediaUrl(apiUrl, item.url));
   };
   return (
     <Screen
@@ -58,7 +58,7 @@ export function Export(): ReactElement {
           icon="download"
           label="Download"
           busy={busy}
-          onPress={() => run(download, "Download started")}
+          onPress={() => run(startDownload, "Download started")}
         />
       }
     >
@@ -77,8 +77,8 @@ export function Export(): ReactElement {
           icon="videocam"
           title="Include clips"
           detail="At full quality, with their voice notes. This can be many gigabytes."
-          checked={withClips}
-          onChange={setWithClips}
+          checked={includesClips}
+          onChange={setIncludesClips}
         />
       </Card>
       <Text variant="caption" tone="muted">
