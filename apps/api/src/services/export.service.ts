@@ -3,7 +3,7 @@ import { ApiError, EXPORTERS, type ExportContents } from "@rollaway/contracts";
 import { dayOf } from "@rollaway/progress";
 import { addMinutes } from "date-fns";
 import type { Scope } from "../lib/context";
-import { type ZipEntry, zipStream } from "../lib/zip";
+import { createZipStream, type ZipEntry } from "../lib/zip";
 import { reloadActor } from "./actor.service";
 import { exportAttempts } from "./export/attempts";
 import { exportClipTables, exportMedia } from "./export/clips";
@@ -57,7 +57,7 @@ async function* recheckAccessPerEntry(scope: Scope, files: AsyncIterable<ZipEntr
 export async function createExportStream(scope: Scope, contents: ExportContents): Promise<Readable> {
   await spend(scope, DOWNLOAD_LIMIT, scope.actor.id);
   const files = generateEntries(await loadExportScope(scope), contents);
-  return zipStream(recheckAccessPerEntry(scope, files), (error) => {
+  return createZipStream(recheckAccessPerEntry(scope, files), (error) => {
     scope.log.warn({ err: error }, "export aborted");
     // The HTTP server prints a stream's error, and a database error may contain query parameters.
     return new Error("Export stream aborted");

@@ -22,8 +22,9 @@ const REPLACEMENTS: [RegExp, string][] = [
 ];
 
 /** `Guardian 1's E-mail` and `email (parent)` have the same key. */
-function getHeaderKey(header: string): string {
+export function getHeaderKey(header: string): string {
   let text = header
+    .slice(0, MAX_HEADER_LENGTH)
     .normalize("NFKD")
     .replace(/(?<=[a-z]{2})(?=[A-Z])/g, " ")
     .toLowerCase();
@@ -39,10 +40,9 @@ export function createHeaderMatcher(aliases: HeaderAliases): HeaderMatcher {
     .sort((a, b) => a.rank - b.rank);
   return (cells) => {
     const fields = cells.map(() => NO_FIELD);
-    const fullHeaders = cells.map((cell) => cell.slice(0, MAX_HEADER_LENGTH));
     // A bracketed suffix may qualify the field, as in "Name (parent)", or be only a hint, as in "Born (dd/mm/yyyy)".
-    const headersWithoutSuffix = fullHeaders.map((header) => header.replace(/[([].*/, ""));
-    for (const headers of [fullHeaders, headersWithoutSuffix]) {
+    const headersWithoutSuffix = cells.map((header) => header.replace(/[([].*/, ""));
+    for (const headers of [cells, headersWithoutSuffix]) {
       const keys = headers.map((header) => header && getHeaderKey(header));
       for (const candidate of candidates) {
         const column = keys.findIndex((key, index) => key === candidate.key && fields[index] === NO_FIELD);

@@ -81,7 +81,7 @@ function buildStateChangesFile(scope: ExportScope): ZipEntry {
     From: (row) => MASTERY_LABELS[row.from],
     To: (row) => MASTERY_LABELS[row.to],
     By: (row) => scope.getMemberName(row.changedBy),
-    How: (row) => row.scope,
+    How: (row) => row.source,
     "Athlete ID": (row) => row.athleteId,
     "Session ID": (row) => row.sessionId,
   });

@@ -13,6 +13,8 @@ export interface ColumnRules<Field extends string> {
   headerAliases: { [Key in Field]?: string[] };
   /** At least one field of each inner list must have a column. */
   requiredFields: Field[][];
+  /** Matches the columns whose field depends on their position as well as their header. */
+  matchByPosition?(headers: string[], matchedFields: string[]): string[];
 }
 
 export interface Importer<Kind extends ImportKind> extends ColumnRules<ImportField<Kind>> {

@@ -69,11 +69,24 @@ function requireDistinctRow(row: RosterRow, namesakes: RosterRow[]): void {
   );
 }
 
-/** A saved name with different parents may be a namesake, or the same child with a second parent. */
+/** Different parents don't rule an athlete out, because the row may name the same child's second parent. */
+function isPossibleMatch(row: RosterRow, athlete: SavedAthlete): boolean {
+  return (
+    athlete.status !== "removed" &&
+    !hasOtherExternalId(athlete.id, row.externalId) &&
+    compareBirthYears(row, athlete) !== "different"
+  );
+}
+
+/** A row that would link a new family to `athlete` must not also fit another namesake. */
+function requireUnambiguousLink(row: RosterRow, athlete: SavedAthlete, unmatchedAthletes: SavedAthlete[]): void {
+  if (row.parents.length === 0 || compareParents(row, athlete) === "equal") return;
+  const otherCount = unmatchedAthletes.filter((other) => isPossibleMatch(row, other)).length;
+  if (otherCount > 0) throw createAmbiguousNameError(row, otherCount + 1);
+}
+
 function requireNewAthlete(row: RosterRow, unmatchedAthletes: SavedAthlete[]): void {
-  const isPossibleMatch = (athlete: SavedAthlete): boolean =>
-    athlete.status !== "removed" && compareBirthYears(row, athlete) !== "different";
-  if (row.externalId || !unmatchedAthletes.some(isPossibleMatch)) return;
+  if (row.externalId || !unmatchedAthletes.some((athlete) => isPossibleMatch(row, athlete))) return;
   throw new RowError(
     `The academy already has a ${row.displayName}, with other parents. For the same child, put one of those parents in this row too. For another child, add a different birth year or a new Athlete ID.`,
   );
@@ -120,7 +133,11 @@ function matchNamesakes(rows: RosterRow[], athletes: SavedAthlete[], preview: Pr
     requireDistinctRow(row, row.externalId ? rowsWithoutId : rows);
     const candidates = candidatesByRow.get(row) ?? [];
     if (candidates.length > 1) throw createAmbiguousNameError(row, candidates.length);
-    if (candidates[0]) return recordMatch(rowByAthlete, row, candidates[0]);
+    const [athlete] = candidates;
+    if (athlete) {
+      requireUnambiguousLink(row, athlete, unmatchedAthletes);
+      return recordMatch(rowByAthlete, row, athlete);
+    }
     requireNewAthlete(row, unmatchedAthletes);
     return { ...row, hasNamesake: rows.length + athletes.length > 1 };
   });

@@ -11,6 +11,7 @@ import { createRecordId } from "./identity";
 import type { Importer, SaveChanges } from "./importer";
 import { mergeFields } from "./merge";
 import { type PreviewBuilder, RowError, truncateText } from "./preview";
+import { matchEmailColumns } from "./roster-columns";
 import { matchRoster, type RosterMatch } from "./roster-matching";
 import { type ParentInput, PROFILE_LABELS, type RosterRow, readRosterRows } from "./roster-rows";
 
@@ -188,12 +189,13 @@ async function planRoster(scope: Scope, rows: RosterRow[], preview: PreviewBuild
 
 export const rosterImporter: Importer<"roster"> = {
   requiredFields: [ATHLETE_NAME_FIELDS],
+  matchByPosition: matchEmailColumns,
   headerAliases: {
     ...ATHLETE_HEADER_ALIASES,
     stance: ["footedness", "regular or goofy", "regular/goofy"],
     groups: ["group", "class", "classes", "team", "teams", "squad", "crew"],
     parent: ["parent first name", "parent or guardian"],
-    parentEmail: ["parent or guardian e-mail", "contact e-mail", "family e-mail", "e-mail"],
+    parentEmail: ["parent or guardian e-mail", "contact e-mail", "family e-mail"],
     secondParent: ["second parent first name", "other parent", "parent"],
     secondParentEmail: ["other parent e-mail", "e-mail 2", "parent e-mail"],
     doNotFilm: ["no filming", "no video"],

@@ -105,7 +105,8 @@ export async function parseSheet(
   const dataRows = getDataRows(table);
   const rows = await rejectShiftedRows(header, dataRows, preview);
   const width = Math.max(...[header, ...rows].map(({ cells }) => getUsedWidth(cells)));
-  const fields = (columnsOption ? parseColumnsOption(columnsOption, schema) : table.fields).slice(0, width);
+  const matchedFields = schema.matchByPosition?.(header.cells, table.fields) ?? table.fields;
+  const fields = (columnsOption ? parseColumnsOption(columnsOption, schema) : matchedFields).slice(0, width);
   const missingFields = findMissingFields(schema, fields);
   for (const field of missingFields) preview.addProblem(header.row, `No column is matched to ${labels[field]}.`);
   if (unbalancedQuoteRow) preview.addProblem(unbalancedQuoteRow, UNBALANCED_QUOTE_MESSAGE);
