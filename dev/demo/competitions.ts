@@ -5,13 +5,13 @@ import type { Demo } from ".";
 const SEASONS = ["Winter", "Spring", "Summer", "Autumn"];
 const TERM_WEEKS = 13;
 const WEEKS_INTO_TERM = 10;
-const ENTRANTS = 5;
+const ENTRY_COUNT = 5;
 const NOTES = ["Stayed on for both runs.", "", "Fell early in the first run, then put down a clean second.", ""];
 
 const GROMS = { group: "Groms", discipline: "Skateboarding" };
 const PARK_TEAM = { group: "Park Team", discipline: "Skateboarding" };
 const BMX_CREW = { group: "BMX Crew", discipline: "BMX" };
-const CALENDAR = [
+const COMPETITIONS = [
   { ...GROMS, name: "Grom Series, round 1", location: "Harbour Skatepark", weeksAgo: 23, fieldSize: 24 },
   { ...BMX_CREW, name: "Dockside Pump Battle", location: "Dockside pump track", weeksAgo: 20, fieldSize: 22 },
   { ...PARK_TEAM, name: "Coast Open", location: "Seafront Plaza", weeksAgo: 17, fieldSize: 40 },
@@ -22,8 +22,8 @@ const CALENDAR = [
   { ...GROMS, name: "Grom Series final", location: "Harbour Skatepark", weeksAgo: 1, fieldSize: 20 },
 ];
 
-/** Two past terms, this one and the next, each named for the season of its middle. */
-function termsAround(today: Day): Term[] {
+/** Two past terms, the one containing `today` and the next, each named after the season of its midpoint. */
+function buildTerms(today: Day): Term[] {
   return [-2, -1, 0, 1].map((offset) => {
     const from = shiftDay(weekStart(today), 7 * (offset * TERM_WEEKS - WEEKS_INTO_TERM));
     const middle = shiftDay(from, 45);
@@ -34,25 +34,27 @@ function termsAround(today: Day): Term[] {
 
 export async function seedCompetitions({ admin, context }: Demo): Promise<void> {
   const today = dayOf(context.clock(), (await admin.call("getAcademy", {})).item.timezone);
-  await admin.call("updateAcademy", { body: { terms: termsAround(today) } });
+  await admin.call("updateAcademy", { body: { terms: buildTerms(today) } });
   const { items: disciplines } = await admin.call("listDisciplines", {});
   const { items: members } = await admin.call("listMembers", {});
   const random = seededRandom(3);
-  const followed = new Set(members.flatMap((member) => member.athleteIds));
-  const followedFirst = members.toSorted((a, b) => Number(followed.has(b.id)) - Number(followed.has(a.id)));
+  const linkedAthleteIds = new Set(members.flatMap((member) => member.athleteIds));
+  const linkedFirst = members.toSorted(
+    (a, b) => Number(linkedAthleteIds.has(b.id)) - Number(linkedAthleteIds.has(a.id)),
+  );
 
-  for (const [round, { group, discipline, weeksAgo, ...fields }] of CALENDAR.entries()) {
+  for (const [competitionIndex, { group, discipline, weeksAgo, ...fields }] of COMPETITIONS.entries()) {
     const disciplineId = disciplines.find(({ name }) => name === discipline)?.id ?? "";
     const saturday = shiftDay(weekStart(today), 5 - 7 * weeksAgo);
     const { item } = await admin.call("createCompetition", { body: { ...fields, disciplineId, date: saturday } });
-    const entrants = followedFirst.filter(({ groups }) => groups.includes(group)).slice(0, ENTRANTS);
+    const entrants = linkedFirst.filter(({ groups }) => groups.includes(group)).slice(0, ENTRY_COUNT);
     let placing = Math.floor(weeksAgo / 4);
     for (const [index, { id: athleteId }] of entrants.entries()) {
       placing += 1 + Math.floor(random() * 3);
       const score = Math.round(900 - 25 * placing + 20 * random()) / 10;
       await admin.call("saveEntry", {
         params: { id: item.id, athleteId },
-        body: { placing, score, notes: pick(NOTES, round + index) },
+        body: { placing, score, notes: pick(NOTES, competitionIndex + index) },
       });
     }
   }

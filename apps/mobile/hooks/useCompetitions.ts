@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Competition, CompetitionEntry, CompetitionResult } from "@rollaway/contracts";
-import { byPlacing, newestFirst } from "../lib/competitions";
+import { comparePlacings, sortNewestFirst } from "../lib/competitions";
 import { groupBy } from "../lib/lists";
 import type { RootState } from "../store";
 import { selectTables } from "../store/selectors";
@@ -8,7 +8,7 @@ import { findRow, rowsOf } from "../store/tables";
 import { useAppSelector } from "./useStore";
 
 export interface CompetitionWithEntries extends Competition {
-  /** By placing. */
+  /** Ascending by `placing`, with null last. */
   entries: CompetitionEntry[];
 }
 
@@ -16,8 +16,8 @@ const selectCompetitions = createSelector(
   (state: RootState) => rowsOf(selectTables(state), "competitions"),
   (state: RootState) => rowsOf(selectTables(state), "competitionEntries"),
   (competitions, entries): CompetitionWithEntries[] => {
-    const byCompetition = groupBy([...entries].sort(byPlacing), (entry) => entry.competitionId);
-    return newestFirst(competitions).map((row) => ({ ...row, entries: byCompetition.get(row.id) ?? [] }));
+    const byCompetition = groupBy([...entries].sort(comparePlacings), (entry) => entry.competitionId);
+    return sortNewestFirst(competitions).map((row) => ({ ...row, entries: byCompetition.get(row.id) ?? [] }));
   },
 );
 
@@ -25,7 +25,7 @@ const selectResults = createSelector(
   (state: RootState) => selectTables(state).competitions,
   (state: RootState, athleteId: string) => rowsOf(selectTables(state), "competitionEntries", athleteId),
   (competitions, entries): CompetitionResult[] =>
-    newestFirst(
+    sortNewestFirst(
       entries.flatMap((entry) => {
         const competition = findRow({ competitions }, "competitions", entry.competitionId);
         return competition ? { ...competition, ...entry } : [];

@@ -13,6 +13,7 @@ import { chosenChildSlice } from "./chosenChildSlice";
 import { feedbackReducers, feedbackTasks } from "./feedback";
 import type { QueueItem } from "./queueItem";
 import { replicaReducer } from "./replicaReducer";
+import { createReportTasks } from "./reports";
 import { createSettingsTasks, settingsReducers } from "./settings";
 import { type CacheStorage, createCacheStorage } from "./sync/cacheStorage";
 import { createSyncLoop, type SyncLoop } from "./sync/loop";
@@ -70,7 +71,7 @@ export function createAppStore(services: Services): AppStore {
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: tools }, immutableCheck: false, serializableCheck: false }),
   });
-  tools.tasks = [videoTasks, feedbackTasks, createChatTasks, createSettingsTasks].flatMap((create) =>
+  tools.tasks = [videoTasks, feedbackTasks, createChatTasks, createSettingsTasks, createReportTasks].flatMap((create) =>
     create(store, services),
   );
   return store;

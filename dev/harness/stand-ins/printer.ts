@@ -1,5 +1,5 @@
 import type { Printer } from "../../../apps/mobile/services/device/printer";
 
 export function createPrinterStandIn(): Printer {
-  return { outlet: "print", typeset: async (html) => html, send: async () => {} };
+  return { dialog: "print", embedFonts: async (html) => html, async printPage() {}, async deleteFiles() {} };
 }

@@ -3,46 +3,61 @@ import { type Day, type DayRange, daysBetween, formatDay, isWithin, shiftDay, ty
 import type { MasteryState } from "./mastery";
 
 /** `1st`, `22nd` */
-export function ordinal(place: number): string {
-  return enGB.localize.ordinalNumber(place);
+export function formatOrdinal(position: number): string {
+  return enGB.localize.ordinalNumber(position);
 }
 
-/** `2nd of 40`, or `2nd` where the size of the field isn't known. */
+/** `2nd of 40`, or `2nd` when `fieldSize` is null. */
 export function formatPlacing({ placing, fieldSize }: { placing: number | null; fieldSize: number | null }): string {
   if (placing === null) return "No placing";
-  return fieldSize === null ? ordinal(placing) : `${ordinal(placing)} of ${fieldSize}`;
+  return fieldSize === null ? formatOrdinal(placing) : `${formatOrdinal(placing)} of ${fieldSize}`;
 }
 
 export function isPodium({ placing }: { placing: number | null }): boolean {
   return placing !== null && placing <= 3;
 }
 
+/** The lower median, so the result is always one of `placings`. Undefined when `placings` is empty. */
+export function getMedianPlacing(placings: readonly number[]): number | undefined {
+  return [...placings].sort((a, b) => a - b)[Math.ceil(placings.length / 2) - 1];
+}
+
 /** `4 Jan – 28 Mar 2027` */
 export function formatDayRange({ from, to }: DayRange): string {
   if (from === to) return formatDay(to);
-  return `${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? "d MMM" : undefined)} – ${formatDay(to)}`;
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${isSameYear ? formatDay(from, "d MMM") : formatDay(from)} – ${formatDay(to)}`;
 }
 
-/** Fills missing ends from the term. The name is the term's where the days are exactly one, and otherwise empty. */
-export function periodBetween({ from, to }: Partial<DayRange>, today: Day, terms: readonly Term[]): Term {
-  const first = termOn(from ?? to ?? today, terms);
-  const range = { from: from ?? first.from, to: to ?? termOn(from && from > today ? from : today, terms).to };
-  return { ...range, name: range.from === first.from && range.to === first.to ? first.name : "" };
+/**
+ * Defaults `from` to the start of the term containing `to` or `today`, and `to` to the end of the term containing the
+ * later of `from` and `today`. `name` is empty unless the range is exactly a term or a calendar quarter.
+ */
+export function completePeriod(query: Partial<DayRange>, today: Day, terms: readonly Term[]): Term {
+  const from = query.from ?? termOn(query.to ?? today, terms).from;
+  const to = query.to ?? termOn(from > today ? from : today, terms).to;
+  const quarter = termOn(from, []);
+  return [...terms, quarter].find((term) => isSameRange(term, { from, to })) ?? { name: "", from, to };
 }
 
-/** The terms that have ended, the latest first. With none named, the last quarter. */
-export function pastTerms(today: Day, terms: readonly Term[]): Term[] {
+export function isSameRange(a: DayRange, b: DayRange): boolean {
+  return a.from === b.from && a.to === b.to;
+}
+
+/** The `terms` that ended before `today`, newest first, or the previous calendar quarter if none has. */
+export function listPastTerms(today: Day, terms: readonly Term[]): Term[] {
   const ended = terms.filter((term) => term.to < today).sort((a, b) => (a.from < b.from ? 1 : -1));
   return ended.length > 0 ? ended : [termOn(shiftDay(termOn(today, []).from, -1), [])];
 }
 
-export function lastDaySoFar({ to }: DayRange, today: Day): Day {
-  return daysBetween(today, to) > 0 ? today : to;
+export function getLastElapsedDay({ to }: DayRange, today: Day): Day {
+  return to > today ? today : to;
 }
 
-/** The weekly mean over the days that have come so far. Less than a week counts as one, so nothing is extrapolated. */
-export function perWeek(count: number, range: DayRange, today: Day): number {
-  return (count * 7) / Math.max(7, daysBetween(range.from, lastDaySoFar(range, today)) + 1);
+/** `count` per week over the days of `range` up to `today`. Fewer than 7 days count as a week, to avoid extrapolating. */
+export function computeWeeklyMean(count: number, range: DayRange, today: Day): number {
+  const elapsedDayCount = daysBetween(range.from, getLastElapsedDay(range, today)) + 1;
+  return (count * 7) / Math.max(7, elapsedDayCount);
 }
 
 export interface DatedChange {
@@ -53,21 +68,20 @@ export interface DatedChange {
   source: string;
 }
 
-/** One athlete's states as a day ended: today's, with the later of `changes` (earliest first) taken back. */
-export function statesOn(
+/** One athlete's states at the end of `day`: the current `statuses`, with later `changes` (oldest first) reverted. */
+export function getStatesOnDay(
   day: Day,
   statuses: readonly { skillId: string; state: MasteryState }[],
   changes: readonly DatedChange[],
 ): Map<string, MasteryState> {
-  const later = changes.filter((change) => change.day > day).reverse();
-  return new Map([
-    ...statuses.map(({ skillId, state }) => [skillId, state] as const),
-    ...later.map(({ skillId, from }) => [skillId, from] as const),
-  ]);
+  const states = new Map(statuses.map(({ skillId, state }) => [skillId, state]));
+  const laterChanges = changes.filter((change) => change.day > day);
+  for (const { skillId, from } of laterChanges.reverse()) states.set(skillId, from);
+  return states;
 }
 
-/** The skills that became mastered in the range and still were at its end, the latest first. Imports don't count. */
-export function masteredWithin(changes: readonly DatedChange[], range: DayRange): DatedChange[] {
+/** The changes to mastered within `range` that still applied at its end, newest first, excluding imports. */
+export function listNewlyMastered(changes: readonly DatedChange[], range: DayRange): DatedChange[] {
   const within = changes.filter((change) => isWithin(change.day, range));
   const lastBySkill = new Map(within.map((change) => [change.skillId, change]));
   return within

@@ -1,10 +1,10 @@
 import { getAthleteReport, getGroupReport, type TermReport } from "../services/report.service";
-import { reportPage } from "../views/report/page";
+import { renderReport } from "../views/report/page";
 import type { Http } from "./request";
 import type { Router } from "./router";
 
 async function sendReport(http: Http, report: Promise<TermReport>): Promise<Response> {
-  return http.html(reportPage(await report), 200, { "Cache-Control": "no-store" });
+  return http.html(renderReport(await report), 200, { "Cache-Control": "no-store" });
 }
 
 export function reportRoutes({ on }: Router): void {

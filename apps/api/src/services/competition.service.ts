@@ -3,8 +3,8 @@ import {
   type CompetitionEntry,
   type CompetitionFields,
   type NewCompetition,
-  requirePlacingWithin,
-  requireRoomFor,
+  validateFieldSize,
+  validatePlacing,
 } from "@rollaway/contracts";
 import { eq } from "drizzle-orm";
 import { competitionEntries, competitions } from "../db/schema/competitions";
@@ -26,7 +26,7 @@ export async function createCompetition(
 export async function updateCompetition(write: Write, id: string, changes: Partial<CompetitionFields>): Promise<void> {
   await getCompetition(write, id);
   if (changes.disciplineId) await unhide(write, DISCIPLINE, changes.disciplineId);
-  if (changes.fieldSize) requireRoomFor(await entriesOf(write, id), changes.fieldSize);
+  if (changes.fieldSize) validateFieldSize(await entriesOf(write, id), changes.fieldSize);
   await write.db
     .update(competitions)
     .set({ ...write.stamp, ...changes })
@@ -55,7 +55,7 @@ export async function deleteCompetition(write: Write, id: string): Promise<void>
 export async function saveEntry(write: Write, entry: CompetitionEntry): Promise<void> {
   const { fieldSize } = await getCompetition(write, entry.competitionId);
   await requireAthlete(write, entry.athleteId);
-  requirePlacingWithin(entry, fieldSize);
+  validatePlacing(entry, fieldSize);
   const row = { ...write.stamp, ...entry };
   await write.db
     .insert(competitionEntries)

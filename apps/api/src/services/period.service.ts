@@ -1,5 +1,5 @@
 import { type Academy, dayRangeSchema, invalidInput, type PeriodQuery } from "@rollaway/contracts";
-import { type Day, dayOf, periodBetween, type Term } from "@rollaway/progress";
+import { completePeriod, type Day, dayOf, type Term } from "@rollaway/progress";
 import type { Scope } from "../lib/context";
 import { getAcademy } from "./academy.service";
 
@@ -12,7 +12,7 @@ export interface AcademyPeriod {
 export async function resolvePeriod(scope: Scope, query: PeriodQuery): Promise<AcademyPeriod> {
   const academy = await getAcademy(scope);
   const today = dayOf(scope.clock(), academy.timezone);
-  const period = periodBetween(query, today, academy.terms);
+  const period = completePeriod(query, today, academy.terms);
   const { error } = dayRangeSchema.safeParse(period);
   if (error) throw invalidInput(error);
   return { academy, today, period };

@@ -7,15 +7,17 @@ import {
   type DayRange,
   dayOf,
   firstLandings,
+  getStatesOnDay,
+  groupBy,
   instantAt,
   type LevelCompletion,
   levelCompletion,
+  listNewlyMastered,
   type MasteryState,
-  masteredWithin,
   pool,
-  statesOn,
 } from "@rollaway/progress";
 import { and, between, eq, gt, gte, inArray, sql } from "drizzle-orm";
+import { isAnyId } from "../db/client";
 import { tallies } from "../db/schema/attempts";
 import { competitionEntries, competitions } from "../db/schema/competitions";
 import { disciplines, levels, skills } from "../db/schema/curriculum";
@@ -31,22 +33,25 @@ import { getMember, listMembers } from "./member-read.service";
 import { type AcademyPeriod, resolvePeriod } from "./period.service";
 import { listTallies } from "./tally.service";
 
-interface TaughtLevel {
+interface LevelName {
   discipline: string;
   name: string;
+}
+
+interface CurriculumLevel extends LevelName {
   skills: { id: string; name: string; archived: boolean }[];
 }
 
-export interface Visit {
+export interface AttendanceRecord {
   day: Day;
   coach: string;
   absent: boolean;
   coachNote: string;
 }
 
-export interface PractisedSkill extends Counts {
+export interface SkillSummary extends Counts {
   name: string;
-  level: Pick<TaughtLevel, "discipline" | "name">;
+  level: LevelName;
   state: MasteryState;
   trend: BeforeAndAfter | null;
 }
@@ -58,43 +63,42 @@ export interface Milestone {
 
 export interface AthleteReport {
   athlete: Member;
-  levels: (Pick<TaughtLevel, "discipline" | "name"> & LevelCompletion)[];
-  skills: PractisedSkill[];
+  levels: (LevelName & LevelCompletion)[];
+  skills: SkillSummary[];
   mastered: Milestone[];
   firstLandings: Milestone[];
-  visits: Visit[];
+  attendance: AttendanceRecord[];
   results: CompetitionResult[];
 }
 
 export interface TermReport extends AcademyPeriod {
-  /** The athlete's name, or the group's. */
+  /** The name of the athlete or the group. */
   subject: string;
   athletes: AthleteReport[];
 }
 
-/** Every level of the disciplines that the athlete has begun, in teaching order. */
-function listTaughtLevels({ db }: Scope, athleteId: string): Promise<TaughtLevel[]> {
-  const begun = db
+/** Every level of the disciplines that contain any of `skillIds`, in curriculum order. */
+function listCurriculumLevels({ db }: Scope, skillIds: string[]): Promise<CurriculumLevel[]> {
+  const disciplineIds = db
     .select({ id: levels.disciplineId })
-    .from(skillStatuses)
-    .innerJoin(skills, eq(skills.id, skillStatuses.skillId))
+    .from(skills)
     .innerJoin(levels, eq(levels.id, skills.levelId))
-    .where(and(eq(skillStatuses.athleteId, athleteId), sql`(state <> 'not_started' or last_tried_on is not null)`));
+    .where(isAnyId(skills.id, skillIds));
   return db
     .select({
       discipline: disciplines.name,
       name: levels.name,
-      skills: sql<TaughtLevel["skills"]>`array_to_json(array(
+      skills: sql<CurriculumLevel["skills"]>`array_to_json(array(
         select json_build_object('id', id, 'name', name, 'archived', archived)
         from skills where level_id = levels.id order by "order"))`,
     })
     .from(levels)
     .innerJoin(disciplines, eq(disciplines.id, levels.disciplineId))
-    .where(and(inArray(disciplines.id, begun), eq(levels.deleted, false)))
+    .where(and(inArray(disciplines.id, disciplineIds), eq(levels.deleted, false)))
     .orderBy(disciplines.nameKey, levels.order);
 }
 
-function listVisits({ db }: Scope, athleteId: string, { from, to }: DayRange): Promise<Visit[]> {
+function listAttendance({ db }: Scope, athleteId: string, { from, to }: DayRange): Promise<AttendanceRecord[]> {
   const { absent, coachNote } = sessionAthletes;
   return db
     .select({ day: sessions.day, coach: members.displayName, absent, coachNote })
@@ -107,56 +111,63 @@ function listVisits({ db }: Scope, athleteId: string, { from, to }: DayRange): P
     .orderBy(sessions.startsAt);
 }
 
-async function reportOn(scope: Scope, athlete: Member, range: DayRange): Promise<AthleteReport> {
+async function buildAthleteReport(scope: Scope, athlete: Member, range: DayRange): Promise<AthleteReport> {
   const { id } = athlete;
   const { from, to } = range;
   const { timezone } = scope.actor;
-  const [taught, tried, statuses, changesSince, visits, results] = await Promise.all([
-    listTaughtLevels(scope, id),
+  const rangeStart = instantAt(from, "00:00", timezone);
+  const [rangeTallies, statuses, changeRows, attendance, results] = await Promise.all([
     listTallies(scope, and(eq(tallies.athleteId, id), between(tallies.day, from, to), gt(tallies.attempts, 0))),
     listSkillStatuses(scope, eq(skillStatuses.athleteId, id)),
-    listStateChanges(
-      scope,
-      and(eq(stateChanges.athleteId, id), gte(stateChanges.at, instantAt(from, "00:00", timezone))),
-    ),
-    listVisits(scope, id, range),
+    listStateChanges(scope, and(eq(stateChanges.athleteId, id), gte(stateChanges.at, rangeStart))),
+    listAttendance(scope, id, range),
     listCompetitionResults(scope, and(eq(competitionEntries.athleteId, id), between(competitions.date, from, to))),
   ]);
-  const changes = changesSince.map((change) => ({ ...change, day: dayOf(change.at, timezone) }));
-  const states = statesOn(to, statuses, changes);
-  const stateOf = (skillId: string): MasteryState => states.get(skillId) ?? "not_started";
-  const taughtSkills = taught.flatMap((level) => level.skills.map((skill) => ({ ...skill, level })));
-  const names = new Map(taughtSkills.map((skill) => [skill.id, skill.name]));
-  const named = ({ skillId, day }: { skillId: string; day: Day }): Milestone => ({
-    name: names.get(skillId) ?? "",
+  const changes = changeRows.map((change) => ({ ...change, day: dayOf(change.at, timezone) }));
+  const states = getStatesOnDay(to, statuses, changes);
+  const getState = (skillId: string): MasteryState => states.get(skillId) ?? "not_started";
+  const talliesBySkill = groupBy(rangeTallies, (tally) => tally.skillId);
+
+  const startedSkillIds = [...states.keys()].filter((skillId) => getState(skillId) !== "not_started");
+  const curriculum = await listCurriculumLevels(scope, [...talliesBySkill.keys(), ...startedSkillIds]);
+  const curriculumSkills = curriculum.flatMap((level) => level.skills.map((skill) => ({ ...skill, level })));
+  const skillNames = new Map(curriculumSkills.map((skill) => [skill.id, skill.name]));
+  const toMilestone = ({ skillId, day }: { skillId: string; day: Day }): Milestone => ({
+    name: skillNames.get(skillId) ?? "",
     day,
   });
   return {
     athlete,
-    visits,
+    attendance,
     results,
-    levels: taught.map((level) => ({ ...level, ...levelCompletion(level.skills, stateOf) })),
-    skills: taughtSkills.flatMap((skill) => {
-      const own = tried.filter((tally) => tally.skillId === skill.id);
-      return own.length > 0 ? { ...skill, ...pool(own), state: stateOf(skill.id), trend: beforeAndAfter(own) } : [];
+    levels: curriculum.map((level) => ({ ...level, ...levelCompletion(level.skills, getState) })),
+    skills: curriculumSkills.flatMap((skill) => {
+      const skillTallies = talliesBySkill.get(skill.id);
+      if (!skillTallies) return [];
+      return { ...skill, ...pool(skillTallies), state: getState(skill.id), trend: beforeAndAfter(skillTallies) };
     }),
-    mastered: masteredWithin(changes, range).map(named),
-    firstLandings: firstLandings(statuses, range).map(named),
+    mastered: listNewlyMastered(changes, range).map(toMilestone),
+    firstLandings: firstLandings(statuses, range).map(toMilestone),
   };
 }
 
-async function termReport(scope: Scope, subject: string, roster: Member[], query: PeriodQuery): Promise<TermReport> {
-  const frame = await resolvePeriod(scope, query);
+async function buildTermReport(
+  scope: Scope,
+  subject: string,
+  roster: Member[],
+  query: PeriodQuery,
+): Promise<TermReport> {
+  const { academy, today, period } = await resolvePeriod(scope, query);
   const athletes: AthleteReport[] = [];
-  // One at a time, so that a large group leaves connections for everyone else.
-  for (const athlete of roster) athletes.push(await reportOn(scope, athlete, frame.period));
-  return { ...frame, subject, athletes };
+  // Sequential, so that a large roster does not exhaust the connection pool.
+  for (const athlete of roster) athletes.push(await buildAthleteReport(scope, athlete, period));
+  return { academy, today, period, subject, athletes };
 }
 
 export async function getAthleteReport(scope: Scope, athleteId: string, query: PeriodQuery): Promise<TermReport> {
   await requireAthlete(scope, athleteId);
   const athlete = await getMember(scope, athleteId);
-  return termReport(scope, athlete.displayName, [athlete], query);
+  return buildTermReport(scope, athlete.displayName, [athlete], query);
 }
 
 export async function getGroupReport(scope: Scope, group: string, query: PeriodQuery): Promise<TermReport> {
@@ -164,5 +175,5 @@ export async function getGroupReport(scope: Scope, group: string, query: PeriodQ
     ({ status, groups }) => status !== "removed" && groups.some((name) => nameKey(name) === nameKey(group)),
   );
   found(roster, "group");
-  return termReport(scope, group, roster, query);
+  return buildTermReport(scope, group, roster, query);
 }

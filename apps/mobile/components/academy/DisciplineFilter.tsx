@@ -3,12 +3,12 @@ import { useCurriculum } from "../../hooks/useCurriculum";
 import { ChipChoice } from "../ui/Chip";
 
 interface DisciplineFilterProps {
-  /** A discipline's id, or nothing for all of them. */
+  /** A discipline id, or undefined for all disciplines. */
   value: string | undefined;
   onChange(disciplineId: string | undefined): void;
 }
 
-export function DisciplineFilter(choice: DisciplineFilterProps): ReactElement | null {
+export function DisciplineFilter(props: DisciplineFilterProps): ReactElement | null {
   const options = useCurriculum().map(({ id, name }) => ({ value: id, label: name }));
   if (options.length < 2) return null;
   return (
@@ -16,7 +16,7 @@ export function DisciplineFilter(choice: DisciplineFilterProps): ReactElement | 
       scrolls
       label="Discipline"
       options={[{ value: undefined, label: "All disciplines" }, ...options]}
-      {...choice}
+      {...props}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { Academy } from "@rollaway/contracts";
+import { type Academy, daySchema } from "@rollaway/contracts";
 import { shiftDay } from "@rollaway/progress";
 import type { ReactElement } from "react";
 import { type Control, useFieldArray, useFormState, useWatch } from "react-hook-form";
@@ -10,7 +10,7 @@ import { MomentField, TextField } from "../ui/Field";
 import { Banner } from "../ui/States";
 import { Text } from "../ui/Text";
 
-const USUAL_TERM_DAYS = 12 * 7;
+const DEFAULT_TERM_DAYS = 12 * 7;
 
 type Settings = Omit<Academy, "id">;
 
@@ -19,15 +19,13 @@ export function TermFields({ control }: { control: Control<Settings, unknown, Se
   const { fields, append, remove } = useFieldArray({ control, name: "terms" });
   const terms = useWatch({ control, name: "terms" });
   const error = useFormState({ control, name: "terms" }).errors.terms;
-  const problem = error?.root?.message ?? error?.message;
+  const errorMessage = error?.root?.message ?? error?.message;
 
   function addTerm(): void {
-    const lastDay = terms
-      .map((term) => term.to)
-      .sort()
-      .at(-1);
+    const endDays = terms.map((term) => term.to).filter((day) => daySchema.safeParse(day).success);
+    const lastDay = endDays.sort().at(-1);
     const from = lastDay ? shiftDay(lastDay, 1) : today;
-    append({ name: "", from, to: shiftDay(from, USUAL_TERM_DAYS - 1) });
+    append({ name: "", from, to: shiftDay(from, DEFAULT_TERM_DAYS - 1) });
   }
 
   return (
@@ -65,7 +63,7 @@ export function TermFields({ control }: { control: Control<Settings, unknown, Se
           </View>
         </Card>
       ))}
-      {problem ? <Banner icon="alert-circle-outline" tone="danger" title={problem} /> : null}
+      {errorMessage ? <Banner icon="alert-circle-outline" tone="danger" title={errorMessage} /> : null}
       <Button variant="plain" icon="add" label="Add a term" onPress={addTerm} />
     </Section>
   );

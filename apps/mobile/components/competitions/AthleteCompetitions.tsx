@@ -2,7 +2,7 @@ import { formatDay } from "@rollaway/progress";
 import { type ReactElement, useState } from "react";
 import { useCompetitionResults } from "../../hooks/useCompetitions";
 import { useNav } from "../../hooks/useNav";
-import { scoreText } from "../../lib/competitions";
+import { formatScore } from "../../lib/competitions";
 import { dotted } from "../../lib/text";
 import { Button } from "../ui/Button";
 import { Card, Section } from "../ui/Card";
@@ -11,7 +11,7 @@ import { Text } from "../ui/Text";
 import { PlacingChart } from "./PlacingChart";
 import { PlacingPill } from "./PlacingPill";
 
-const FIRST_SHOWN = 3;
+const COLLAPSED_ROW_COUNT = 3;
 
 export function AthleteCompetitions({
   athleteId,
@@ -22,8 +22,8 @@ export function AthleteCompetitions({
 }): ReactElement {
   const navigation = useNav();
   const results = useCompetitionResults(athleteId);
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? results : results.slice(0, FIRST_SHOWN);
+  const [isExpanded, setExpanded] = useState(false);
+  const visibleResults = isExpanded ? results : results.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Section title={title}>
       {results.length === 0 && (
@@ -36,22 +36,22 @@ export function AthleteCompetitions({
       )}
       {results.filter((result) => result.placing !== null).length > 1 && (
         <Card>
-          <PlacingChart lines={[{ name: "Placing", results }]} />
+          <PlacingChart series={[{ name: "Placing", results }]} />
         </Card>
       )}
-      {shown.map((result) => (
+      {visibleResults.map((result) => (
         <Row
           key={result.competitionId}
           title={result.name}
-          detail={dotted(formatDay(result.date), scoreText(result))}
+          detail={dotted(formatDay(result.date), formatScore(result))}
           trailing={<PlacingPill result={result} />}
           onPress={() => navigation.navigate("Competition", { competitionId: result.competitionId })}
         >
           {result.notes ? <Text numberOfLines={2}>{result.notes}</Text> : null}
         </Row>
       ))}
-      {shown.length < results.length && (
-        <Button variant="ghost" label={`Show all ${results.length} results`} onPress={() => setShowsAll(true)} />
+      {visibleResults.length < results.length && (
+        <Button variant="ghost" label={`Show all ${results.length} results`} onPress={() => setExpanded(true)} />
       )}
     </Section>
   );

@@ -31,30 +31,30 @@ function CompetitionRow({ competition }: { competition: CompetitionWithEntries }
   );
 }
 
-/** The staff's screen of all the academy's competitions. */
+/** All of the academy's competitions, for staff. */
 export function CompetitionList(): ReactElement {
   const navigation = useNav();
   const { isAdmin } = useMe();
   const competitions = useCompetitions();
   const [disciplineId, setDisciplineId] = useState<string>();
-  const shown = competitions.filter((competition) => !disciplineId || competition.disciplineId === disciplineId);
-  const yearAt = (index: number): string | undefined => shown[index]?.date.slice(0, 4);
+  const filtered = competitions.filter((competition) => !disciplineId || competition.disciplineId === disciplineId);
+  const getYear = (index: number): string | undefined => filtered[index]?.date.slice(0, 4);
   return (
     <ListScreen
       title="Competitions"
       actions={<SyncIndicator quiet />}
-      items={shown}
+      items={filtered}
       keyOf={(competition) => competition.id}
       renderItem={(competition, index) => (
         <>
-          {yearAt(index) !== yearAt(index - 1) && <Heading className="py-2">{yearAt(index)}</Heading>}
+          {getYear(index) !== getYear(index - 1) && <Heading className="py-2">{getYear(index)}</Heading>}
           <CompetitionRow competition={competition} />
         </>
       )}
       empty={
         <EmptyState
           icon="trophy-outline"
-          title="No competitions yet"
+          title={competitions.length === 0 ? "No competitions yet" : "None in this discipline yet"}
           detail="Add one, then enter each athlete's placing and score. Families see their own child's."
         />
       }
@@ -68,7 +68,7 @@ export function CompetitionList(): ReactElement {
       }
     >
       {competitions.length > 0 && <DisciplineFilter value={disciplineId} onChange={setDisciplineId} />}
-      {isAdmin && shown.length > 0 && <PlacingTrend competitions={shown} />}
+      {isAdmin && filtered.length > 0 && <PlacingTrend competitions={filtered} />}
     </ListScreen>
   );
 }

@@ -1,35 +1,42 @@
 import type { Competition } from "@rollaway/contracts";
-import { formatDay, ordinal } from "@rollaway/progress";
+import { formatDay, formatOrdinal } from "@rollaway/progress";
 import type { ReactElement } from "react";
 import { dotted } from "../../lib/text";
-import { LineChart } from "../charts/LineChart";
+import { LineChart, type LinePoint } from "../charts/LineChart";
 
-export interface PlacingLine {
+interface PlacingResult extends Pick<Competition, "name" | "date" | "fieldSize"> {
+  placing?: number | null;
+}
+
+export interface PlacingSeries {
   name: string;
   /** Newest first. */
-  results: (Pick<Competition, "name" | "date" | "fieldSize"> & { placing?: number | null })[];
+  results: PlacingResult[];
+}
+
+/** Oldest first. Results without a placing are omitted. */
+function buildPoints(results: PlacingResult[]): LinePoint[] {
+  return results
+    .filter(({ placing }) => placing)
+    .map(({ name, date, fieldSize, placing = null }) => ({
+      day: date,
+      value: placing,
+      label: dotted(name, formatDay(date)),
+      detail: fieldSize ? `of ${fieldSize}` : undefined,
+    }))
+    .reverse();
 }
 
 /** Placings over time, with first place at the top. */
-export function PlacingChart({ lines }: { lines: PlacingLine[] }): ReactElement {
-  const series = lines.map((line) => ({
-    name: line.name,
-    points: line.results
-      .flatMap(({ name, date, fieldSize, placing }) =>
-        placing
-          ? { day: date, value: placing, label: dotted(fieldSize && `of ${fieldSize}`, name, formatDay(date)) }
-          : [],
-      )
-      .reverse(),
-  }));
+export function PlacingChart({ series }: { series: PlacingSeries[] }): ReactElement {
   return (
     <LineChart
       inverted
       label="Placings over time"
-      series={series}
+      series={series.map(({ name, results }) => ({ name, points: buildPoints(results) }))}
       min={1}
       max={5}
-      format={ordinal}
+      format={formatOrdinal}
       empty="Placings show here once results are entered."
     />
   );

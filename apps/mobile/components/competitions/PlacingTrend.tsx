@@ -1,5 +1,7 @@
+import { getMedianPlacing } from "@rollaway/progress";
 import { type ReactElement, useState } from "react";
 import type { CompetitionWithEntries } from "../../hooks/useCompetitions";
+import { useAthletes } from "../../hooks/useMembers";
 import { useNames } from "../../hooks/useNames";
 import { toggled } from "../../lib/lists";
 import { AthletePicker } from "../members/AthletePicker";
@@ -7,38 +9,47 @@ import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Chip, ChipWrap } from "../ui/Chip";
 import { Heading } from "../ui/Text";
-import { PlacingChart, type PlacingLine } from "./PlacingChart";
+import { PlacingChart, type PlacingSeries } from "./PlacingChart";
 
-const MAX_LINES = 5;
+const MAX_SERIES_COUNT = 5;
 
-type Entries = CompetitionWithEntries["entries"];
-
-/** The better of the two in the middle, so that it is always somebody's real placing. */
-function medianPlacing(entries: Entries): number | undefined {
-  const placings = entries.flatMap((entry) => entry.placing ?? []);
-  return placings[Math.ceil(placings.length / 2) - 1];
+function listPlacings({ entries }: CompetitionWithEntries): number[] {
+  return entries.flatMap((entry) => entry.placing ?? []);
 }
 
-/** The academy's best and median placing at each competition, or the placings of chosen athletes. */
+function buildAcademySeries(competitions: CompetitionWithEntries[]): PlacingSeries[] {
+  return [
+    { name: "Best", results: competitions.map((row) => ({ ...row, placing: listPlacings(row)[0] })) },
+    { name: "Median", results: competitions.map((row) => ({ ...row, placing: getMedianPlacing(listPlacings(row)) })) },
+  ];
+}
+
+function listAthleteResults(competitions: CompetitionWithEntries[], athleteId: string): PlacingSeries["results"] {
+  return competitions.map((competition) => ({
+    ...competition,
+    placing: competition.entries.find((entry) => entry.athleteId === athleteId)?.placing,
+  }));
+}
+
+/** The academy's best and median placing at each competition, or the placings of the selected athletes. */
 export function PlacingTrend({ competitions }: { competitions: CompetitionWithEntries[] }): ReactElement {
   const names = useNames();
+  const athletes = useAthletes();
   const [athleteIds, setAthleteIds] = useState<string[]>([]);
   const [isPicking, setPicking] = useState(false);
-  const toggle = (athleteId: string): void => setAthleteIds(toggled(athleteIds, athleteId));
-  const lineOf = (name: string, placingIn: (entries: Entries) => number | null | undefined): PlacingLine => ({
-    name,
-    results: competitions.map((competition) => ({ ...competition, placing: placingIn(competition.entries) })),
-  });
-  const lines =
+  const toggleAthlete = (athleteId: string): void => setAthleteIds(toggled(athleteIds, athleteId));
+  const series =
     athleteIds.length === 0
-      ? [lineOf("Best", (entries) => entries[0]?.placing), lineOf("Median", medianPlacing)]
-      : athleteIds.map((id) =>
-          lineOf(names.member(id), (entries) => entries.find((entry) => entry.athleteId === id)?.placing),
-        );
+      ? buildAcademySeries(competitions)
+      : athleteIds.map((id) => ({ name: names.member(id), results: listAthleteResults(competitions, id) }));
+  const placedEntries = competitions.flatMap(({ entries }) => entries.filter((entry) => entry.placing !== null));
+  const placedIds = new Set(placedEntries.map((entry) => entry.athleteId));
+  const excludedIds = athletes.map(({ id }) => id).filter((id) => athleteIds.includes(id) || !placedIds.has(id));
+  const canAddSeries = athleteIds.length < MAX_SERIES_COUNT && excludedIds.length < athletes.length;
   return (
     <Card>
       <Heading>Placings over time</Heading>
-      <PlacingChart lines={lines} />
+      <PlacingChart series={series} />
       <ChipWrap>
         {athleteIds.map((id) => (
           <Chip
@@ -46,18 +57,18 @@ export function PlacingTrend({ competitions }: { competitions: CompetitionWithEn
             icon="close"
             label={names.member(id)}
             aria-label={`Remove ${names.member(id)}`}
-            onPress={() => toggle(id)}
+            onPress={() => toggleAthlete(id)}
           />
         ))}
-        {athleteIds.length < MAX_LINES && (
+        {canAddSeries && (
           <Button variant="soft" size="small" icon="add" label="Follow an athlete" onPress={() => setPicking(true)} />
         )}
       </ChipWrap>
       {isPicking && (
         <AthletePicker
           title="Follow an athlete"
-          exceptIds={athleteIds}
-          onPick={toggle}
+          exceptIds={excludedIds}
+          onPick={toggleAthlete}
           onClose={() => setPicking(false)}
         />
       )}

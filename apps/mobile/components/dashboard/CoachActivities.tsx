@@ -7,7 +7,7 @@ import { formatNumber, sortedByText } from "../../lib/text";
 import { Text } from "../ui/Text";
 import { Panel } from "./Panel";
 
-function Activity({ name, activity }: { name: string; activity: CoachActivity }): ReactElement {
+function CoachActivityRow({ name, activity }: { name: string; activity: CoachActivity }): ReactElement {
   const { sessions, attempts, clips, feedback } = activity;
   const figures = { Sessions: sessions, Attempts: attempts, Clips: clips, Feedback: feedback };
   return (
@@ -33,23 +33,25 @@ function Activity({ name, activity }: { name: string; activity: CoachActivity })
 
 export function CoachActivities({ coaches }: Pick<Dashboard, "coaches">): ReactElement {
   const names = useNames();
-  const idle = useMembers().filter(
+  const inactiveStaff = useMembers().filter(
     ({ id, role, hasLogin }) => isStaff(role) && hasLogin && !coaches.some(({ coachId }) => coachId === id),
   );
-  const busiestFirst = sortedByText(coaches, ({ coachId }) => names.member(coachId)).sort(
+  const sortedCoaches = sortedByText(coaches, ({ coachId }) => names.member(coachId)).sort(
     (a, b) => b.sessions - a.sessions,
   );
   return (
     <Panel title="Coach activity">
       {coaches.length > 0 && (
         <View className="gap-2">
-          {busiestFirst.map((activity) => (
-            <Activity key={activity.coachId} name={names.member(activity.coachId)} activity={activity} />
+          {sortedCoaches.map((activity) => (
+            <CoachActivityRow key={activity.coachId} name={names.member(activity.coachId)} activity={activity} />
           ))}
         </View>
       )}
-      {idle.length > 0 && (
-        <Text tone="secondary">No activity here from {idle.map((coach) => coach.displayName).join(", ")}.</Text>
+      {inactiveStaff.length > 0 && (
+        <Text tone="secondary">
+          No activity here from {inactiveStaff.map((coach) => coach.displayName).join(", ")}.
+        </Text>
       )}
     </Panel>
   );

@@ -25,18 +25,20 @@ function LevelRate({ name, counts }: { name: string; counts: Counts }): ReactEle
 }
 
 export function LevelRates({ levels }: Pick<Dashboard, "levels">): ReactElement {
-  const byLevel = new Map(levels.map((counts) => [counts.levelId, counts]));
-  const practised = useCurriculum().filter((discipline) => discipline.levels.some(({ id }) => byLevel.has(id)));
+  const countsByLevel = new Map(levels.map((counts) => [counts.levelId, counts]));
+  const activeDisciplines = useCurriculum().filter((discipline) =>
+    discipline.levels.some(({ id }) => countsByLevel.has(id)),
+  );
   return (
     <Panel title="Landing rate by level">
-      {practised.length === 0 && <Text tone="secondary">No attempts were logged in these dates.</Text>}
-      {practised.map((discipline) => (
+      {activeDisciplines.length === 0 && <Text tone="secondary">No attempts were logged in these dates.</Text>}
+      {activeDisciplines.map((discipline) => (
         <View key={discipline.id} role="group" aria-label={discipline.name} className="gap-3">
           <Text variant="label" tone="accent">
             {discipline.name}
           </Text>
           {discipline.levels.map(({ id, name }) => (
-            <LevelRate key={id} name={name} counts={byLevel.get(id) ?? pool([])} />
+            <LevelRate key={id} name={name} counts={countsByLevel.get(id) ?? pool([])} />
           ))}
         </View>
       ))}

@@ -12,7 +12,7 @@ export function Panel({ title, children }: { title: string; children: ReactNode 
   );
 }
 
-/** Stacked on a phone, side by side on a laptop. */
+/** A column that becomes a row at the `lg` breakpoint. */
 export function Panels({ children }: { children: ReactNode }): ReactElement {
   return <View className="gap-3 lg:flex-row">{children}</View>;
 }

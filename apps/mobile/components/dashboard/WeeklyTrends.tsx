@@ -1,5 +1,5 @@
 import type { Dashboard } from "@rollaway/contracts";
-import { type Day, formatCounts, formatDay, landingRate, lastDaySoFar, periodsOf } from "@rollaway/progress";
+import { type Day, formatCounts, formatDay, getLastElapsedDay, landingRate, periodsOf } from "@rollaway/progress";
 import { type ReactElement, useMemo } from "react";
 import { useCalendar } from "../../hooks/useCalendar";
 import { formatNumber, nounFor } from "../../lib/text";
@@ -10,14 +10,15 @@ import { Panel, Panels } from "./Panel";
 
 type Week = Dashboard["weeks"][number] & { tick: string; label: string };
 
-/** Every week from the first with any training to the latest that has begun, idle ones included. */
-function unbrokenWeeks({ weeks, period }: Dashboard, today: Day): Week[] {
-  const [first, last] = [weeks[0], weeks.at(-1)];
+/** Every week from the first of `weeks` to the last elapsed week of `period`, with zero counts where `weeks` has none. */
+function fillMissingWeeks({ weeks, period }: Dashboard, today: Day): Week[] {
+  const first = weeks[0];
+  const last = weeks.at(-1);
   if (!first || !last) return [];
-  const to = last.week > today ? last.week : lastDaySoFar(period, today);
-  const byMonday = new Map(weeks.map((counts) => [counts.week, counts]));
+  const to = last.week > today ? last.week : getLastElapsedDay(period, today);
+  const countsByWeek = new Map(weeks.map((counts) => [counts.week, counts]));
   return periodsOf({ from: first.week, to }, "week").map(({ from: week }) => ({
-    ...(byMonday.get(week) ?? { week, sessions: 0, attempts: 0, landings: 0 }),
+    ...(countsByWeek.get(week) ?? { week, sessions: 0, attempts: 0, landings: 0 }),
     tick: formatDay(week, "d MMM"),
     label: `Week of ${formatDay(week)}`,
   }));
@@ -25,7 +26,7 @@ function unbrokenWeeks({ weeks, period }: Dashboard, today: Day): Week[] {
 
 export function WeeklyTrends({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { today } = useCalendar();
-  const weeks = useMemo(() => unbrokenWeeks(dashboard, today), [dashboard, today]);
+  const weeks = useMemo(() => fillMissingWeeks(dashboard, today), [dashboard, today]);
   const points = weeks.map((week) => ({
     day: week.week,
     label: week.label,

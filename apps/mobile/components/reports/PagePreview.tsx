@@ -3,12 +3,12 @@ import { useWindowDimensions, View } from "react-native";
 import { WebView } from "react-native-webview";
 import type { PrintablePage } from "../../services/device/printer";
 
-const SHARE_OF_SCREEN = 0.68;
+const WINDOW_HEIGHT_RATIO = 0.68;
 
 export function PagePreview({ title, html }: PrintablePage): ReactElement {
   const { height } = useWindowDimensions();
   return (
-    <View className="overflow-hidden rounded-card bg-white" style={{ height: height * SHARE_OF_SCREEN }}>
+    <View className="overflow-hidden rounded-card bg-white" style={{ height: height * WINDOW_HEIGHT_RATIO }}>
       <WebView
         aria-label={title}
         source={{ html }}

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import type { PrintablePage } from "../../services/device/printer";
 
-/** As tall as its page, so that the screen scrolls and the frame doesn't. */
+/** The iframe's height tracks its content, so that only the screen scrolls. */
 export function PagePreview({ title, html }: PrintablePage): ReactElement {
   const [body, setBody] = useState<HTMLElement>();
   const [height, setHeight] = useState<number>();

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useMe } from "../../hooks/useMe";
 import { useAthletes, useGroups } from "../../hooks/useMembers";
-import type { ReportSubject } from "../../hooks/useReport";
 import { athleteDetail } from "../../lib/members";
 import { counted } from "../../lib/text";
+import type { ReportSubject } from "../../store/reports";
 import { Chip } from "../ui/Chip";
 import { PickerSheet } from "../ui/PickerSheet";
 
@@ -13,7 +13,7 @@ interface SubjectFilterProps {
   onChange(subject: ReportSubject): void;
 }
 
-/** Chooses whose report it is: an athlete's or, for staff, a whole group's. */
+/** Selects the report's subject: an athlete or, for staff, a group. */
 export function SubjectFilter({ name, value, onChange }: SubjectFilterProps): ReactElement | null {
   const { isStaff } = useMe();
   const athletes = useAthletes();
@@ -38,7 +38,7 @@ export function SubjectFilter({ name, value, onChange }: SubjectFilterProps): Re
   return (
     <>
       <Chip
-        icon={value.group ? "people-outline" : "person-outline"}
+        icon={"group" in value ? "people-outline" : "person-outline"}
         label={name}
         aria-label={`Report for, ${name}`}
         onPress={() => setPicking(true)}
@@ -48,7 +48,7 @@ export function SubjectFilter({ name, value, onChange }: SubjectFilterProps): Re
           title="Report for"
           options={options}
           empty=""
-          chosenIds={[value.group ?? value.athleteId]}
+          chosenIds={["group" in value ? value.group : value.athleteId]}
           onPick={(id) => onChange(athletes.some((athlete) => athlete.id === id) ? { athleteId: id } : { group: id })}
           onClose={() => setPicking(false)}
         />

@@ -1,20 +1,27 @@
-import { withAppFonts } from "./pageFonts";
+import { addFontFaces } from "./pageFonts";
 import type { Printer } from "./printer";
 
 export const browserPrinter: Printer = {
-  outlet: "print",
-  typeset: (html) => withAppFonts(html, (font) => font.uri),
-  async send({ title, html }) {
+  dialog: "print",
+  embedFonts: (html) => addFontFaces(html, (font) => font.uri),
+  async printPage({ title, html }) {
     const frame = Object.assign(document.createElement("iframe"), { title, srcdoc: html });
     frame.sandbox.add("allow-same-origin", "allow-modals");
-    // A frame that isn't displayed loads no fonts.
+    // Positioned off screen, because a frame with `display: none` loads no fonts.
     frame.style.cssText = "position: fixed; top: 0; left: -100vw; width: 100vw; border: 0; visibility: hidden";
-    await new Promise((loaded) => {
-      frame.addEventListener("load", loaded);
+    await new Promise((resolve) => {
+      frame.addEventListener("load", resolve);
       document.body.append(frame);
     });
     await frame.contentDocument?.fonts.ready;
-    frame.contentWindow?.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
+    // Chromium takes the PDF's default file name from the top-level document.
+    const screenTitle = document.title;
+    document.title = title;
+    frame.contentWindow?.addEventListener("afterprint", () => {
+      document.title = screenTitle;
+      setTimeout(() => frame.remove());
+    });
     frame.contentWindow?.print();
   },
+  async deleteFiles() {},
 };

@@ -1,14 +1,16 @@
 export interface PrintablePage {
-  /** Names the file, and the print job. */
+  /** The name of the PDF file or print job. */
   title: string;
   html: string;
 }
 
-/** Puts a page from the server on paper, or into a PDF. */
+/** Outputs an HTML document to paper or PDF. */
 export interface Printer {
-  /** What `send` opens: a print dialog, or a share sheet that holds a PDF. */
-  outlet: "print" | "share";
-  /** The page with the app's own typeface added. */
-  typeset(html: string): Promise<string>;
-  send(page: PrintablePage): Promise<void>;
+  /** What `printPage` opens: the print dialog, or the share sheet with a PDF. */
+  dialog: "print" | "share";
+  /** Returns `html` with `@font-face` rules for the app's fonts. */
+  embedFonts(html: string): Promise<string>;
+  printPage(page: PrintablePage): Promise<void>;
+  /** Deletes the files that `printPage` left on the device. */
+  deleteFiles(): Promise<void>;
 }

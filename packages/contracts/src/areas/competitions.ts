@@ -45,15 +45,15 @@ export function placingProblem(placing: number | null, fieldSize: number | null)
     : undefined;
 }
 
-export function requirePlacingWithin({ placing }: EntryFields, fieldSize: number | null): void {
+export function validatePlacing({ placing }: EntryFields, fieldSize: number | null): void {
   const problem = placingProblem(placing, fieldSize);
   if (problem) throw fieldError("bad_input", "placing", problem);
 }
 
-export function requireRoomFor(entries: readonly EntryFields[], fieldSize: number | null): void {
-  const lowest = entries.reduce((place, entry) => Math.max(place, entry.placing ?? 0), 0);
-  if (fieldSize && fieldSize < lowest) {
-    throw fieldError("conflict", "fieldSize", `Field size must be at least ${lowest}, the lowest placing here.`);
+export function validateFieldSize(entries: readonly EntryFields[], fieldSize: number | null): void {
+  const maxPlacing = entries.reduce((maximum, entry) => Math.max(maximum, entry.placing ?? 0), 0);
+  if (fieldSize && fieldSize < maxPlacing) {
+    throw fieldError("conflict", "fieldSize", `Field size must be at least ${maxPlacing}, the lowest placing here.`);
   }
 }
 

@@ -1,12 +1,19 @@
-import { formatDay, formatDayRange, isClearRise, lastDaySoFar } from "@rollaway/progress";
+import { formatDay, formatDayRange, getLastElapsedDay, isClearRise } from "@rollaway/progress";
 import { html, raw } from "hono/html";
 import type { AthleteReport, TermReport } from "../../services/report.service";
-import { attendance, coachNotes, competitionResults, levelMeters, type Markup, milestones } from "./sections";
-import { skillTable } from "./skills";
+import {
+  type Markup,
+  renderAttendance,
+  renderCoachNotes,
+  renderCompetitions,
+  renderLevels,
+  renderMilestones,
+} from "./sections";
+import { renderSkillTable } from "./skill-table";
 import { STYLES } from "./styles";
 
-// In the page itself, because the app shows and prints it away from its headers.
-const POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src 'self' data:";
+// Set in a meta tag, because the app previews and prints the HTML without its response headers.
+const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src 'self' data:";
 
 const RAMP_ART = html`<svg aria-hidden="true" viewBox="160 20 240 150" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round">
   <path d="M400 76h-30c0 42-32 70-80 70H190M214 126l66-16M224 124v22M270 113v33" />
@@ -16,20 +23,20 @@ const RAMP_ART = html`<svg aria-hidden="true" viewBox="160 20 240 150" fill="non
   <circle cx="248" cy="67" r="3.5" /><circle cx="273" cy="57" r="3.5" />
 </svg>`;
 
-function headlines({ mastered, firstLandings, skills, visits }: AthleteReport): Markup {
-  const attended = visits.filter((visit) => !visit.absent).length;
+function renderSummary({ mastered, firstLandings, skills, attendance }: AthleteReport): Markup {
+  const attendedCount = attendance.filter((record) => !record.absent).length;
   const figures = {
-    "Skills mastered": mastered.length,
+    "Newly mastered": mastered.length,
     "Skills improving": skills.filter(({ trend }) => trend && isClearRise(trend)).length,
     "First landings": firstLandings.length,
-    "Sessions attended": visits.length > 0 ? `${attended} of ${visits.length}` : "—",
+    "Sessions attended": attendance.length > 0 ? `${attendedCount} of ${attendance.length}` : "—",
   };
-  return html`<dl class="headlines">
+  return html`<dl class="summary">
     ${Object.entries(figures).map(([label, value]) => html`<div><dt>${label}</dt><dd>${value}</dd></div>`)}
   </dl>`;
 }
 
-function athleteSheet({ academy, period, today }: TermReport, report: AthleteReport): Markup {
+function renderAthlete({ academy, period, today }: TermReport, report: AthleteReport): Markup {
   const { displayName, groups } = report.athlete;
   return html`<article>
     <header>
@@ -40,30 +47,34 @@ function athleteSheet({ academy, period, today }: TermReport, report: AthleteRep
       </div>
       ${RAMP_ART}
     </header>
-    ${headlines(report)}
-    ${levelMeters(report.levels)}
-    ${skillTable(report.skills)}
-    <div class="pair">${milestones("Mastered", report.mastered)}${milestones("Landed for the first time", report.firstLandings)}</div>
-    <div class="pair">${attendance(report.visits)}${competitionResults(report.results)}</div>
-    ${coachNotes(report.visits)}
+    ${renderSummary(report)}
+    ${renderLevels(report.levels)}
+    ${renderSkillTable(report.skills)}
+    <div class="columns">
+      ${renderMilestones("Newly mastered", report.mastered)}
+      ${renderMilestones("Landed for the first time", report.firstLandings)}
+    </div>
+    ${renderAttendance(report.attendance)}
+    ${renderCompetitions(report.results)}
+    ${renderCoachNotes(report.attendance)}
     <footer>
-      <span>${displayName} · States and levels as of ${formatDay(lastDaySoFar(period, today))}</span>
+      <span>${displayName} · States and levels as of ${formatDay(getLastElapsedDay(period, today))}</span>
       <b>Rollaway</b>
     </footer>
   </article>`;
 }
 
-export function reportPage(report: TermReport): Markup {
+export function renderReport(report: TermReport): Markup {
   const { subject, period, athletes } = report;
   return html`<!doctype html>
 <html lang="en">
   <head>
     <meta charset="utf-8">
-    <meta http-equiv="Content-Security-Policy" content="${POLICY}">
+    <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${subject}, ${period.name || formatDayRange(period)}</title>
     <style>${raw(STYLES)}</style>
   </head>
-  <body>${athletes.map((athlete) => athleteSheet(report, athlete))}</body>
+  <body>${athletes.map((athlete) => renderAthlete(report, athlete))}</body>
 </html>`;
 }

@@ -1,22 +1,23 @@
-/** The app's light theme under a band of its dark one. The app adds the Outfit typeface from its own assets. */
+/** The app's light theme, with the header in its dark theme. The app injects the `@font-face` rules for Outfit. */
 export const STYLES = `
 :root { --ink: #142016; --secondary: #4a5f4e; --accent: #1f7a2b; --soft: #e4efe6; --field: #f0f7ee; --track: #dee0de; }
 @page { margin: 12mm; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: #fff; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
-body { font: 12.5px/1.35 Outfit, system-ui, sans-serif; color: var(--ink); overflow-wrap: anywhere; }
+body { font: 12px/1.35 Outfit, system-ui, sans-serif; word-spacing: .1em; color: var(--ink); overflow-wrap: anywhere; }
 article + article { break-before: page; }
 ul { list-style: none; }
-li, tr, .pair { break-inside: avoid; }
-small, .key, footer { font-size: .86em; font-weight: 400; color: var(--secondary); }
-section, .nothing { margin-top: 1.3em; }
+li, tr { break-inside: avoid; }
+small, .legend, footer { font-size: .86em; font-weight: 400; color: var(--secondary); }
+section, .empty { margin-top: 1.3em; }
 h2 { font-size: 1.3em; margin-bottom: .35em; break-after: avoid; }
+h2 small { margin-left: .5em; font-size: .66em; }
 .label { font-size: .8em; font-weight: 700; letter-spacing: .06em; text-transform: uppercase; }
-.key { margin-top: .6em; break-before: avoid; }
-.typed { white-space: pre-wrap; }
-.good { color: var(--accent); }
-.steady { color: var(--secondary); }
-.nothing { padding: 2.5em; border-radius: 16px; background: var(--field); color: var(--secondary); text-align: center; }
+.legend { margin-top: .6em; break-before: avoid; }
+.multiline { white-space: pre-wrap; }
+.positive { color: var(--accent); }
+.neutral { color: var(--secondary); }
+.empty { padding: 2.5em; border-radius: 16px; background: var(--field); color: var(--secondary); text-align: center; }
 
 header { display: flex; align-items: center; border-radius: 24px; overflow: hidden; background: #0c0a09; color: #e8f2ea; }
 header div { flex: 1; padding: 1.4em 0 1.4em 2em; }
@@ -24,8 +25,8 @@ header .label, header svg { color: #9ef700; }
 header svg { width: 25%; }
 h1 { font-size: 2.8em; line-height: 1.1; margin: .08em 0; }
 
-.headlines { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; margin-top: 8px; }
-.headlines div { display: flex; flex-direction: column-reverse; padding: .7em 1.3em .9em; border-radius: 16px; background: var(--field); }
+.summary { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; margin-top: 8px; }
+.summary div { display: flex; flex-direction: column-reverse; padding: .7em 1.3em .9em; border-radius: 16px; background: var(--field); }
 dd { font-size: 2.1em; font-weight: 700; line-height: 1.2; color: var(--accent); }
 dt { color: var(--secondary); }
 
@@ -37,14 +38,15 @@ table { width: 100%; border-collapse: collapse; }
 thead { color: var(--secondary); white-space: nowrap; }
 th, td { padding: .3em .9em .3em 0; text-align: left; }
 tr > :last-child { padding-right: 0; text-align: right; }
-tbody tr, .lines li { border-top: 1px solid var(--soft); }
-tr > .too-few { text-align: left; }
+tbody tr, .rows li { border-top: 1px solid var(--soft); }
+tr > .no-trend { text-align: left; }
 .rate { white-space: nowrap; }
-.drawn { width: 15%; padding-right: 1.4em; }
-.shift { display: block; width: 100%; height: 12px; overflow: visible; fill: currentColor; stroke: currentColor; stroke-width: 3; stroke-linecap: round; }
-.shift .track { stroke: var(--soft); }
-.shift circle { stroke-width: 1.5; }
-.shift .before { fill: #fff; }
+.rate b { display: inline-block; min-width: 2.5em; }
+.plot-cell { width: 15%; padding-right: 1.4em; }
+.plot { display: block; width: 100%; height: 12px; overflow: visible; fill: currentColor; stroke: currentColor; stroke-width: 3; stroke-linecap: round; }
+.plot .track { stroke: var(--soft); }
+.plot circle { stroke-width: 1.5; }
+.plot .before { fill: #fff; }
 
 .pill { display: inline-block; padding: .15em .8em; border-radius: 1em; font-size: .86em; font-weight: 700; white-space: nowrap; background: var(--field); color: var(--secondary); }
 .learning { background: #f1ebe0; color: #8a5a00; }
@@ -52,16 +54,17 @@ tr > .too-few { text-align: left; }
 .mastered { background: var(--soft); color: var(--accent); }
 .podium { background: var(--accent); color: #fff; }
 
-.pair { display: flex; column-gap: 2em; }
-.pair section { flex: 1; }
-.lines li { display: flex; justify-content: space-between; align-items: baseline; gap: 1em; padding: .25em 0; }
-.lines li > small { flex: none; }
+.columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 2em; }
+.columns > :only-child { grid-column: 1 / -1; }
+.rows li { display: flex; justify-content: space-between; align-items: baseline; gap: 1em; padding: .25em 0; }
+.rows li > small { flex: none; max-width: 40%; text-align: right; }
 .days { display: flex; flex-wrap: wrap; gap: 5px; }
 .days li { width: 3.6em; padding: .35em 0; border: 1px solid var(--soft); border-radius: 12px; background: var(--soft); color: var(--accent); font-size: .86em; line-height: 1.1; text-align: center; }
 .days b { display: block; font-size: 1.35em; }
-.days .missed { border: 1px dashed var(--secondary); background: none; color: var(--secondary); }
-.notes { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
-.notes li { padding: .7em 1.2em; border-radius: 16px; background: var(--field); }
+.days .absent { border: 1px dashed var(--secondary); background: none; color: var(--secondary); }
+.notes { padding: .45em 1.3em; border-radius: 16px; background: var(--field); box-decoration-break: clone; }
+.notes li { padding: .35em 0; border-color: var(--track); }
+.notes li:first-child { border-top: 0; }
 footer { display: flex; justify-content: space-between; gap: 1em; margin-top: 1.4em; break-before: avoid; }
 footer b { flex: none; color: var(--accent); }
 
@@ -75,15 +78,14 @@ footer b { flex: none; color: var(--accent); }
   header div { padding-left: 1.3em; }
   h1 { font-size: 2em; }
   dd { font-size: 1.8em; }
-  .headlines, .levels { grid-template-columns: 1fr 1fr; }
-  .notes { grid-template-columns: 1fr; }
-  .pair { display: block; }
+  .summary, .levels { grid-template-columns: 1fr 1fr; }
+  .columns, .notes li { display: block; }
   thead { position: absolute; clip-path: inset(50%); }
   tr { display: grid; grid-template-columns: 4.6em 1fr 4.6em 4.6em; align-items: center; padding: .4em 0; }
   tbody th { grid-area: 1 / 1 / 2 / 3; }
   tbody th small, .rate small { display: block; }
   .state { grid-area: 1 / 3 / 2 / 5; padding-right: 0; text-align: right; }
-  .drawn { width: auto; }
+  .plot-cell { width: auto; }
   .overall:has(+ .rate) { display: none; }
-  .too-few { grid-column: span 3; }
+  .no-trend { grid-column: span 3; }
 }`;

@@ -18,10 +18,10 @@ import { writeNow } from "../../../store/calls";
 function SettingsForm({ academy }: { academy: Academy }): ReactElement {
   const dispatch = useAppDispatch();
   const goBack = useBack();
-  const [opened] = useState(academy);
-  const form = useAppForm(academySettingsSchema, opened, async (settings) => {
+  const [initial] = useState(academy);
+  const form = useAppForm(academySettingsSchema, initial, async (settings) => {
     const terms = sortedByText(settings.terms, (term) => term.from);
-    await dispatch(writeNow("updateAcademy", { body: changedFields(opened, { ...settings, terms }) }));
+    await dispatch(writeNow("updateAcademy", { body: changedFields(initial, { ...settings, terms }) }));
     Toast.show({ type: "success", text1: "Settings saved" });
     goBack();
   });

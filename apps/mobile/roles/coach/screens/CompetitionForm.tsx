@@ -1,4 +1,4 @@
-import { competitionFieldsSchema, requireRoomFor } from "@rollaway/contracts";
+import { competitionFieldsSchema, validateFieldSize } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
 import { FormScreen } from "../../../components/navigation/FormScreen";
 import { MissingScreen } from "../../../components/navigation/MissingScreen";
@@ -16,25 +16,28 @@ import { changedFields } from "../../../lib/changedFields";
 import type { ScreenProps } from "../../../lib/routes";
 import { enqueue } from "../../../store/queue";
 
-function Details({ competition }: { competition?: CompetitionWithEntries }): ReactElement {
+function CompetitionEditor({ competition }: { competition?: CompetitionWithEntries }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNav();
   const goBack = useBack();
   const { today } = useCalendar();
   const disciplines = useCurriculum().map(({ id, name }) => ({ value: id, label: name }));
-  const [opened] = useState(competition);
+  const [initial] = useState(competition);
   const disciplineId = disciplines.length === 1 ? disciplines[0]?.value : "";
-  const blank = { name: "", date: today, disciplineId, location: "", fieldSize: null };
-  const form = useAppForm(competitionFieldsSchema, opened ?? blank, (body) => {
-    if (!opened)
-      return navigation.replace("Competition", { competitionId: dispatch(enqueue("createCompetition", { body })) });
-    requireRoomFor(competition?.entries ?? [], body.fieldSize);
-    dispatch(enqueue("updateCompetition", { params: opened, body: changedFields(opened, body) }));
-    goBack();
+  const defaults = { name: "", date: today, disciplineId, location: "", fieldSize: null };
+  const form = useAppForm(competitionFieldsSchema, initial ?? defaults, (body) => {
+    if (initial) {
+      validateFieldSize(competition?.entries ?? [], body.fieldSize);
+      dispatch(enqueue("updateCompetition", { params: { id: initial.id }, body: changedFields(initial, body) }));
+      goBack();
+    } else {
+      const competitionId = dispatch(enqueue("createCompetition", { body }));
+      navigation.replace("Competition", { competitionId });
+    }
   });
   const { control } = form;
   return (
-    <FormScreen form={form} title={opened ? "Edit competition" : "New competition"} action="Save competition">
+    <FormScreen form={form} title={initial ? "Edit competition" : "New competition"} action="Save competition">
       <Card>
         <TextField control={control} name="name" label="Name" kind="name" />
         <MomentField control={control} name="date" label="Date" mode="date" />
@@ -57,7 +60,7 @@ export function CompetitionForm({ route }: ScreenProps<"CompetitionForm">): Reac
   const competitionId = route.params?.competitionId;
   const competition = useCompetitions().find(({ id }) => id === competitionId);
   if (competitionId && !competition) return <MissingScreen noun="competition" />;
-  if (competition || hasDisciplines) return <Details competition={competition} />;
+  if (competition || hasDisciplines) return <CompetitionEditor competition={competition} />;
   return (
     <Screen title="New competition">
       <EmptyState

@@ -1,4 +1,4 @@
-import { type Competition, entryFieldsSchema, type Member, requirePlacingWithin } from "@rollaway/contracts";
+import { type Competition, entryFieldsSchema, type Member, validatePlacing } from "@rollaway/contracts";
 import type { ReactElement } from "react";
 import { FormScreen } from "../../../components/navigation/FormScreen";
 import { MissingScreen } from "../../../components/navigation/MissingScreen";
@@ -13,23 +13,23 @@ import { useAppDispatch } from "../../../hooks/useStore";
 import type { ScreenProps } from "../../../lib/routes";
 import { enqueue } from "../../../store/queue";
 
-function Entry({ competition, athlete }: { competition: Competition; athlete: Member }): ReactElement {
+function EntryEditor({ competition, athlete }: { competition: Competition; athlete: Member }): ReactElement {
   const dispatch = useAppDispatch();
   const goBack = useBack();
   const confirm = useConfirm();
   const entry = useRow("competitionEntries", competition.id, athlete.id);
   const params = { id: competition.id, athleteId: athlete.id };
   const form = useAppForm(entryFieldsSchema, entry ?? { placing: null, score: null, notes: "" }, (body) => {
-    requirePlacingWithin(body, competition.fieldSize);
+    validatePlacing(body, competition.fieldSize);
     dispatch(enqueue("saveEntry", { params, body }));
     goBack();
   });
 
-  async function remove(): Promise<void> {
+  async function removeEntry(): Promise<void> {
     const detail = `${competition.name} leaves ${athlete.displayName}'s history.`;
     if (!(await confirm({ title: "Remove this entry?", detail, action: "Remove" }))) return;
     dispatch(enqueue("deleteEntry", { params }));
-    // What was typed goes with the entry, so there is nothing left to ask about.
+    // Skips the unsaved-changes prompt, since the entry is deleted.
     form.saving.current = true;
     goBack();
   }
@@ -47,7 +47,7 @@ function Entry({ competition, athlete }: { competition: Competition; athlete: Me
         <NumberField decimal control={control} name="score" label="Score" />
         <TextField control={control} name="notes" label="Notes" kind="notes" hint="The athlete's family sees these." />
       </Card>
-      {entry && <Button variant="danger" icon="trash-outline" label="Remove entry" onPress={remove} />}
+      {entry && <Button variant="danger" icon="trash-outline" label="Remove entry" onPress={removeEntry} />}
     </FormScreen>
   );
 }
@@ -56,7 +56,7 @@ export function EntryForm({ route: { params } }: ScreenProps<"EntryForm">): Reac
   const competition = useRow("competitions", params.competitionId);
   const athlete = useRow("members", params.athleteId);
   return competition && athlete?.role === "athlete" ? (
-    <Entry competition={competition} athlete={athlete} />
+    <EntryEditor competition={competition} athlete={athlete} />
   ) : (
     <MissingScreen noun="entry" />
   );

@@ -18,21 +18,21 @@ import { useNames } from "../../../hooks/useNames";
 import { useBack, useNav } from "../../../hooks/useNav";
 import { useRow } from "../../../hooks/useRows";
 import { useAppDispatch } from "../../../hooks/useStore";
-import { byPlacing, scoreText } from "../../../lib/competitions";
+import { comparePlacings, formatScore } from "../../../lib/competitions";
 import type { ScreenProps } from "../../../lib/routes";
 import { dotted, sortedByText } from "../../../lib/text";
 import { enqueue } from "../../../store/queue";
 
-interface Props {
+interface CompetitionProps {
   competition: CompetitionWithEntries;
 }
 
-function CompetitionMenu({ competition: { id, name } }: Props): ReactElement {
+function CompetitionMenu({ competition: { id, name } }: CompetitionProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNav();
   const goBack = useBack();
   const confirm = useConfirm();
-  async function remove(): Promise<void> {
+  async function deleteCompetition(): Promise<void> {
     const detail = "Its entries leave every athlete's history too. This can't be undone.";
     if (!(await confirm({ title: `Delete ${name}?`, detail, action: "Delete" }))) return;
     goBack();
@@ -47,13 +47,13 @@ function CompetitionMenu({ competition: { id, name } }: Props): ReactElement {
           icon: "create-outline",
           onPress: () => navigation.navigate("CompetitionForm", { competitionId: id }),
         },
-        { title: "Delete competition", icon: "trash-outline", tone: "danger", onPress: remove },
+        { title: "Delete competition", icon: "trash-outline", tone: "danger", onPress: deleteCompetition },
       ]}
     />
   );
 }
 
-function Entries({ competition }: Props): ReactElement {
+function EntryList({ competition }: CompetitionProps): ReactElement {
   const navigation = useNav();
   const names = useNames();
   const { isStaff } = useMe();
@@ -70,13 +70,13 @@ function Entries({ competition }: Props): ReactElement {
           {isStaff && <CompetitionMenu competition={competition} />}
         </>
       }
-      items={sortedByText(entries, (entry) => names.member(entry.athleteId)).sort(byPlacing)}
+      items={sortedByText(entries, (entry) => names.member(entry.athleteId)).sort(comparePlacings)}
       keyOf={(entry) => entry.athleteId}
       renderItem={(entry) => (
         <Row
           leading={<Avatar name={names.member(entry.athleteId)} />}
           title={names.member(entry.athleteId)}
-          detail={scoreText(entry)}
+          detail={formatScore(entry)}
           trailing={<PlacingPill result={{ ...competition, ...entry }} />}
           onPress={isStaff ? () => openEntry(entry.athleteId) : undefined}
         >
@@ -116,5 +116,5 @@ function Entries({ competition }: Props): ReactElement {
 
 export function CompetitionDetail({ route }: ScreenProps<"Competition">): ReactElement {
   const competition = useCompetitions().find(({ id }) => id === route.params.competitionId);
-  return competition ? <Entries competition={competition} /> : <MissingScreen noun="competition" />;
+  return competition ? <EntryList competition={competition} /> : <MissingScreen noun="competition" />;
 }

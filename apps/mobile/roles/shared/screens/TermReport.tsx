@@ -1,5 +1,5 @@
-import { formatDayRange } from "@rollaway/progress";
-import { type ReactElement, useState } from "react";
+import { formatDayRange, type Term } from "@rollaway/progress";
+import type { ReactElement } from "react";
 import { PeriodFilter } from "../../../components/academy/PeriodFilter";
 import { Screen } from "../../../components/navigation/Screen";
 import { PagePreview } from "../../../components/reports/PagePreview";
@@ -8,26 +8,29 @@ import { Button } from "../../../components/ui/Button";
 import { ChipWrap } from "../../../components/ui/Chip";
 import { EmptyState, Loaded } from "../../../components/ui/States";
 import { useAction } from "../../../hooks/useAction";
+import { useLoad } from "../../../hooks/useLoad";
 import { useAthletes } from "../../../hooks/useMembers";
 import { useNames } from "../../../hooks/useNames";
-import { type ReportSubject, useReport } from "../../../hooks/useReport";
+import { useNav } from "../../../hooks/useNav";
+import { usePeriod } from "../../../hooks/usePeriod";
 import { useServices } from "../../../hooks/useServices";
-import { useTerms } from "../../../hooks/useTerms";
+import { useAppDispatch } from "../../../hooks/useStore";
 import type { ScreenProps } from "../../../lib/routes";
+import { fetchReport, type ReportSubject } from "../../../store/reports";
 
-const OUTLETS = {
+const PRINT_BUTTONS = {
   print: { icon: "print", label: "Print or save as PDF" },
   share: { icon: "share-outline", label: "Share as PDF" },
 } as const;
 
-function Report({ athleteId }: { athleteId: string }): ReactElement {
+function ReportViewer({ subject, period }: { subject: ReportSubject; period: Term }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNav();
   const { printer } = useServices();
   const names = useNames();
-  const sending = useAction();
-  const [subject, setSubject] = useState<ReportSubject>({ athleteId });
-  const [period, setPeriod] = useState(useTerms().current);
-  const report = useReport(subject, period);
-  const name = subject.group ?? names.member(subject.athleteId);
+  const printAction = useAction();
+  const report = useLoad(JSON.stringify([subject, period]), () => dispatch(fetchReport(subject, period)));
+  const name = "group" in subject ? subject.group : names.member(subject.athleteId);
   const page = { title: `Report for ${name}, ${period.name}`, html: report.data ?? "" };
   return (
     <Screen
@@ -36,16 +39,20 @@ function Report({ athleteId }: { athleteId: string }): ReactElement {
       footer={
         <Button
           size="main"
-          {...OUTLETS[printer.outlet]}
+          {...PRINT_BUTTONS[printer.dialog]}
           disabled={!report.data}
-          busy={sending.busy}
-          onPress={() => sending.run(() => printer.send(page))}
+          busy={printAction.busy}
+          onPress={() => printAction.run(() => printer.printPage(page))}
         />
       }
     >
       <ChipWrap>
-        <SubjectFilter name={name} value={subject} onChange={setSubject} />
-        <PeriodFilter value={period} onChange={setPeriod} />
+        <SubjectFilter
+          name={name}
+          value={subject}
+          onChange={(selected) => navigation.setParams({ athleteId: undefined, group: undefined, ...selected })}
+        />
+        <PeriodFilter value={period} onChange={(range) => navigation.setParams(range)} />
       </ChipWrap>
       <Loaded remote={report} shapes={["card", "tiles", "card"]}>
         {() => <PagePreview {...page} />}
@@ -54,10 +61,12 @@ function Report({ athleteId }: { athleteId: string }): ReactElement {
   );
 }
 
-export function TermReport({ route }: ScreenProps<"TermReport">): ReactElement {
-  const [first] = useAthletes();
-  const athleteId = route.params?.athleteId ?? first?.id;
-  if (athleteId) return <Report key={route.params?.athleteId} athleteId={athleteId} />;
+export function TermReport({ route: { params } }: ScreenProps<"TermReport">): ReactElement {
+  const [firstAthlete] = useAthletes();
+  const period = usePeriod(params);
+  const athleteId = params?.athleteId ?? firstAthlete?.id;
+  if (params?.group) return <ReportViewer subject={{ group: params.group }} period={period} />;
+  if (athleteId) return <ReportViewer subject={{ athleteId }} period={period} />;
   return (
     <Screen title="Term report">
       <EmptyState

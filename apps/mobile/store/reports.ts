@@ -1,0 +1,25 @@
+import type { DayRange } from "@rollaway/progress";
+import type { Services } from "../services";
+import type { AppStore, BackgroundTask, Thunk } from ".";
+import { call, syncNow } from "./calls";
+
+export type ReportSubject = { athleteId: string } | { group: string };
+
+/** Resolves with the report's HTML, fonts included. */
+export function fetchReport(subject: ReportSubject, { from, to }: DayRange): Thunk<Promise<string>> {
+  return async (dispatch, getState, { printer }) => {
+    // The server renders the report, so queued writes must reach it first.
+    if (getState().replica.queue.length > 0) await dispatch(syncNow());
+    const response = await dispatch(
+      "group" in subject
+        ? call("getGroupReport", { query: { from, to, group: subject.group } })
+        : call("getAthleteReport", { params: { id: subject.athleteId }, query: { from, to } }),
+    );
+    return printer.embedFonts(await response.text());
+  };
+}
+
+/** Deletes the last shared PDF on sign-out. */
+export function createReportTasks(_store: AppStore, { printer }: Services): BackgroundTask[] {
+  return [{ start() {}, stop() {}, wipe: () => printer.deleteFiles() }];
+}
