@@ -1,24 +1,23 @@
+import { createCompetition } from "../../../../dev/harness/program";
 import { ACADEMY, ANY_ADMIN, ANY_MEMBER, OWN_FAMILY, STAFF, uniqueName } from "./callers";
 
-const fields = ({ discipline }) => ({ name: "Spring Jam", date: "2026-04-11", disciplineId: discipline.id });
-
-async function avasEntry(world) {
-  const { item } = await world.coach.call("createCompetition", { body: fields(world) });
-  const params = { id: item.id, athleteId: world.athlete.id };
-  await world.coach.call("saveEntry", { params, body: { placing: 2, notes: "Ava Stone's best run" } });
-  return { params };
+async function createEntryInput(world, body?) {
+  const athleteId = world.athlete.id;
+  const { id } = await createCompetition(world, {}, { [athleteId]: { placing: 2, notes: "Ava Stone's best run" } });
+  return { params: { id, athleteId }, body };
 }
-
-const changing = (body) => async (world) => ({ ...(await avasEntry(world)), body });
 
 export default {
   listCompetitions: { allowed: ANY_MEMBER },
-  getCompetition: { allowed: ACADEMY, input: avasEntry },
-  createCompetition: { allowed: STAFF, input: (world) => ({ body: fields(world) }) },
-  updateCompetition: { allowed: STAFF, input: changing({ fieldSize: 40 }) },
-  deleteCompetition: { allowed: STAFF, input: avasEntry },
-  saveEntry: { allowed: STAFF, input: changing({ placing: 1 }) },
-  deleteEntry: { allowed: STAFF, input: avasEntry },
+  getCompetition: { allowed: ACADEMY, input: (world) => createEntryInput(world) },
+  createCompetition: {
+    allowed: STAFF,
+    input: ({ discipline }) => ({ body: { name: "Spring Jam", date: "2024-04-13", disciplineId: discipline.id } }),
+  },
+  updateCompetition: { allowed: STAFF, input: (world) => createEntryInput(world, { fieldSize: 40 }) },
+  deleteCompetition: { allowed: STAFF, input: (world) => createEntryInput(world) },
+  saveEntry: { allowed: STAFF, input: (world) => createEntryInput(world, { placing: 1 }) },
+  deleteEntry: { allowed: STAFF, input: (world) => createEntryInput(world) },
   listAthleteCompetitions: { allowed: OWN_FAMILY, input: ({ athlete }) => ({ params: athlete }) },
 
   getDashboard: { allowed: ANY_ADMIN },

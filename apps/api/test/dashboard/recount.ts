@@ -1,10 +1,13 @@
-// The dashboard worked out the slow way, from raw rows, with none of the product's tallies, days or rules.
+// A reference implementation of the dashboard over raw rows. It uses no tallies, stored days or product code.
 
-const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))].sort();
-const where = (rows, field, value) => rows.filter((row) => row[field] === value);
-const counts = (taps) => ({ attempts: taps.length, landings: where(taps, "landed", true).length });
+const listDistinct = (rows, field) => [...new Set(rows.map((row) => row[field]))].sort();
+const filterRows = (rows, field, value) => rows.filter((row) => row[field] === value);
+const countAttempts = (attempts) => ({
+  attempts: attempts.length,
+  landings: filterRows(attempts, "landed", true).length,
+});
 
-function mondayOf(day) {
+function getWeekStart(day) {
   const date = new Date(day);
   while (date.getUTCDay() !== 1) date.setUTCDate(date.getUTCDate() - 1);
   return date.toISOString().slice(0, 10);
@@ -17,53 +20,64 @@ export async function readRawRows({ context }, academyId) {
   return raw;
 }
 
-export function recount(raw, { timezone, term }, { disciplineId, ...range }) {
-  const dayOf = new Intl.DateTimeFormat("sv", { timeZone: timezone }).format;
-  const during = (at, { from, to } = range) => at !== null && from <= dayOf(at) && dayOf(at) <= to;
-  const row = (table, id) => raw[table].find((candidate) => candidate.id === id);
-  const levelOf = (skillId) => row("levels", row("skills", skillId)?.level_id);
-  const inDiscipline = ({ skill_id }) => !disciplineId || levelOf(skill_id)?.discipline_id === disciplineId;
-  const showsDiscipline = (videoId) => where(raw.tags, "video_id", videoId).some(inDiscipline);
+export function recountDashboard(raw, { timezone, term }, { disciplineId, ...range }) {
+  const formatLocalDay = new Intl.DateTimeFormat("sv", { timeZone: timezone }).format;
+  const isInRange = (at, { from, to } = range) => at !== null && from <= formatLocalDay(at) && formatLocalDay(at) <= to;
+  const findRow = (table, id) => raw[table].find((candidate) => candidate.id === id);
+  const findLevel = (skillId) => findRow("levels", findRow("skills", skillId)?.level_id);
+  const isInDiscipline = ({ skill_id }) => !disciplineId || findLevel(skill_id)?.discipline_id === disciplineId;
+  const isVideoInDiscipline = (videoId) => filterRows(raw.tags, "video_id", videoId).some(isInDiscipline);
 
-  const held = raw.sessions
-    .filter((session) => during(session.starts_at))
-    .map((session) => ({ ...session, week: mondayOf(dayOf(session.starts_at)) }));
-  const taps = held.flatMap(({ id, week, coach_id }) =>
-    where(raw.attempts, "session_id", id)
-      .filter((tap) => !tap.deleted && inDiscipline(tap))
-      .map((tap) => ({ ...tap, week, coach_id, levelId: levelOf(tap.skill_id).id })),
+  const rangeSessions = raw.sessions
+    .filter((session) => isInRange(session.starts_at))
+    .map((session) => ({ ...session, week: getWeekStart(formatLocalDay(session.starts_at)) }));
+  const attempts = rangeSessions.flatMap(({ id, week, coach_id }) =>
+    filterRows(raw.attempts, "session_id", id)
+      .filter((attempt) => !attempt.deleted && isInDiscipline(attempt))
+      .map((attempt) => ({ ...attempt, week, coach_id, levelId: findLevel(attempt.skill_id).id })),
   );
-  const sessions = where(held, "state", "completed").filter(
-    ({ id }) => !disciplineId || where(taps, "session_id", id).length > 0,
+  const sessions = filterRows(rangeSessions, "state", "completed").filter(
+    ({ id }) => !disciplineId || filterRows(attempts, "session_id", id).length > 0,
   );
-  const clips = where(raw.videos, "status", "ready")
-    .filter((video) => during(video.recorded_at) && showsDiscipline(video.id))
+  const clips = filterRows(raw.videos, "status", "ready")
+    .filter((video) => isInRange(video.recorded_at) && isVideoInDiscipline(video.id))
     .map((video) => ({ coach_id: video.uploader_id }));
-  const sent = raw.feedback.filter((feedback) => during(feedback.sent_at) && showsDiscipline(feedback.video_id));
-  const standing = where(raw.state_changes, "to", "mastered").filter(
+  const sentFeedback = raw.feedback.filter(
+    (feedback) => isInRange(feedback.sent_at) && isVideoInDiscipline(feedback.video_id),
+  );
+  const currentMasteries = filterRows(raw.state_changes, "to", "mastered").filter(
     (change) =>
       change.source !== "imported" &&
-      inDiscipline(change) &&
-      where(where(raw.state_changes, "athlete_id", change.athlete_id), "skill_id", change.skill_id).every(
+      isInDiscipline(change) &&
+      filterRows(filterRows(raw.state_changes, "athlete_id", change.athlete_id), "skill_id", change.skill_id).every(
         (other) => other.at <= change.at,
       ),
   );
 
   return {
-    ...counts(taps),
-    activeAthletes: distinct(taps, "athlete_id").length,
+    ...countAttempts(attempts),
+    activeAthletes: listDistinct(attempts, "athlete_id").length,
     sessions: sessions.length,
-    mastered: standing.filter((change) => during(change.at)).length,
-    masteredThisTerm: standing.filter((change) => during(change.at, term)).length,
-    weeks: distinct([...taps, ...sessions], "week").map((week) => ({
+    mastered: currentMasteries.filter((change) => isInRange(change.at)).length,
+    masteredThisTerm: currentMasteries.filter((change) => isInRange(change.at, term)).length,
+    weeks: listDistinct([...attempts, ...sessions], "week").map((week) => ({
       week,
-      sessions: where(sessions, "week", week).length,
-      ...counts(where(taps, "week", week)),
+      sessions: filterRows(sessions, "week", week).length,
+      ...countAttempts(filterRows(attempts, "week", week)),
     })),
-    levels: distinct(taps, "levelId").map((levelId) => ({ levelId, ...counts(where(taps, "levelId", levelId)) })),
-    coaches: distinct([...taps, ...sessions, ...clips, ...sent], "coach_id").map((coachId) => {
-      const own = (rows) => where(rows, "coach_id", coachId).length;
-      return { coachId, sessions: own(sessions), attempts: own(taps), clips: own(clips), feedback: own(sent) };
+    levels: listDistinct(attempts, "levelId").map((levelId) => ({
+      levelId,
+      ...countAttempts(filterRows(attempts, "levelId", levelId)),
+    })),
+    coaches: listDistinct([...attempts, ...sessions, ...clips, ...sentFeedback], "coach_id").map((coachId) => {
+      const countRows = (rows) => filterRows(rows, "coach_id", coachId).length;
+      return {
+        coachId,
+        sessions: countRows(sessions),
+        attempts: countRows(attempts),
+        clips: countRows(clips),
+        feedback: countRows(sentFeedback),
+      };
     }),
   };
 }
