@@ -2,121 +2,138 @@ import assert from "node:assert/strict";
 import { markRestored } from "../../../api/src/services/restore.service";
 import { startSignIn } from "../../../api/src/services/sign-in.service";
 import { createHttpSync } from "../../services/sync/httpSync";
-import { asResponse } from "./server";
+import { describeRequest } from "./network";
+import { toFetchResponse } from "./server";
 
-const BACKED_UP =
+const BACKUP_TABLES =
   `users academies members athlete_profiles parent_links disciplines levels skills sessions session_blocks
-  session_athletes tallies attempts skill_statuses state_changes idempotency_keys`.split(/\s+/);
-const EMPTY_DATABASE = "delete from academies; delete from users; delete from idempotency_keys";
-
-const READ_TRUTH = `select (select epoch::text || version from academies) as version,
-  array(select json_build_object('id', id, 'sessionId', session_id, 'athleteId', athlete_id, 'skillId', skill_id,
-    'landed', landed, 'deleted', deleted) from attempts order by at, arrival) as attempts,
-  array(select title || ' ' || id from sessions) as titles,
-  array(select id::text from members where status = 'removed') as "removedIds",
-  array(select parent_id || ' ' || athlete_id from parent_links) as links`;
-
-function insertRows(server, tables: Record<string, object[]>) {
-  const filled = Object.entries(tables).filter(([, rows]) => rows.length > 0);
-  const inserts = filled.map(([table, rows], index) => {
-    const columns = Object.keys(rows[0]).map((column) => `"${column}"`);
-    return `t${index} as (insert into ${table} (${columns})
-      select ${columns} from json_populate_recordset(null::${table}, $${index + 1}))`;
-  });
-  return server.query(
-    `with ${inserts} select`,
-    filled.map(([, rows]) => JSON.stringify(rows)),
+  session_athletes tallies attempts skill_statuses state_changes threads messages notices idempotency_keys`.split(
+    /\s+/,
   );
+
+const DELETE_ALL_ROWS = "delete from academies; delete from users; delete from idempotency_keys";
+
+const SELECT_SNAPSHOT = `select (select epoch::text || version from academies) as version,
+  to_json(array(select json_build_object('id', id, 'sessionId', session_id, 'athleteId', athlete_id,
+    'skillId', skill_id, 'landed', landed, 'deleted', deleted) from attempts order by at, arrival)) as attempts,
+  to_json(array(select json_build_object('id', messages.id, 'threadId', thread_id, 'senderId', sender_id,
+    'body', body, 'coachId', coach_id, 'parentId', parent_id, 'athleteId', athlete_id)
+    from messages join threads on threads.id = thread_id order by position)) as messages,
+  array(select id || ' ' || title from sessions) as "sessionTitles",
+  array(select id::text from members where status = 'removed') as "removedMemberIds",
+  array(select parent_id || ' ' || athlete_id from parent_links) as "parentLinks"`;
+
+export function isParentLinked(snapshot, parentId, athleteId) {
+  return snapshot.parentLinks.includes(`${parentId} ${athleteId}`);
 }
 
-function firstRows(dice, created_at) {
-  const stamp = { academy_id: dice.id(), version: 1 };
-  const users = ["owner", "coach", "colleague", "parent"].map((name) => ({
-    id: dice.id(),
-    email: `${name}@rollaway.test`,
+/** Inserts all rows in one statement, so foreign keys are checked after every table is filled. */
+function insertRows(server, rowsByTable: Record<string, object[]>) {
+  const tables = Object.entries(rowsByTable).filter(([, rows]) => rows.length > 0);
+  const inserts = tables.map(([table, rows], index) => {
+    const columns = Object.keys(rows[0]).map((column) => `"${column}"`);
+    return `insert_${table} as (insert into ${table} (${columns.join()})
+      select ${columns.join()} from json_populate_recordset(null::${table}, $${index + 1}))`;
+  });
+  const values = tables.map(([, rows]) => JSON.stringify(rows));
+  return server.queryRows({ text: `with ${inserts.join()} select` }, values);
+}
+
+function createSeedRows(random, createdAt) {
+  const academyId = random.nextId();
+  const createRow = (columns) => ({ id: random.nextId(), academy_id: academyId, version: 1, ...columns });
+  const createNamedRow = (name, columns?) => createRow({ name, name_key: name, ...columns });
+  const createMember = (role, { id = null, display_name }) =>
+    createRow({ role, display_name, status: "active", user_id: id });
+
+  const users = ["owner", "coach", "secondCoach", "parent"].map((name) => ({
+    id: random.nextId(),
+    email: `${name.toLowerCase()}@rollaway.test`,
     password_hash: "",
     display_name: name,
-    created_at,
+    created_at: createdAt,
   }));
-  const member = (role, display_name, user?) => ({
-    ...stamp,
-    id: dice.id(),
-    role,
-    display_name,
-    status: "active",
-    user_id: user?.id ?? null,
-  });
-  const named = (name, more?) => ({ ...stamp, id: dice.id(), name, name_key: name, ...more });
-  const athletes = ["Ava Stone", "Ben Rivers"].map((name) => member("athlete", name));
-  const staff = ["admin", "coach", "coach"].map((role, index) => member(role, users[index].display_name, users[index]));
-  // Sometimes the coach is a parent too, so one phone holds two memberships.
-  const parents = [users[3], ...(dice.chance(0.2) ? [users[1]] : [])].map((user) => member("parent", "parent", user));
-  const discipline = named("bmx");
-  const level = named("one", { discipline_id: discipline.id, order: 0 });
+  const [owner, coach, secondCoach, parent] = users;
+  const staff = [createMember("admin", owner), createMember("coach", coach), createMember("coach", secondCoach)];
+  const athletes = ["Ava Stone", "Ben Rivers"].map((name) => createMember("athlete", { display_name: name }));
+  const parents = [createMember("parent", parent)];
+  // In some schedules the coach is also a parent, so one phone syncs two memberships.
+  if (random.nextBoolean(0.2)) parents.push(createMember("parent", coach));
+  const discipline = createNamedRow("bmx");
+  const level = createNamedRow("one", { discipline_id: discipline.id, order: 0 });
   return {
     users,
-    academies: [{ id: stamp.academy_id, name: "Northside", timezone: "Europe/London", version: 1, created_at }],
+    academies: [{ id: academyId, name: "Northside", timezone: "Europe/London", version: 1, created_at: createdAt }],
     members: [...staff, ...parents, ...athletes],
-    athlete_profiles: athletes.map((athlete) => ({ member_id: athlete.id })),
-    parent_links: parents.map((parent, index) => ({ parent_id: parent.id, athlete_id: athletes[index].id })),
+    athlete_profiles: athletes.map(({ id }) => ({ member_id: id })),
+    parent_links: parents.map(({ id }, index) => ({ parent_id: id, athlete_id: athletes[index].id })),
     disciplines: [discipline],
     levels: [level],
-    skills: ["hop", "manual"].map((name, order) => named(name, { level_id: level.id, order })),
+    skills: ["hop", "manual"].map((name, order) => createNamedRow(name, { level_id: level.id, order })),
   };
 }
 
-/** One schedule's academy, alone in the server's database, with a record of what was true at each pull. */
-export async function openAcademy(server, dice) {
-  const rows = firstRows(dice, new Date(server.now));
-  await server.query(EMPTY_DATABASE);
-  await insertRows(server, rows);
-  const idsOf = (role) => rows.members.filter((member) => member.role === role).map((member) => member.id);
-  const readTruth = async () => (await server.query({ name: "read_truth", text: READ_TRUTH }))[0];
-  const replacedTitles = new Set();
-  let backup = rows;
+/** Replaces the database's contents with one academy, and records the server's state at each sync cursor. */
+export async function createAcademy(server, random) {
+  const seedRows = createSeedRows(random, new Date(server.now));
+  await server.queryRows(DELETE_ALL_ROWS);
+  await insertRows(server, seedRows);
+  const getMemberIds = (role) => seedRows.members.filter((member) => member.role === role).map(({ id }) => id);
+  const readSnapshot = async () => (await server.queryRows({ name: "select_snapshot", text: SELECT_SNAPSHOT }))[0];
+  const overwrittenTitles = new Set();
+  let backupRows = seedRows;
+
+  /** Every rename uses a unique title, so an overwritten title can return only if its request is applied again. */
+  function assertRenamesAppliedOnce(before, after) {
+    for (const title of after.sessionTitles) assert.ok(!overwrittenTitles.has(title), `write applied twice: ${title}`);
+    for (const title of before.sessionTitles) if (!after.sessionTitles.includes(title)) overwrittenTitles.add(title);
+  }
 
   const academy = {
-    userIds: Object.fromEntries(rows.users.map((user) => [user.display_name, user.id])),
-    athletes: rows.members.filter((member) => member.role === "athlete"),
-    athleteIds: idsOf("athlete"),
-    parentIds: idsOf("parent"),
-    coachIds: idsOf("coach"),
-    skillIds: rows.skills.map((skill) => skill.id),
-    truth: await readTruth(),
-    truthAtCursor: new Map(),
-    tokensFor: (userId) => startSignIn(server.context, userId),
+    userIds: Object.fromEntries(seedRows.users.map((user) => [user.display_name, user.id])),
+    athletes: seedRows.members.filter((member) => member.role === "athlete"),
+    athleteIds: getMemberIds("athlete"),
+    parentIds: getMemberIds("parent"),
+    coachIds: getMemberIds("coach"),
+    skillIds: seedRows.skills.map((skill) => skill.id),
+    /** The server's current state, read by SQL rather than through the API. */
+    snapshot: await readSnapshot(),
+    snapshotsByCursor: new Map(),
+    issueTokens: (userId) => startSignIn(server.context, userId),
 
-    async receive(request) {
-      const reply = await server.answer(request);
-      assert.ok(reply.status < 500, `server fault: ${request.method} ${request.url}`);
-      const cursor = /^{"cursor":"([^"]+)"/.exec(reply.text)?.[1];
-      if (cursor) academy.truthAtCursor.set(cursor, academy.truth);
-      if (request.method === "GET") return reply;
-      const before = academy.truth;
-      academy.truth = await readTruth();
-      for (const title of academy.truth.titles) assert.ok(!replacedTitles.has(title), `edit applied twice: ${title}`);
-      for (const title of before.titles) if (!academy.truth.titles.includes(title)) replacedTitles.add(title);
-      return reply;
+    async handleRequest(request) {
+      const response = await server.handleRequest(request);
+      if (response.status >= 500) assert.fail(`server error: ${describeRequest(request)} returned ${response.status}`);
+      const cursor = /^{"cursor":"([^"]+)"/.exec(response.text)?.[1];
+      if (cursor) academy.snapshotsByCursor.set(cursor, academy.snapshot);
+      if (request.method !== "GET") {
+        const previousSnapshot = academy.snapshot;
+        academy.snapshot = await readSnapshot();
+        assertRenamesAppliedOnce(previousSnapshot, academy.snapshot);
+      }
+      return response;
     },
 
-    /** Calls the API with no phone or network in between. */
-    async callAs(userId, name, input, memberId?) {
-      const sync = createHttpSync(server.url, async (url, init) => asResponse(await academy.receive({ url, ...init })));
-      return sync.send(name, input, { ...(await academy.tokensFor(userId)), memberId });
+    /** Calls the API directly, with no simulated phone or network. */
+    async callAsUser(userId, callName, input, memberId?) {
+      const fetchDirectly = async (url, init) => toFetchResponse(await academy.handleRequest({ url, ...init }));
+      const { accessToken } = await academy.issueTokens(userId);
+      return createHttpSync(server.url, fetchDirectly).send(callName, input, { accessToken, memberId });
     },
 
-    async backUp() {
-      [backup] = await server.query(
-        `select ${BACKED_UP.map((name) => `array(select to_json(t) from ${name} t) as ${name}`)}`,
-      );
+    callAsOwner: (callName, input) => academy.callAsUser(academy.userIds.owner, callName, input),
+
+    async createBackup() {
+      const selects = BACKUP_TABLES.map((table) => `(select coalesce(json_agg(t), '[]') from ${table} t) as ${table}`);
+      [backupRows] = await server.queryRows({ name: "select_backup", text: `select ${selects.join()}` });
     },
 
-    async restore() {
-      await server.query(EMPTY_DATABASE);
-      await insertRows(server, backup);
+    async restoreBackup() {
+      await server.queryRows(DELETE_ALL_ROWS);
+      await insertRows(server, backupRows);
       await markRestored(server.context);
-      replacedTitles.clear();
-      academy.truth = await readTruth();
+      overwrittenTitles.clear();
+      academy.snapshot = await readSnapshot();
     },
   };
   return academy;

@@ -1,102 +1,108 @@
-import assert from "node:assert/strict";
 import { openDevice } from "../../../../dev/harness/device";
 import { signIn } from "../../store/account";
-import { rowsOf } from "../../store/tables";
-import { createDisk } from "./disk";
-import { assertCounts, createLedger, deedsIn } from "./ledger";
-import { createRadio } from "./radio";
+import { assertFailedSavesReported } from "./invariants";
+import { createModel } from "./model";
+import { createSimulatedNetwork } from "./network";
+import { createSimulatedStorage } from "./storage";
 
-/** The real app on a disk, a network and a clock that move only when the schedule says. */
-export function createPhone(scene, name, userId) {
-  const { academy, dice, server } = scene;
-  const ledger = createLedger();
-  const disk = createDisk((key, value) => key.includes("/queue/") && ledger.markSaved(JSON.parse(value)));
-  const radio = createRadio(scene);
-  let life = { isOver: true, timers: new Set<() => void>(), isSigningIn: false };
+/** The app's real store and sync loop, on storage, a network and timers that advance only in schedule steps. */
+export function createPhone(simulation, name, userId) {
+  const { academy, random, server } = simulation;
+  const model = createModel();
+  const network = createSimulatedNetwork(simulation);
+  const storage = createSimulatedStorage((key, value) => {
+    if (key.includes("/queue/")) model.markSaved(JSON.parse(value));
+  });
+  let appProcess = null;
 
-  function checkScreens({ account, replica }) {
-    assert.ok(!account.expired || phone.mayBeSignedOut, `signed out for no reason: ${name}`);
-    for (const member of account.account?.members ?? []) {
-      const truth = academy.truthAtCursor.get(replica.caches[member.id]?.cursor);
-      if (!replica.views[member.id]) continue;
-      const tallies = rowsOf(replica.views[member.id], "tallies");
-      assertCounts(tallies, ledger.liveAttempts(replica, member, truth), `wrong count: ${name}`);
-    }
+  function createClock({ timers }) {
+    return {
+      now: () => server.now + phone.clockSkewMs,
+      after(_delayMs, callback) {
+        const timer = { callback };
+        timers.add(timer);
+        return () => timers.delete(timer);
+      },
+    };
   }
 
-  function watch(device) {
-    // Every state is checked, but after the step: thrown in a dispatch, a finding would be caught by the app.
-    const check = () => phone.device === device && scene.checkLater(checkScreens.bind(null, device.getState()));
+  function attachDevice(device) {
+    // States are checked after the step: the app would catch an assertion error thrown inside a dispatch.
+    const recordState = () => {
+      if (phone.device === device) phone.uncheckedStates.push(device.getState());
+    };
     phone.device = device;
     device.setOnline(phone.isOnline);
-    ledger.excuseRolledBack(device.getState().replica);
-    device.subscribe(check);
-    check();
-  }
-
-  function checkFailedSavesAreShown({ replica, syncStatus }) {
-    const quiet = replica.queue.filter(({ id }) => !replica.acknowledged[id] && !syncStatus.unstoredIds.includes(id));
-    for (const key of deedsIn(quiet).keys()) {
-      const deed = ledger.deeds.get(key);
-      assert.ok(!deed || deed.isSaved || deed.precedesRestore, `failed save not shown: ${name}, ${key}`);
-    }
+    model.exemptRolledBackWrites(device.getState().replica);
+    device.subscribe(recordState);
+    recordState();
   }
 
   const phone = {
-    ...{ name, userId, disk, radio, ledger },
-    /** Unset while the app is starting. */
+    name,
+    userId,
+    storage,
+    network,
+    model,
+    /** Null until the app has loaded its storage. */
     device: null,
+    uncheckedStates: [],
     isOnline: true,
-    skewMs: 0,
-    hasClockJumped: false,
-    mayBeSignedOut: false,
+    clockSkewMs: 0,
+    hasClockChanged: false,
+    wasSignInRevoked: false,
 
-    launch() {
-      const run = { isOver: false, timers: new Set<() => void>(), isSigningIn: false };
-      life = run;
-      const clock = {
-        now: () => server.now + phone.skewMs,
-        after(_ms, work) {
-          const timer = () => run.timers.delete(timer) && work();
-          run.timers.add(timer);
-          return () => run.timers.delete(timer);
-        },
-      };
-      const parts = { storage: disk.mount(run), fetch: radio.fetchFor(run), clock, newId: dice.id };
-      void openDevice(server.url, { ...parts, online: phone.isOnline }).then(watch);
+    launchApp() {
+      appProcess = { hasExited: false, isSigningIn: false, timers: new Set() };
+      void openDevice(server.url, {
+        storage: storage.createClient(appProcess),
+        fetch: network.createFetch(appProcess),
+        clock: createClock(appProcess),
+        newId: random.nextId,
+        online: phone.isOnline,
+      }).then(attachDevice);
     },
 
-    switchOff() {
+    stopApp() {
       const { device } = phone;
-      life.isOver = true;
+      if (appProcess) appProcess.hasExited = true;
       phone.device = null;
       void device?.stop();
-      radio.abandonAll();
+      network.abortPendingCalls();
     },
 
-    kill() {
-      if (phone.device && !disk.isBusy()) checkFailedSavesAreShown(phone.device.getState());
-      phone.switchOff();
-      disk.cutPower(dice.between(0, 4) / 4);
-      ledger.excuse((deed) => !deed.isSaved);
+    killAndRelaunchApp() {
+      if (phone.device && !storage.hasPendingCalls()) assertFailedSavesReported(phone);
+      phone.stopApp();
+      storage.interruptPendingCalls(random.nextInteger(0, 4) / 4);
+      model.exemptWrites((write) => !write.isSaved);
+      phone.launchApp();
+    },
+
+    setOnline(isOnline) {
+      phone.isOnline = isOnline;
+      phone.device?.setOnline(isOnline);
     },
 
     fireTimers() {
-      for (const timer of [...life.timers]) timer();
+      const { timers } = appProcess;
+      for (const timer of [...timers]) if (timers.delete(timer)) timer.callback();
     },
 
-    needsSignIn() {
-      const state = phone.device?.getState().account;
-      return state && !life.isSigningIn && (state.expired || !state.account);
+    isSignInRequired() {
+      if (!phone.device || appProcess.isSigningIn) return false;
+      const { account, expired } = phone.device.getState().account;
+      return expired || !account;
     },
 
-    async signIn() {
-      const run = life;
-      run.isSigningIn = true;
-      const done = () => {
-        run.isSigningIn = false;
+    /** Resolves once the sign-in has started. It needs further steps to finish, and a fault can fail it. */
+    async startSignIn() {
+      const signingInProcess = appProcess;
+      const clearFlag = () => {
+        signingInProcess.isSigningIn = false;
       };
-      phone.device.dispatch(signIn(await academy.tokensFor(userId))).then(done, done);
+      signingInProcess.isSigningIn = true;
+      phone.device.dispatch(signIn(await academy.issueTokens(userId))).then(clearFlag, clearFlag);
     },
   };
   return phone;

@@ -1,143 +1,175 @@
 import assert from "node:assert/strict";
-import { setImmediate as letAppsRun } from "node:timers/promises";
-import { openAcademy } from "./academy";
-import { doSomething, sessionPlan } from "./deeds";
-import { createDice } from "./dice";
-import { asOwner, mishaps, NETWORK_FAULTS, relaunch, SKEWS } from "./mishaps";
+import { setImmediate as flushMicrotasks } from "node:timers/promises";
+import { createAcademy } from "./academy";
+import { CLOCK_SKEWS_MS, FAULT_WEIGHTS, faults } from "./faults";
+import { assertFinalInvariants, assertStateInvariants } from "./invariants";
+import { describeRequest, NETWORK_FAULT_NAMES } from "./network";
 import { createPhone } from "./phone";
-import { checkOutcome } from "./verdict";
+import { createRandom } from "./random";
+import { createSessionBody, runUserAction } from "./userActions";
 
-const START = Date.parse("2027-03-06T09:00:00Z");
-const MAX_ROUNDS_TO_SETTLE = 12;
+const START_TIME = Date.parse("2027-03-06T09:00:00Z");
+const STEP_DURATION_MS = 50;
+const MAX_STEPS_UNTIL_IDLE = 2000;
+const MAX_RECOVERY_ROUNDS = 12;
+const STEP_WEIGHTS = { advanceIo: 72, runUserAction: 14, fireTimers: 7, deliverDelayedRequest: 3, injectFault: 5 };
 
-async function setScene(server, dice, story) {
-  server.now = START;
-  const checks = [];
-  const scene = {
-    ...{ server, dice },
-    academy: await openAcademy(server, dice),
+async function createSimulation(server, seed) {
+  const random = createRandom(seed);
+  server.now = START_TIME;
+  const academy = await createAcademy(server, random);
+  const simulation = {
+    server,
+    random,
+    academy,
     phones: [],
-    fates: { none: 1 },
-    stragglers: [],
-    poisonedIds: new Set(),
-    troubles: new Set(),
-    checkLater: (check) => checks.push(check),
-    /** Ends a step: the apps run until each waits on its disk, its network or a timer, and every screen is checked. */
-    async tell(who, what) {
-      if (what) story.push(`${who} ${what}`);
-      server.now += 50;
-      await letAppsRun();
-      for (const check of checks.splice(0)) check();
-    },
+    /** One "<phone> <event> <details>" line for each step. */
+    trace: [],
+    faultWeights: {},
+    networkFaultWeights: { none: 1 },
+    injectedFaults: new Set(),
+    delayedRequests: [],
+    /** A request whose body contains one of these ids gets a 500. */
+    failingIds: new Set(),
   };
-  const users = ["coach", dice.pick(["colleague", "owner", "coach"]), ...(dice.chance(0.5) ? ["parent"] : [])];
-  scene.phones = users.map((user, index) => createPhone(scene, `${user}#${index}`, scene.academy.userIds[user]));
-  return scene;
-}
-
-const busyParts = (phone) => [phone.disk, phone.radio].filter((part) => part.isBusy());
-
-async function runUntilIdle(scene, phone) {
-  for (let steps = 0; busyParts(phone).length > 0; steps++) {
-    assert.ok(steps < 2000, `never goes quiet: ${phone.name}`);
-    await scene.tell(phone.name, await busyParts(phone)[0].step());
-  }
-}
-
-async function begin(scene) {
-  const { dice, phones } = scene;
-  const { item: session } = await asOwner(scene, "createSession", { body: sessionPlan(scene) });
-  for (const phone of phones) {
-    if (dice.chance(0.3)) phone.skewMs = dice.pick(SKEWS);
-    phone.launch();
-    await scene.tell(phone.name, "opens the app");
-    await phone.signIn();
-    await runUntilIdle(scene, phone);
-  }
-  if (dice.chance(0.2)) await asOwner(scene, "cancelSession", { params: session });
-}
-
-/** Each schedule has its own few kinds of fault, since some only bite when the others leave them room. */
-async function storm(scene) {
-  const { academy, dice, phones, stragglers } = scene;
-  for (const fault of NETWORK_FAULTS) if (dice.chance(0.4)) scene.fates[fault] = dice.between(1, 5) / 25;
-  const odds = Object.fromEntries(
-    Object.entries(mishaps).map(([name, [weight]]) => [name, dice.chance(0.45) ? weight : 0]),
+  const userNames = ["coach", random.pickItem(["secondCoach", "owner", "coach"])];
+  if (random.nextBoolean(0.5)) userNames.push("parent");
+  simulation.phones = userNames.map((name, index) =>
+    createPhone(simulation, `${name}#${index}`, academy.userIds[name]),
   );
-  const steps = {
-    async progress(phone) {
-      const part = dice.pick(busyParts(phone));
-      if (part !== phone.disk || !odds["is killed"] || !dice.chance(0.06)) return part?.step();
-      scene.troubles.add("is killed");
-      relaunch(phone);
-      return "is killed while writing";
-    },
-    deed: (phone) => doSomething(scene, phone),
-    async timer(phone) {
-      if (phone.needsSignIn()) return phone.signIn().then(() => "signs in");
-      phone.fireTimers();
-      return "fires its timers";
-    },
-    async straggler() {
-      const [request] = stragglers.splice(dice.between(0, stragglers.length - 1), 1);
-      return (
-        request &&
-        `(late) ${request.method} ${new URL(request.url).pathname} (${(await academy.receive(request)).status})`
-      );
-    },
-    async mishap(phone) {
-      const name = dice.weighted(odds);
-      if (name) scene.troubles.add(name);
-      await mishaps[name]?.[1](scene, phone);
-      return name;
-    },
-  };
-  for (let left = dice.between(100, 260); left > 0; left--) {
-    const phone = dice.chance(0.3) ? phones[0] : dice.pick(phones);
-    const step = dice.weighted({ progress: 72, deed: 13, timer: 7, straggler: 3, mishap: 5 });
-    await scene.tell(phone.name, await steps[step](phone));
-  }
+  return simulation;
 }
 
-/** The faults end, and the apps are left to their own timers. A full disk may stay full, and a bad item stay bad. */
-async function calm(scene) {
-  const { academy, dice, phones } = scene;
-  for (const fault of NETWORK_FAULTS) delete scene.fates[fault];
-  for (const request of scene.stragglers.splice(0)) if (request.method !== "GET") await academy.receive(request);
-  for (const phone of phones) {
-    if (dice.chance(0.5)) phone.disk.capacity = null;
-    if (!phone.isOnline) phone.device?.setOnline(true);
-    phone.isOnline = true;
-    await scene.tell(phone.name, "is left in peace");
-    await runUntilIdle(scene, phone);
-  }
-  for (let round = 0; round < MAX_ROUNDS_TO_SETTLE; round++) {
-    const { version } = academy.truth;
-    for (const phone of phones) {
-      if (phone.needsSignIn()) phone.disk.capacity = null;
-      await (phone.needsSignIn() ? phone.signIn() : phone.fireTimers());
-      await scene.tell(phone.name, "carries on");
-      await runUntilIdle(scene, phone);
+/** Runs the apps until each is blocked on storage, the network or a timer, then checks every state that they had. */
+async function finishStep(simulation, { name }, event) {
+  if (event) simulation.trace.push(`${name} ${event}`);
+  simulation.server.now += STEP_DURATION_MS;
+  await flushMicrotasks();
+  for (const phone of simulation.phones) {
+    for (const state of phone.uncheckedStates.splice(0)) {
+      phone.model.markRefused(state.replica.notSaved);
+      assertStateInvariants(simulation, phone, state);
     }
-    const isContent = (phone) => {
-      const { replica, syncStatus } = phone.device.getState();
-      return !phone.needsSignIn() && replica.queue.length === 0 && syncStatus.connection === "online";
-    };
-    if (academy.truth.version === version && phones.every(isContent)) return;
   }
-  assert.fail("queue stuck: the phones never settle");
 }
 
-/** Resolves to what happened, line by line, and to the promise that was broken, if any. */
+const getPendingIo = (phone) => [phone.storage, phone.network].filter((io) => io.hasPendingCalls());
+
+async function runUntilIdle(simulation, phone) {
+  for (let stepCount = 0; getPendingIo(phone).length > 0; stepCount++) {
+    assert.ok(stepCount < MAX_STEPS_UNTIL_IDLE, `livelock: ${phone.name} is not idle after ${stepCount} steps`);
+    await finishStep(simulation, phone, await getPendingIo(phone)[0].runStep());
+  }
+}
+
+/** Each returns the trace event, or undefined if it had nothing to do. */
+const steps = {
+  runUserAction,
+
+  advanceIo({ random, faultWeights, injectedFaults }, phone) {
+    const io = random.pickItem(getPendingIo(phone));
+    const shouldKill = io === phone.storage && faultWeights.killApp && random.nextBoolean(0.06);
+    if (!shouldKill) return io?.runStep();
+    injectedFaults.add("killApp");
+    phone.killAndRelaunchApp();
+    return "killApp during a storage call";
+  },
+
+  async fireTimers(_simulation, phone) {
+    if (phone.isSignInRequired()) {
+      await phone.startSignIn();
+      return "signIn";
+    }
+    phone.fireTimers();
+    return "fireTimers";
+  },
+
+  async deliverDelayedRequest({ academy, random, delayedRequests }) {
+    if (delayedRequests.length === 0) return undefined;
+    const [request] = delayedRequests.splice(random.nextInteger(0, delayedRequests.length - 1), 1);
+    const { status } = await academy.handleRequest(request);
+    return `deliverDelayedRequest ${describeRequest(request)} ${status}`;
+  },
+
+  async injectFault(simulation, phone) {
+    const faultName = simulation.random.pickWeightedKey(simulation.faultWeights);
+    if (!faultName) return undefined;
+    simulation.injectedFaults.add(faultName);
+    await faults[faultName](simulation, phone);
+    return faultName;
+  },
+};
+
+async function runSetupPhase(simulation) {
+  const { academy, random, phones } = simulation;
+  const { item: session } = await academy.callAsOwner("createSession", { body: createSessionBody(simulation) });
+  for (const phone of phones) {
+    if (random.nextBoolean(0.3)) phone.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
+    phone.launchApp();
+    await finishStep(simulation, phone, "launchApp");
+    await phone.startSignIn();
+    await runUntilIdle(simulation, phone);
+  }
+  if (random.nextBoolean(0.2)) await academy.callAsOwner("cancelSession", { params: session });
+}
+
+async function runFaultPhase(simulation) {
+  const { random, phones, faultWeights, networkFaultWeights } = simulation;
+  // Each schedule enables a random subset of the faults (swarm testing), because one fault can mask another.
+  for (const name of NETWORK_FAULT_NAMES)
+    if (random.nextBoolean(0.4)) networkFaultWeights[name] = random.nextInteger(1, 5) / 25;
+  for (const [name, weight] of Object.entries(FAULT_WEIGHTS)) if (random.nextBoolean(0.45)) faultWeights[name] = weight;
+
+  const stepCount = random.nextInteger(100, 260);
+  for (let index = 0; index < stepCount; index++) {
+    const phone = random.nextBoolean(0.3) ? phones[0] : random.pickItem(phones);
+    const runStep = steps[random.pickWeightedKey(STEP_WEIGHTS)];
+    await finishStep(simulation, phone, await runStep(simulation, phone));
+  }
+}
+
+function isSynced(phone) {
+  const { replica, syncStatus } = phone.device.getState();
+  return !phone.isSignInRequired() && replica.queue.length === 0 && syncStatus.connection === "online";
+}
+
+/** Stops injecting faults and fires timers until all phones are synced. A storage limit or failing id may remain. */
+async function runRecoveryPhase(simulation) {
+  const { academy, random, phones, networkFaultWeights, delayedRequests } = simulation;
+  for (const name of NETWORK_FAULT_NAMES) delete networkFaultWeights[name];
+  for (const request of delayedRequests.splice(0)) if (request.method !== "GET") await academy.handleRequest(request);
+  for (const phone of phones) {
+    if (random.nextBoolean(0.5)) phone.storage.capacity = null;
+    if (!phone.isOnline) phone.setOnline(true);
+    await finishStep(simulation, phone, "startRecovery");
+    await runUntilIdle(simulation, phone);
+  }
+  for (let round = 0; round < MAX_RECOVERY_ROUNDS; round++) {
+    const { version } = academy.snapshot;
+    for (const phone of phones) {
+      if (phone.isSignInRequired()) phone.storage.capacity = null;
+      await finishStep(simulation, phone, await steps.fireTimers(simulation, phone));
+      await runUntilIdle(simulation, phone);
+    }
+    if (academy.snapshot.version === version && phones.every(isSynced)) return;
+  }
+  assert.fail(`queue not drained: the phones are not synced after ${MAX_RECOVERY_ROUNDS} rounds of timers`);
+}
+
+/** The result has `violation` if an invariant failed, or `crash` if anything else threw. */
 export async function runSchedule(server, seed) {
-  const story = [];
-  const scene = await setScene(server, createDice(seed), story);
+  const simulation = await createSimulation(server, seed);
+  const { trace, phones } = simulation;
   try {
-    for (const act of [begin, storm, calm, checkOutcome]) await act(scene);
-    return { seed, story };
+    await runSetupPhase(simulation);
+    await runFaultPhase(simulation);
+    await runRecoveryPhase(simulation);
+    await assertFinalInvariants(simulation);
+    return { seed, trace };
   } catch (error) {
-    return { seed, story, finding: error instanceof assert.AssertionError ? error.message : error.stack };
+    if (error instanceof assert.AssertionError) return { seed, trace, violation: error.message };
+    return { seed, trace, crash: error.stack };
   } finally {
-    for (const phone of scene.phones) phone.switchOff();
+    for (const phone of phones) phone.stopApp();
   }
 }

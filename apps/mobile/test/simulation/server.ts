@@ -1,33 +1,59 @@
 import { Readable } from "node:stream";
+import pg from "pg";
 import { prepareSurroundings } from "../../../../dev/harness/backend";
 import { createAdapters } from "../../../api/src/adapters";
 import { createApp } from "../../../api/src/app";
 import { readSettings } from "../../../api/src/config/env";
-import { launch } from "../../../api/src/launch";
+import { databaseOn } from "../../../api/src/db/client";
+import { migrateDatabase } from "../../../api/src/db/migrate";
 
-/** The real API on a database of its own. Requests are handed to it directly, and its clock moves only when told to. */
+const SESSION_OPTIONS = "-c TimeZone=UTC -c jit=off -c synchronous_commit=off -c plan_cache_mode=force_generic_plan";
+
+/** Prepares each parameterised query once. On tables of a few rows, planning takes longer than execution. */
+class StatementCachingClient extends pg.Client {
+  statementNames = new Map<string, string>();
+
+  query(config, values, callback) {
+    if (!config.text || config.name || !values?.length) return super.query(config, values, callback);
+    const name = this.statementNames.get(config.text) ?? `statement_${this.statementNames.size}`;
+    this.statementNames.set(config.text, name);
+    return super.query({ ...config, name }, values, callback);
+  }
+}
+
+/** The real API on its own database, called in process. Its clock reads `now`, which only the schedule advances. */
 export async function startSimulatedServer() {
   const surroundings = await prepareSurroundings();
-  const settings = readSettings({ ...surroundings.environment, DATABASE_POOL_SIZE: "5", LOG_LEVEL: "error" });
-  const backend = await launch(
-    settings,
-    { ...(await createAdapters(settings)), clock: () => new Date(server.now) },
-    [],
-  );
-  const app = createApp(backend.context);
+  const settings = readSettings({ ...surroundings.environment, LOG_LEVEL: "error" });
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    options: SESSION_OPTIONS,
+    Client: StatementCachingClient,
+  });
+  // `pool.end` resolves before the connections close, so dropping the database can still terminate one.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  const adapters = { ...(await createAdapters(settings)), clock: () => new Date(server.now) };
+  const context = { ...adapters, settings, pool, db: databaseOn(pool) };
+  await migrateDatabase(pool, adapters.log);
+  const app = createApp(context);
+
   const server = {
     now: 0,
     url: settings.PUBLIC_URL,
-    context: backend.context,
-    query: async (text, values?) => (await backend.context.pool.query(text, values)).rows,
-    async answer({ url, method, headers, body = "" }) {
+    context,
+    queryRows: async (query, values?) => (await pool.query(query, values)).rows,
+    async handleRequest({ url, method, headers, body = "" }) {
       const incoming = Object.assign(Readable.from([Buffer.from(body)]), { socket: {} });
       const response = await app.fetch(new Request(url, { method, headers }), { incoming });
       return { status: response.status, text: await response.text() };
     },
-    stop: () => backend.stop().finally(surroundings.clear),
+    stop: () => pool.end().finally(surroundings.clear),
   };
   return server;
 }
 
-export const asResponse = ({ status, text }) => ({ ok: status < 300, status, json: async () => JSON.parse(text) });
+/** The part of a fetch `Response` that the app's HTTP client reads. */
+export function toFetchResponse({ status, text }) {
+  return { ok: status < 300, status, json: async () => JSON.parse(text) };
+}

@@ -1,8 +1,10 @@
 import { readFileSync } from "node:fs";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { safeguards } from "./safeguards";
+import { mutations } from "./mutations";
 import { runSchedule } from "./schedule";
 import { startSimulatedServer } from "./server";
+
+const SEEDS = Array.from({ length: 50 }, (_, index) => index + 1);
 
 let server = null;
 beforeAll(async () => {
@@ -10,18 +12,19 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each(Array.from({ length: 50 }, (_, index) => index + 1))("fault schedule %i breaks no promise", async (seed) => {
-  const { finding } = await runSchedule(server, seed);
-  expect(finding, `Replay it with: npm run soak -- 1 ${seed}`).toBeUndefined();
+test.each(SEEDS)("the fault schedule with seed %i violates no invariant", async (seed) => {
+  const { violation, crash } = await runSchedule(server, seed);
+  expect(violation ?? crash, `Print the trace with: npm run soak -- 1 ${seed}`).toBeUndefined();
 });
 
-test("a seed replays its schedule step for step", async () => {
-  // The server makes some ids itself, which changes how many cache shards a write holds.
-  const steps = async () => (await runSchedule(server, 7)).story.map((line) => line.replace(/[0-9a-f-]{36}|\d+:/g, ""));
-  expect(await steps()).toEqual(await steps());
+test("a seed reproduces its trace", async () => {
+  // Server-made ids are random, and they determine how many cache shards a storage call has.
+  const normalizeTrace = ({ trace }) => trace.map((line) => line.replace(/[0-9a-f-]{36}|keyCount=\d+/g, ""));
+  const expected = normalizeTrace(await runSchedule(server, 7));
+  expect(normalizeTrace(await runSchedule(server, 7))).toEqual(expected);
 });
 
-test("each safeguard that `npm run soak:sabotage` breaks is still where it looks", () => {
-  const moved = safeguards.filter(({ file, intact }) => readFileSync(file, "utf8").split(intact).length !== 2);
-  expect(moved.map(({ name }) => name)).toEqual([]);
+test("each mutation matches its source file exactly once", () => {
+  const outdated = mutations.filter(({ file, original }) => readFileSync(file, "utf8").split(original).length !== 2);
+  expect(outdated).toEqual([]);
 });
