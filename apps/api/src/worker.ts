@@ -2,11 +2,11 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { type Job as JobRow, parseCronItems, type Runner, run, type Task } from "graphile-worker";
 import { driverError } from "./db/errors";
 import { erasureJobs } from "./jobs/erasure.jobs";
+import { HEARTBEAT_MS, recordHeartbeats, unlockStaleJobs } from "./jobs/heartbeats";
 import { housekeepingJobs } from "./jobs/housekeeping.jobs";
 import { mediaJobs } from "./jobs/media.jobs";
 import { moderationJobs } from "./jobs/moderation.jobs";
 import { noticeJobs } from "./jobs/notice.jobs";
-import { HEARTBEAT_MS, recordHeartbeats, rescueAbandonedJobs } from "./jobs/rescue";
 import type { Context } from "./lib/context";
 import { enqueue, type Job } from "./lib/job-queue";
 import { jobLogger } from "./lib/logger";
@@ -91,7 +91,7 @@ export async function startWorker(context: Context): Promise<Worker> {
   async function supervise(): Promise<void> {
     await startStoppedLanes();
     await beat();
-    await rescueAbandonedJobs(context.db);
+    await unlockStaleJobs(context.db);
   }
 
   async function repeat(work: () => Promise<void>, { signal }: AbortController): Promise<void> {
