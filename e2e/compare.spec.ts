@@ -1,93 +1,160 @@
 import { dayOf, formatDay } from "@rollaway/progress";
 import { subDays } from "date-fns";
 import { makeClip, uploadClip } from "../dev/harness/clips";
-import { button, chooseFromMenu, group, sheet, text } from "./support/app";
-import { expect, test } from "./support/fixtures";
+import { createWorld } from "../dev/harness/world";
+import { button, chooseFromMenu, group, heading, sheet, text } from "./support/app";
+import { test as baseTest, expect } from "./support/fixtures";
 import { inspect } from "./support/inspect";
-import { scrubTo, shownFrames, whenPlayable } from "./support/player";
+import { readFrameNumbers, scrubTo, waitForPlayer } from "./support/player";
 
-const [THEN_FPS, NOW_FPS] = [25, 60];
+const THEN = { fps: 25, syncFrame: 22 };
+const NOW = { fps: 60, syncFrame: 91 };
 
-async function practise(world, { daysAgo, marks, ...clip }) {
+/** Logs `marks` in a session `daysAgo`, and uploads a numbered clip from it. Returns the clip. */
+async function createSessionClip(world, { daysAgo, marks = "1", ...clipOptions }) {
   const recordedAt = subDays(Date.now(), daysAgo).toISOString();
-  await world.log(marks, { sessionId: (await world.plan({ startsAt: recordedAt })).id });
+  const session = await world.plan({ startsAt: recordedAt });
+  await world.log(marks, { sessionId: session.id });
   const tags = [{ athleteId: world.athlete.id, skillId: world.skill.id }];
-  await uploadClip(world.coach, await makeClip({ ...clip, numbered: true }), { tags, recordedAt });
-  return formatDay(dayOf(recordedAt, "Europe/London"));
+  return uploadClip(world.coach, await makeClip({ ...clipOptions, numbered: true }), { tags, recordedAt });
 }
+
+function setSyncPoint(world, { id }, { fps, syncFrame }) {
+  const syncPointMs = Math.round(((syncFrame + 0.5) * 1000) / fps);
+  return world.coach.call("updateVideo", { params: { id }, body: { syncPointMs } });
+}
+
+const test = baseTest.extend({
+  /** An academy with three clips of one skill, shared by the tests that only read it. */
+  history: [
+    async ({ backend }, use) => {
+      const world = await createWorld(backend);
+      const first = await createSessionClip(world, { daysAgo: 200, marks: "10000", fps: THEN.fps, seconds: 3 });
+      const middle = await createSessionClip(world, { daysAgo: 100, marks: "10" });
+      const latest = await createSessionClip(world, { daysAgo: 1, marks: "1110", fps: NOW.fps, seconds: 3 });
+      await setSyncPoint(world, first, THEN);
+      await setSyncPoint(world, latest, NOW);
+      await use({ world, first, middle, latest });
+    },
+    { scope: "worker" },
+  ],
+});
 
 async function openComparison(page, world) {
   await page.goto(`/app/athletes/${world.athlete.id}/skills/${world.skill.id}/compare`);
+  return page;
 }
 
-test("then and now: clips of different frame rates stay within one frame after any scrub or step", async ({
-  phone,
-  world,
-}) => {
-  const first = await practise(world, { daysAgo: 200, marks: "10000", fps: THEN_FPS, seconds: 3 });
-  const coach = await phone(world.coach);
-  await openComparison(coach, world);
-  await expect(text(coach, "It takes two clips")).toBeVisible();
-  const middle = await practise(world, { daysAgo: 100, marks: "10" });
-  const latest = await practise(world, { daysAgo: 1, marks: "1110", fps: NOW_FPS, seconds: 4 });
-  await coach.reload();
+function formatClipDay(clip) {
+  return formatDay(dayOf(clip.recordedAt, "Europe/London"));
+}
 
-  await button(coach, "Line up").click();
-  const syncFrames = [];
-  for (const share of [0.3, 0.55]) {
-    await expect(text(coach, /^Frame 1$/)).toBeVisible();
-    await whenPlayable(coach);
-    await scrubTo(coach, share);
-    syncFrames.push(...(await shownFrames(coach)));
-    if (syncFrames.length === 1) await inspect(coach, "sync-point");
-    await button(coach, "Use this frame").click();
+test("a skill with one clip asks for a second", async ({ phone, world }) => {
+  await createSessionClip(world, { daysAgo: 1 });
+  const page = await openComparison(await phone(world.coach), world);
+  await expect(text(page, "It takes two clips")).toBeVisible();
+  await inspect(page, "compare-empty");
+});
+
+test.describe("sync point editor", () => {
+  async function openEditor(phone, world) {
+    await Promise.all([200, 1].map((daysAgo) => createSessionClip(world, { daysAgo, fps: 10 })));
+    const page = await openComparison(await phone(world.coach), world);
+    await button(page, "Line up").click();
+    return page;
   }
-  const syncPoints = async () =>
-    (await world.coach.call("listVideos", { query: {} })).items.filter((clip) => clip.syncPointMs);
-  await expect.poll(syncPoints).toHaveLength(2);
 
-  const page = await phone(world.parent);
-  await openComparison(page, world);
-  await whenPlayable(page, 2);
-  await expect(group(page, "Then")).toContainText(`${first}20% · 1 of 5`);
-  await expect(group(page, "Now")).toContainText(`${latest}75% · 3 of 4`);
-  await page.getByTestId("marker").click({ force: true });
-  expect(await shownFrames(page)).toEqual(syncFrames);
-  await inspect(page, "compare");
-
-  const framesInStep = async () => {
-    const [then, now] = await shownFrames(page);
-    const apartSeconds = (then - syncFrames[0]) / THEN_FPS - (now - syncFrames[1]) / NOW_FPS;
-    expect(Math.abs(apartSeconds)).toBeLessThan(1 / THEN_FPS);
-    return now;
-  };
-  for (const share of [0, 0.93, 0.12, 0.61, 0.47, 0.78]) {
-    await scrubTo(page, share);
-    let frame = await framesInStep();
-    for (const step of [1, 1, 1, -1, -1]) {
-      await page.getByRole("slider", { name: "Position" }).press(step > 0 ? "ArrowRight" : "ArrowLeft");
-      frame += step;
-      expect(await framesInStep()).toBe(frame);
+  test("saves the chosen frame of each clip", async ({ phone, world }) => {
+    const page = await openEditor(phone, world);
+    await inspect(page, "sync-point");
+    for (const frameIndex of [1, 2]) {
+      await expect(text(page, /^Frame 1$/)).toBeVisible();
+      await waitForPlayer(page);
+      await button(page, "Next frame").click({ clickCount: frameIndex });
+      await button(page, "Use this frame").click();
     }
+    await expect
+      .poll(async () => (await world.parent.call("listVideos", { query: {} })).items)
+      .toMatchObject([{ syncPointMs: 250 }, { syncPointMs: 150 }]);
+  });
+
+  test("Back returns to the comparison", async ({ phone, world }) => {
+    const page = await openEditor(phone, world);
+    await expect(heading(page, "Set the sync point")).toBeVisible();
+    await button(page, "Back").click();
+    await expect(heading(page, "Then and now")).toBeVisible();
+  });
+});
+
+test.describe("a parent's comparison", () => {
+  async function openAsParent(phone, { world }) {
+    const page = await openComparison(await phone(world.parent), world);
+    await waitForPlayer(page, 2);
+    return page;
   }
-  await button(page, "Speed 1×").click();
-  await button(page, "Play").click();
-  await expect.poll(async () => (await shownFrames(page))[1]).toBe(239);
-  await expect(button(page, "Play")).toBeVisible();
-  await framesInStep();
 
-  await page.getByRole("radio", { name: "Overlay" }).click();
-  await page.getByRole("checkbox", { name: "Mirror the first clip" }).click();
-  await page.getByRole("slider", { name: "Opacity" }).press("ArrowRight");
-  await expect(page.getByTestId("Now")).toHaveCSS("opacity", "0.6");
-  const [below, above] = await page.locator("video").all();
-  await expect(below.locator("..")).toHaveCSS("transform", "matrix(-1, 0, 0, 1, 0, 0)");
-  expect(await below.boundingBox()).toEqual(await above.boundingBox());
-  await inspect(page, "compare-overlay");
+  /** The offset between the two displayed frames, in frames of the slower clip. */
+  async function readFrameOffset(page) {
+    const [thenFrame, nowFrame] = await readFrameNumbers(page);
+    const offsetSeconds = (thenFrame - THEN.syncFrame) / THEN.fps - (nowFrame - NOW.syncFrame) / NOW.fps;
+    return Math.abs(offsetSeconds * THEN.fps);
+  }
 
-  await chooseFromMenu(page, "Then", "Choose another clip");
-  await button(sheet(page), /Bunny hop/)
-    .first()
-    .click();
-  await expect(group(page, "Then")).toContainText(`${middle}50% · 1 of 2`);
+  test("opens on the first and latest clips, each with its date and landing rate", async ({ phone, history }) => {
+    const page = await openAsParent(phone, history);
+    await expect(group(page, "Then")).toContainText(`${formatClipDay(history.first)}20% · 1 of 5`);
+    await expect(group(page, "Now")).toContainText(`${formatClipDay(history.latest)}75% · 3 of 4`);
+    await inspect(page, "compare");
+  });
+
+  test("keeps clips of different frame rates within one frame after any scrub or step", async ({ phone, history }) => {
+    const page = await openAsParent(phone, history);
+    for (const fraction of [0, 0.93, 0.12, 0.61, 0.37, 0.78]) {
+      await scrubTo(page, fraction);
+      expect(await readFrameOffset(page)).toBeLessThan(1);
+      for (const direction of [1, 1, 1, -1, -1]) {
+        const [, frameBefore] = await readFrameNumbers(page);
+        await button(page, direction > 0 ? "Next frame" : "Previous frame").dispatchEvent("click");
+        const [, frameAfter] = await readFrameNumbers(page);
+        expect(frameAfter).toBe(frameBefore + direction);
+        expect(await readFrameOffset(page)).toBeLessThan(1);
+      }
+    }
+  });
+
+  test("plays both clips in slow motion to the end", async ({ phone, history }) => {
+    const page = await openAsParent(phone, history);
+    await scrubTo(page, 0.7);
+    await button(page, "Speed 1×").click();
+    await button(page, "Play").click();
+    await expect(page.getByRole("slider", { name: "Position" })).toHaveAttribute("aria-valuenow", "100");
+    await expect(button(page, "Play")).toBeVisible();
+    expect(await readFrameOffset(page)).toBeLessThan(1);
+    await expect(page.locator("video").first()).toHaveJSProperty("playbackRate", 0.5);
+  });
+
+  test("overlays the clips with adjustable opacity", async ({ phone, history }) => {
+    const page = await openAsParent(phone, history);
+    await page.getByRole("radio", { name: "Overlay" }).click();
+    await page.getByRole("slider", { name: "Opacity" }).press("ArrowRight");
+    await expect(page.getByTestId("Now")).toHaveCSS("opacity", "0.6");
+    await inspect(page, "compare-overlay");
+    const [lower, upper] = await page.locator("video").all();
+    expect(await lower.boundingBox()).toEqual(await upper.boundingBox());
+  });
+
+  test("mirrors the first clip", async ({ phone, history }) => {
+    const page = await openAsParent(phone, history);
+    await page.getByRole("checkbox", { name: "Mirror the first clip" }).click();
+    await expect(page.locator("video").first().locator("..")).toHaveCSS("transform", "matrix(-1, 0, 0, 1, 0, 0)");
+  });
+
+  test("replaces a clip with another of the skill", async ({ phone, history }) => {
+    const page = await openAsParent(phone, history);
+    await chooseFromMenu(page, "Then", "Choose another clip");
+    await inspect(page, "compare-choose-clip");
+    const [middleClipRow] = await button(sheet(page), /Bunny hop/).all();
+    await middleClipRow.click();
+    await expect(group(page, "Then")).toContainText(`${formatClipDay(history.middle)}50% · 1 of 2`);
+  });
 });

@@ -4,10 +4,13 @@ import { giveFeedback, makeSpeech } from "../harness/feedback";
 import { temporaryPath } from "../harness/temporary";
 import type { Demo } from ".";
 
-const [POP_MS, PEAK_MS, LANDING_MS] = [1810, 2210, 2610];
+// Timestamps in the generated clips.
+const POP_MS = 1810;
+const PEAK_MS = 2210;
+const LANDING_MS = 2610;
 
-/** Holds on the pop, runs slowly to the top of the air, holds, and rides it out. */
-const WALK_THROUGH: NewVoiceNote = {
+/** Pauses at `POP_MS`, plays at quarter speed to `PEAK_MS`, pauses, then plays at quarter speed to `LANDING_MS`. */
+const VOICE_NOTE: NewVoiceNote = {
   tMs: POP_MS,
   lengthS: 8,
   track: [
@@ -47,29 +50,31 @@ const DRAWINGS: NewDrawing[] = [
   },
 ];
 
-const REMARKS = [
-  "Lovely snap right on the lip. Now watch your knees come up. Stay over the middle and roll away.",
-  "Good speed coming in. Pull up a little sooner. Then look ahead and not down as you land.",
-];
+const FIRST_CLIP_SCRIPT = "Good speed coming in. Pull up a little sooner. Then look ahead and not down as you land.";
+const LATER_CLIP_SCRIPT =
+  "Lovely snap right on the lip. Now watch your knees come up. Stay over the middle and roll away.";
 
-/** Spoken by ffmpeg's own synthesiser. Builds without it get a tone. */
-function speak(words: string): Promise<string> {
-  const { lengthS } = WALK_THROUGH;
+/** Returns the path of `script` as synthesised speech, or of a tone where ffmpeg was built without libflite. */
+async function synthesiseSpeech(script: string): Promise<string> {
+  const { lengthS } = VOICE_NOTE;
   const path = temporaryPath(".wav");
-  return runFfmpeg(["-f", "lavfi", "-i", `flite=voice=slt:text=${words},apad`, "-t", String(lengthS), path]).then(
-    () => path,
-    () => makeSpeech(lengthS, ".wav"),
-  );
+  try {
+    await runFfmpeg(["-f", "lavfi", "-i", `flite=voice=slt:text=${script},apad`, "-t", String(lengthS), path]);
+    return path;
+  } catch {
+    return makeSpeech(lengthS, ".wav");
+  }
 }
 
-/** Each of the demo family's clips gets feedback and a sync point. They have watched all but the latest. */
+/** Adds feedback and a sync point to each of the demo family's clips. All but the latest is marked as seen. */
 export async function seedFeedback({ coach, parent }: Demo): Promise<void> {
-  const { items: clips } = await parent.call("listVideos", { query: {} });
-  for (const [index, clip] of clips.toReversed().entries()) {
-    await coach.call("updateVideo", { params: clip, body: { syncPointMs: POP_MS } });
-    const voiceNotes = [{ ...WALK_THROUGH, audio: await speak(REMARKS[(index + 1) % REMARKS.length] ?? "") }];
-    const athleteIds = clip.tags.map((tag) => tag.athleteId);
-    const id = await giveFeedback(coach, clip.id, athleteIds, { drawings: DRAWINGS, voiceNotes });
-    if (clip !== clips[0]) await parent.call("markFeedbackSeen", { params: { id } });
+  const oldestFirst = (await parent.call("listVideos", { query: {} })).items.toReversed();
+  for (const [index, { id: videoId, tags }] of oldestFirst.entries()) {
+    await coach.call("updateVideo", { params: { id: videoId }, body: { syncPointMs: POP_MS } });
+    const audio = await synthesiseSpeech(index === 0 ? FIRST_CLIP_SCRIPT : LATER_CLIP_SCRIPT);
+    const comments = { drawings: DRAWINGS, voiceNotes: [{ ...VOICE_NOTE, audio }] };
+    const athleteIds = tags.map((tag) => tag.athleteId);
+    const id = await giveFeedback(coach, videoId, athleteIds, comments);
+    if (index < oldestFirst.length - 1) await parent.call("markFeedbackSeen", { params: { id } });
   }
 }

@@ -1,72 +1,104 @@
 import { expect } from "@playwright/test";
 import { frameNumber, NUMBER_CELLS } from "../../dev/harness/clips";
-import { button, text } from "./app";
+import { button, sheet, text } from "./app";
 
 export const MICROPHONE = { permissions: ["microphone"] };
 
-export async function whenPlayable(page, clips = 1) {
-  await expect(page.getByTestId("picture").filter({ visible: true })).toHaveCount(clips);
+/** The padding at each end of a slider's track. */
+const SLIDER_INSET = 10;
+
+export async function waitForPlayer(page, clipCount = 1) {
+  await expect(page.getByTestId("picture").filter({ visible: true })).toHaveCount(clipCount);
   await expect(page.getByLabel("Loading the clip")).toHaveCount(0);
 }
 
-/** The number burned into the frame that each video shows, read from its pixels. */
-export async function shownFrames(page) {
-  const rows = await page.locator("video").evaluateAll(async (videos, cells) => {
-    while (videos.some((video) => video.seeking || video.readyState < 2)) await new Promise(requestAnimationFrame);
+/** The number burned into the frame that each video shows, decoded from its pixels. */
+export async function readFrameNumbers(page) {
+  const brightnessRows = await page.locator("video").evaluateAll(async (videos, cellCount) => {
+    while (videos.some((video) => video.seeking || video.readyState < video.HAVE_CURRENT_DATA))
+      await new Promise((resolve) => setTimeout(resolve));
+    const pixelsPerCell = 3;
+    const width = cellCount * pixelsPerCell;
     return videos.map((video) => {
-      const canvas = new OffscreenCanvas(cells * 3, 24).getContext("2d");
-      canvas.drawImage(video, 0, 0, cells * 3, 24);
-      const { data } = canvas.getImageData(0, 3, cells * 3, 1);
-      return Array.from({ length: cells }, (_, cell) => data[(cell * 3 + 1) * 4]);
+      const canvas = new OffscreenCanvas(width, 24).getContext("2d");
+      canvas.drawImage(video, 0, 0, width, 24);
+      const { data } = canvas.getImageData(0, 3, width, 1);
+      return Array.from({ length: cellCount }, (_, cell) => data[(cell * pixelsPerCell + 1) * 4]);
     });
   }, NUMBER_CELLS);
-  return rows.map(frameNumber);
+  return brightnessRows.map(frameNumber);
 }
 
-export async function scrubTo(page, share, name = "Position") {
-  const slider = page.getByRole("slider", { name });
+/** Taps the scrubber at `fraction` of its track. */
+export async function scrubTo(page, fraction) {
+  const slider = page.getByRole("slider", { name: "Position" });
   const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: 10 + share * (width - 20), y: height / 2 } });
+  await slider.click({ position: { x: SLIDER_INSET + fraction * (width - 2 * SLIDER_INSET), y: height / 2 } });
 }
 
-/** Drags between two spots, given as fractions of the picture. */
-export async function drawOn(page, from, to) {
-  const pad = page.getByTestId("sketchpad");
-  await pad.hover();
-  const { x, y, width, height } = await pad.boundingBox();
+/** Drags between two points, given as fractions of the video frame. */
+export async function drawStroke(page, from, to) {
+  const sketchpad = page.getByTestId("sketchpad");
+  await sketchpad.hover();
+  const { x, y, width, height } = await sketchpad.boundingBox();
   await page.mouse.move(x + from.x * width, y + from.y * height);
   await page.mouse.down();
   await page.mouse.move(x + to.x * width, y + to.y * height, { steps: 6 });
   await page.mouse.up();
 }
 
-/** Records for at least `seconds`, doing `meanwhile` after the first of them. */
-export async function speak(page, { start = "Record a voice note", seconds = 1, meanwhile = async () => {} } = {}) {
-  const spoken = async () => Number(/0:(\d\d) \//.exec(await text(page, "/ 2:00").textContent())[1]);
-  await button(page, start).click();
-  await expect.poll(spoken, { intervals: [100] }).toBeGreaterThanOrEqual(1);
-  await meanwhile();
-  const until = (await spoken()) + seconds - 1;
-  await expect.poll(spoken, { intervals: [100] }).toBeGreaterThanOrEqual(until);
+async function readRecordedSeconds(page) {
+  const timer = await text(page, "/ 2:00").textContent();
+  const [minutes, seconds] = timer.match(/\d+/g).map(Number);
+  return minutes * 60 + seconds;
+}
+
+/** Waits until the recording timer has advanced by `seconds`. */
+export async function continueRecording(page, seconds) {
+  const expectedSeconds = (await readRecordedSeconds(page)) + seconds;
+  await expect
+    .poll(() => readRecordedSeconds(page), { intervals: [100], timeout: (seconds + 15) * 1000 })
+    .toBeGreaterThanOrEqual(expectedSeconds);
+}
+
+/** Resolves once the first second is recorded. */
+export async function startRecording(page, buttonName: string | RegExp = "Record a voice note") {
+  await button(page, buttonName).click();
+  await continueRecording(page, 1);
+}
+
+/** Resolves once the voice note is saved. */
+export async function stopRecording(page) {
   await button(page, "Stop recording").click();
   await expect(button(page, "Record a voice note")).toBeVisible();
 }
 
-/** Notes the video's own clock as arrows come and go, and as audio starts and ends. */
+/** For a clip with one tagged athlete, who is preselected. */
+export async function sendFeedback(page) {
+  await button(page, "Send feedback").click();
+  await button(sheet(page), "Send feedback").click();
+}
+
+/** Records `video.currentTime`, in ms, at each playback event. Returns a function that reads the records. */
 export async function observePlayback(page) {
-  await page.evaluate(() => {
+  const events = await page.evaluateHandle(() => {
     const video = document.querySelector("video");
-    window.seen = { arrow: [], playing: [], ended: [] };
-    const note = (list) => () => list.push(video.currentTime * 1000);
+    const timesMs = { arrowShown: [], audioStarted: [], audioEnded: [] };
+    let wasArrowShown = false;
     new MutationObserver(() => {
-      const isShown = document.querySelector("[data-testid=drawn-arrow]") !== null;
-      if (isShown !== (seen.arrow.length % 2 === 1)) note(seen.arrow)();
+      const isArrowShown = document.querySelector("[data-testid=drawn-arrow]") !== null;
+      if (isArrowShown && !wasArrowShown) timesMs.arrowShown.push(video.currentTime * 1000);
+      wasArrowShown = isArrowShown;
     }).observe(document.body, { childList: true, subtree: true });
-    HTMLAudioElement.prototype.play = function () {
-      for (const event of ["playing", "ended"])
-        this.addEventListener(event, note(seen[event]), { once: true, capture: true });
-      return HTMLMediaElement.prototype.play.call(this);
+    // The app's audio elements are never in the document, so their events can only be reached from the constructor.
+    window.Audio = class extends Audio {
+      constructor(url) {
+        super(url);
+        this.addEventListener("playing", () => timesMs.audioStarted.push(video.currentTime * 1000), { once: true });
+        this.addEventListener("ended", () => timesMs.audioEnded.push(video.currentTime * 1000));
+      }
     };
+    return timesMs;
   });
-  return () => page.evaluate(() => window.seen);
+  return () => events.jsonValue();
 }

@@ -1,11 +1,12 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { Picture } from "../player/Picture";
 import { PlayerScreen } from "../player/PlayerScreen";
 import { Transport } from "../player/Transport";
+import { useClipPlayer } from "../player/useClipPlayer";
 import type { Footage } from "../player/useFootage";
 import { usePlayback } from "../player/usePlayback";
-import { useReel } from "../player/useReel";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
 import { useClipWords } from "../video/useClipWords";
@@ -18,14 +19,16 @@ interface SyncPointEditorProps {
 }
 
 export function SyncPointEditor({ footage, initialMs, onSave, onCancel }: SyncPointEditorProps): ReactElement {
-  const reel = useReel(footage);
-  const playback = usePlayback(reel.deck, footage.source);
+  const clip = useClipPlayer(footage);
+  const playback = usePlayback(clip.driver, footage.source);
   useEffect(() => playback.seek(initialMs), [playback, initialMs]);
+  // The editor shares its route with the comparison, which Back returns to.
+  usePreventRemove(true, onCancel);
   return (
     <PlayerScreen
       title="Set the sync point"
       subtitle={useClipWords(footage.video).when}
-      stage={<Picture reel={reel} />}
+      stage={<Picture clip={clip} />}
       footer={
         <View className="flex-row gap-2">
           <Button label="Cancel" variant="plain" size="main" onPress={onCancel} />

@@ -30,15 +30,15 @@ function CommentChip({
   action: ReactNode;
 }): ReactElement {
   const isDrawing = "shape" in comment;
-  const isCurrent = usePlaybackState(playback, ({ timeline, positionMs, speaking }) =>
-    isDrawing ? isShownAt(comment, timeline, positionMs) : speaking?.id === comment.id,
+  const isCurrent = usePlaybackState(playback, ({ timeline, positionMs, activeNote }) =>
+    isDrawing ? isShownAt(comment, timeline, positionMs) : activeNote?.id === comment.id,
   );
   return (
     <View className={`flex-row items-center rounded-full ${isCurrent ? "bg-accent-soft" : "bg-card"}`}>
       <Press
         aria-label={commentName(comment)}
         className={`min-h-11 flex-row items-center gap-2 pl-1.5 ${action ? "" : "pr-4"}`}
-        onPress={() => (isDrawing ? playback.jumpTo(comment.tMs) : playback.hear(comment.id))}
+        onPress={() => (isDrawing ? playback.jumpTo(comment.tMs) : playback.playVoiceNote(comment.id))}
       >
         <View className="size-8 items-center justify-center rounded-full bg-black">
           {isDrawing ? (

@@ -49,11 +49,19 @@ function Tool({ label, chosen, ...press }: ToolProps): ReactElement {
   );
 }
 
-export function PenPicker({ pen, onChange }: { pen: Pen; onChange(pen: Pen): void }): ReactElement {
+interface PenPickerProps {
+  pen: Pen;
+  onChange(pen: Pen): void;
+  /** Two columns instead of one row. */
+  vertical?: boolean;
+}
+
+export function PenPicker({ pen, onChange, vertical }: PenPickerProps): ReactElement {
   const { ink, muted } = usePalette();
+  const groupClassName = `rounded-full bg-card ${vertical ? "" : "flex-row"}`;
   return (
-    <View className="flex-row justify-between">
-      <View role="radiogroup" aria-label="Shape" className="flex-row rounded-full bg-card">
+    <View className="flex-row flex-wrap items-start justify-between gap-2">
+      <View role="radiogroup" aria-label="Shape" className={groupClassName}>
         {SHAPES.map((shape) => (
           <Tool
             key={shape}
@@ -65,7 +73,7 @@ export function PenPicker({ pen, onChange }: { pen: Pen; onChange(pen: Pen): voi
           </Tool>
         ))}
       </View>
-      <View role="radiogroup" aria-label="Colour" className="flex-row rounded-full bg-card">
+      <View role="radiogroup" aria-label="Colour" className={groupClassName}>
         {INKS.map((colour) => (
           <Tool
             key={colour}

@@ -8,7 +8,7 @@ import { isUnderWay } from "../../lib/feedback";
 import { sendDraft } from "../../store/feedback/drafts";
 import { selectAwaitingFeedback } from "../../store/feedback/worklists";
 import { enqueue } from "../../store/queue";
-import { Button } from "../ui/Button";
+import { Button, IconButton } from "../ui/Button";
 import { Banner } from "../ui/States";
 import { SendSheet } from "./SendSheet";
 import type { VoiceRecorder } from "./useVoiceRecorder";
@@ -17,71 +17,129 @@ interface ReviewFooterProps {
   video: Video;
   draft: Feedback | undefined;
   recorder: VoiceRecorder;
+  hasSentFeedback: boolean;
+  /** Icon buttons only, for the full-screen layout. */
+  compact?: boolean;
 }
 
-function holdUp(video: Video, isOffline: boolean): string | undefined {
+/** The other clips that await feedback. `openNextClip` goes back when there are none. */
+function useReviewQueue(video: Video): { remainingCount: number; openNextClip(): void } {
+  const navigation = useNav();
+  const goBack = useBack();
+  const remaining = useAppSelector(selectAwaitingFeedback).filter(({ id }) => id !== video.id);
+  const next = remaining.find(({ recordedAt }) => recordedAt <= video.recordedAt) ?? remaining[0];
+  return {
+    remainingCount: remaining.length,
+    openNextClip: () => (next ? navigation.replace("Review", { videoId: next.id }) : goBack()),
+  };
+}
+
+/** Why feedback on `video` can't be delivered yet, if it can't. */
+function useDelayMessage(video: Video): string | undefined {
+  const isOffline = useAppSelector((state) => state.syncStatus.connection === "offline");
   if (isOffline) return "It goes out when you're back online.";
   return video.status === "ready" ? undefined : "It goes out once the clip has uploaded.";
 }
 
-export function ReviewFooter({ video, draft, recorder }: ReviewFooterProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const navigation = useNav();
-  const goBack = useBack();
-  const others = useAppSelector(selectAwaitingFeedback).filter(({ id }) => id !== video.id);
-  const delay = useAppSelector((state) => holdUp(video, state.syncStatus.connection === "offline"));
-  const [isChoosing, setChoosing] = useState(false);
+function RecordButton({ draft, recorder, compact, fillsRow }: ReviewFooterProps & { fillsRow: boolean }): ReactElement {
+  const label = "Record a voice note";
 
-  function leave(opensNext: boolean): void {
-    const next = others.find(({ recordedAt }) => recordedAt <= video.recordedAt) ?? others[0];
-    if (opensNext && next) navigation.replace("Review", { videoId: next.id });
-    else goBack();
-  }
-
-  function send(athleteIds: string[], opensNext: boolean): void {
-    setChoosing(false);
-    if (draft) dispatch(sendDraft(draft, athleteIds));
-    Toast.show({ type: "success", text1: delay ? "Feedback queued" : "Feedback is on its way", text2: delay });
-    leave(opensNext);
-  }
-
-  function pass(): void {
-    dispatch(enqueue("updateVideo", { params: video, body: { noFeedbackNeeded: true } }));
-    leave(true);
-  }
-
-  function record(): void {
+  function startRecording(): void {
     if ((draft?.comments?.voiceNotes.length ?? 0) < MAX_VOICE_NOTES) recorder.start();
     else Toast.show({ type: "error", text1: `Feedback can have at most ${MAX_VOICE_NOTES} voice notes.` });
   }
 
-  if (recorder.isBusy) {
-    const isLive = recorder.startedAt !== undefined;
-    return (
-      <Button label="Stop recording" icon="stop" variant="danger" size="main" busy={!isLive} onPress={recorder.stop} />
-    );
+  if (compact) return <IconButton label={label} icon="mic" variant="soft" onPress={startRecording} />;
+  return (
+    <Button
+      label={fillsRow ? label : "Voice"}
+      aria-label={label}
+      icon="mic"
+      variant="soft"
+      size="main"
+      className={fillsRow ? "flex-1" : ""}
+      onPress={startRecording}
+    />
+  );
+}
+
+function StopButton({ recorder, compact }: ReviewFooterProps): ReactElement {
+  const isStarting = recorder.startedAt === undefined;
+  const button = { label: "Stop recording", icon: "stop", variant: "danger", onPress: recorder.stop } as const;
+  return compact ? (
+    <IconButton {...button} disabled={isStarting} />
+  ) : (
+    <Button {...button} size="main" busy={isStarting} />
+  );
+}
+
+function SendButton({ video, draft, compact }: ReviewFooterProps & { draft: Feedback }): ReactElement {
+  const dispatch = useAppDispatch();
+  const goBack = useBack();
+  const { remainingCount, openNextClip } = useReviewQueue(video);
+  const delayMessage = useDelayMessage(video);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+
+  function sendFeedback(athleteIds: string[], opensNext: boolean): void {
+    setSheetOpen(false);
+    dispatch(sendDraft(draft, athleteIds));
+    const title = delayMessage ? "Feedback queued" : "Feedback is on its way";
+    Toast.show({ type: "success", text1: title, text2: delayMessage });
+    if (opensNext) openNextClip();
+    else goBack();
   }
-  if (draft?.isSending) {
-    return (
-      <Banner
-        icon="time-outline"
-        title="Waiting to send"
-        detail={delay ?? "It goes out once its voice notes have uploaded."}
-        action={{ label: "Edit", onPress: () => dispatch(enqueue("withdrawFeedback", { params: draft })) }}
-      />
-    );
+
+  return (
+    <>
+      {compact ? (
+        <IconButton label="Send feedback" icon="send" variant="solid" onPress={() => setSheetOpen(true)} />
+      ) : (
+        <Button label="Send feedback" size="main" className="flex-1" onPress={() => setSheetOpen(true)} />
+      )}
+      {isSheetOpen && (
+        <SendSheet video={video} remaining={remainingCount} onSend={sendFeedback} onClose={() => setSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function SkipButton({ video }: { video: Video }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { openNextClip } = useReviewQueue(video);
+
+  function skipClip(): void {
+    dispatch(enqueue("updateVideo", { params: { id: video.id }, body: { noFeedbackNeeded: true } }));
+    Toast.show({ type: "success", text1: "Marked as needing no feedback" });
+    openNextClip();
   }
+
+  return <Button label="No feedback needed" variant="plain" size="small" className="flex-1" onPress={skipClip} />;
+}
+
+function PendingSendBanner({ video, draftId }: { video: Video; draftId: string }): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <Banner
+      icon="time-outline"
+      title="Waiting to send"
+      detail={useDelayMessage(video) ?? "It goes out once all of it has uploaded."}
+      action={{ label: "Edit", onPress: () => dispatch(enqueue("withdrawFeedback", { params: { id: draftId } })) }}
+    />
+  );
+}
+
+export function ReviewFooter(props: ReviewFooterProps): ReactElement {
+  const { video, draft, recorder, hasSentFeedback, compact } = props;
+  if (recorder.isBusy) return <StopButton {...props} />;
+  if (draft?.isSending) return <PendingSendBanner video={video} draftId={draft.id} />;
+
+  const canSend = draft !== undefined && isUnderWay(draft);
+  const canSkip = !canSend && !compact && !hasSentFeedback && !video.noFeedbackNeeded;
   return (
     <View className="flex-row gap-2">
-      <Button label="Voice" aria-label="Record a voice note" icon="mic" variant="soft" size="main" onPress={record} />
-      {draft && isUnderWay(draft) ? (
-        <Button label="Send feedback" size="main" className="flex-1" onPress={() => setChoosing(true)} />
-      ) : (
-        <Button label="No feedback needed" variant="plain" className="flex-1" onPress={pass} />
-      )}
-      {isChoosing && (
-        <SendSheet video={video} remaining={others.length} onSend={send} onClose={() => setChoosing(false)} />
-      )}
+      <RecordButton {...props} fillsRow={!canSend && !canSkip} />
+      {canSend && <SendButton {...props} draft={draft} />}
+      {canSkip && <SkipButton video={video} />}
     </View>
   );
 }

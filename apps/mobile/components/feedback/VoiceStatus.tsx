@@ -31,13 +31,13 @@ export function RecordingTimer({ startedAt }: { startedAt: number }): ReactEleme
 }
 
 export function SpeakingTimer({ playback }: { playback: Playback }): ReactElement | null {
-  const note = usePlaybackState(playback, (state) => state.isPlaying && state.speaking);
-  const seconds = usePlaybackState(playback, (state) => Math.floor(state.spokenMs / 1000));
+  const note = usePlaybackState(playback, (state) => state.isPlaying && state.activeNote);
+  const seconds = usePlaybackState(playback, (state) => Math.floor(state.audioPositionMs / 1000));
   return note ? <VoiceTimer icon="volume-high" elapsedMs={seconds * 1000} ofMs={note.lengthS * 1000} /> : null;
 }
 
 export function UnheardBanner({ playback }: { playback: Playback }): ReactElement | null {
-  const note = usePlaybackState(playback, (state) => state.unheard);
+  const note = usePlaybackState(playback, (state) => state.failedNote);
   if (!note) return null;
   return (
     <Banner
@@ -45,7 +45,7 @@ export function UnheardBanner({ playback }: { playback: Playback }): ReactElemen
       tone="danger"
       title="The voice note couldn't be played"
       detail="Check your connection, then try again."
-      action={{ label: "Retry", onPress: () => playback.hear(note.id) }}
+      action={{ label: "Retry", onPress: () => playback.playVoiceNote(note.id) }}
     />
   );
 }

@@ -37,7 +37,7 @@ export function useVoiceRecorder(playback: Playback, target: DraftTarget): Voice
     const note = { id: newId(), tMs: playback.state.positionMs, track: [] as Cue[] };
     let liveAt = Number.POSITIVE_INFINITY;
     const spokenMs = (): number => Math.round(clamp(performance.now() - liveAt, 0, LONGEST_NOTE_MS));
-    const endTrace = playback.trace((move) => addCue(note.track, { ...move, atMs: spokenMs() }));
+    const stopRecordingMoves = playback.recordMoves((move) => addCue(note.track, { ...move, atMs: spokenMs() }));
     try {
       const recording = await voice.record();
       setRefused(!recording);
@@ -49,7 +49,7 @@ export function useVoiceRecorder(playback: Playback, target: DraftTarget): Voice
       playback.skipVoiceNote(note.id);
       await dispatch(addVoiceNote(target, await recording.stop(), { ...note, lengthS }, replacedId));
     } finally {
-      endTrace();
+      stopRecordingMoves();
       setStartedAt(undefined);
     }
   }

@@ -1,14 +1,24 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBack, useNav } from "../../hooks/useNav";
 import { useScreenTitle } from "../navigation/Screen";
 import { TopBar, type TopBarProps } from "../navigation/TopBar";
+import { IconButton } from "../ui/Button";
+
+const MAX_PHONE_LANDSCAPE_HEIGHT = 500;
+/** In portrait, the control panel scrolls rather than leave the stage less of the window's height than this. */
+const MIN_STAGE_HEIGHT_RATIO = 0.4;
+const EDGE_MARGIN = 12;
 
 interface PlayerScreenProps extends TopBarProps {
-  /** The pictures, which get all the room that the controls leave. */
+  /** The video area. It keeps its position in the tree in every layout, so rotation never remounts a player. */
   stage: ReactNode;
+  /** The control panel. */
   children: ReactNode;
   footer?: ReactNode;
+  /** Replaces the panel on a phone in landscape: `controls` go beneath the stage and `tools` beside it. */
+  fullScreen?: { controls: ReactNode; tools?: ReactNode };
 }
 
 export function useIsLandscape(): boolean {
@@ -16,11 +26,22 @@ export function useIsLandscape(): boolean {
   return width > height;
 }
 
-/** The controls stand beneath the stage, or beside it on a screen that is wider than it is tall. */
-export function PlayerScreen({ stage, children, footer, ...bar }: PlayerScreenProps): ReactElement {
+/** The control panel is beneath the stage in portrait, and beside it in landscape. */
+export function PlayerScreen({ stage, children, footer, fullScreen, ...bar }: PlayerScreenProps): ReactElement {
+  const navigation = useNav();
+  const goBack = useBack();
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const isBeside = useIsLandscape();
+  const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const [isPanelOpen, setPanelOpen] = useState(false);
+  const canFillScreen = fullScreen !== undefined && isLandscape && height <= MAX_PHONE_LANDSCAPE_HEIGHT;
+  const isFullScreen = canFillScreen && !isPanelOpen;
+  const topMargin = { marginTop: top + EDGE_MARGIN };
+
   useScreenTitle(bar.title);
+  // From iOS 26 a rightward swipe anywhere goes back by default, which conflicts with sliders.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   const topBar = (
     <View className="px-5">
       <TopBar {...bar} />
@@ -29,21 +50,43 @@ export function PlayerScreen({ stage, children, footer, ...bar }: PlayerScreenPr
   return (
     <View
       role="main"
-      className={`flex-1 bg-page ${isBeside ? "flex-row" : ""}`}
-      style={{ paddingLeft: left, paddingRight: right, paddingBottom: bottom + 12 }}
+      className={`flex-1 bg-page ${isLandscape ? "flex-row" : ""}`}
+      style={{ paddingLeft: left, paddingRight: right, paddingBottom: bottom + EDGE_MARGIN }}
     >
-      {!isBeside && topBar}
+      {!isLandscape && topBar}
+      {isFullScreen && (
+        <View className="ml-3 justify-between pb-1.5" style={topMargin}>
+          <IconButton label="Back" icon="chevron-back" onPress={goBack} />
+          <IconButton label="Exit full screen" icon="contract" onPress={() => setPanelOpen(true)} />
+        </View>
+      )}
       <View
-        className={`min-h-48 flex-1 overflow-hidden bg-black ${isBeside ? "ml-3 rounded-row" : ""}`}
-        style={{ marginTop: isBeside ? top + 12 : 0 }}
+        className={`flex-1 gap-2 ${isLandscape ? "ml-3" : ""}`}
+        style={isLandscape ? topMargin : { minHeight: height * MIN_STAGE_HEIGHT_RATIO }}
       >
-        {stage}
+        <View className={`flex-1 overflow-hidden bg-black ${isLandscape ? "rounded-row" : ""}`}>
+          {stage}
+          {canFillScreen && isPanelOpen && (
+            <View className="absolute bottom-2 left-2">
+              <IconButton label="Full screen" icon="expand" onPress={() => setPanelOpen(false)} />
+            </View>
+          )}
+        </View>
+        {isFullScreen && fullScreen.controls}
       </View>
-      <View className={isBeside ? "w-90" : "w-full max-w-3xl shrink self-center"}>
-        {isBeside && topBar}
-        <ScrollView contentContainerClassName="gap-2 px-5 pt-2">{children}</ScrollView>
-        {footer ? <View className="gap-2 px-5 pt-2">{footer}</View> : null}
-      </View>
+      {isFullScreen ? (
+        <View className="mx-3 justify-between pb-1.5" style={topMargin}>
+          {fullScreen.tools}
+        </View>
+      ) : (
+        <View className={isLandscape ? "w-90" : "w-full max-w-3xl shrink self-center"}>
+          {isLandscape && topBar}
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-5 pt-2">
+            {children}
+          </ScrollView>
+          {footer ? <View className="gap-2 px-5 pt-2">{footer}</View> : null}
+        </View>
+      )}
     </View>
   );
 }

@@ -17,8 +17,8 @@ const SPEEDS: Record<Speed, { label: string; next: Speed }> = {
   0.25: { label: "¼×", next: 1 },
 };
 const NO_MARKERS: readonly number[] = [];
-/** A touch within this share of the track from a marker lands on it. */
-const MARKER_PULL = 0.025;
+/** A touch within this fraction of the track's width from a marker snaps to it. */
+const MARKER_SNAP_DISTANCE = 0.025;
 
 interface TransportProps {
   playback: Playback;
@@ -28,13 +28,13 @@ interface TransportProps {
 function Scrubber({ playback, markersMs = NO_MARKERS }: TransportProps): ReactElement {
   const positionMs = usePlaybackState(playback, (state) => state.positionMs);
   const durationMs = usePlaybackState(playback, (state) => state.timeline.durationMs);
-  const scrub = useCallback(
-    (share: number, isFirstTouch: boolean) => {
-      const distance = (ms: number): number => Math.abs(ms / durationMs - share);
-      const near = isFirstTouch ? markersMs.filter((ms) => distance(ms) < MARKER_PULL) : [];
-      const [marker] = near.sort((a, b) => distance(a) - distance(b));
-      if (marker === undefined) playback.seek(share * durationMs);
-      else playback.jumpTo(marker);
+  const handleChange = useCallback(
+    (fraction: number, isFirstTouch: boolean) => {
+      if (!isFirstTouch) return playback.scrubTo(fraction * durationMs);
+      const getDistance = (markerMs: number): number => Math.abs(markerMs / durationMs - fraction);
+      const [nearestMs] = [...markersMs].sort((a, b) => getDistance(a) - getDistance(b));
+      if (nearestMs !== undefined && getDistance(nearestMs) < MARKER_SNAP_DISTANCE) playback.jumpTo(nearestMs);
+      else playback.seek(fraction * durationMs);
     },
     [playback, markersMs, durationMs],
   );
@@ -55,8 +55,8 @@ function Scrubber({ playback, markersMs = NO_MARKERS }: TransportProps): ReactEl
       label="Position"
       value={Math.min(1, positionMs / durationMs)}
       valueText={`${formatMoment(positionMs)} of ${formatMoment(durationMs)}`}
-      onChange={scrub}
-      onStep={(direction) => playback.step(direction)}
+      onChange={handleChange}
+      onStep={(direction) => playback.stepFrames(direction)}
     >
       {markers}
     </Slider>
@@ -78,26 +78,52 @@ function Readout({ playback }: TransportProps): ReactElement {
   );
 }
 
-/** The scrubber, frame steps, play and speed. */
-export function Transport({ playback, markersMs }: TransportProps): ReactElement {
+function PlayButtons({ playback }: TransportProps): ReactElement {
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
-  const speed = SPEEDS[usePlaybackState(playback, (state) => state.speed)];
+  return (
+    <>
+      <IconButton label="Previous frame" icon="play-skip-back" onPress={() => playback.stepFrames(-1)} />
+      <Press
+        aria-label={isPlaying ? "Pause" : "Play"}
+        className="size-14 items-center justify-center rounded-full bg-accent"
+        onPress={() => (isPlaying ? playback.pause() : playback.play())}
+      >
+        <Icon name={isPlaying ? "pause" : "play"} tone="on-accent" size={26} />
+      </Press>
+      <IconButton label="Next frame" icon="play-skip-forward" onPress={() => playback.stepFrames(1)} />
+    </>
+  );
+}
+
+function SpeedChip({ playback }: TransportProps): ReactElement {
+  const { label, next } = SPEEDS[usePlaybackState(playback, (state) => state.speed)];
+  return <Chip label={label} aria-label={`Speed ${label}`} onPress={() => playback.setSpeed(next)} />;
+}
+
+/** The scrubber, frame steps, play and speed. `inline` puts them in one row, for the full-screen layout. */
+export function Transport({ playback, markersMs, inline }: TransportProps & { inline?: boolean }): ReactElement {
+  if (inline) {
+    return (
+      <View className="flex-row items-center gap-2">
+        <PlayButtons playback={playback} />
+        <View className="flex-1">
+          <Scrubber playback={playback} markersMs={markersMs} />
+        </View>
+        <View className="w-18 flex-row">
+          <Readout playback={playback} />
+        </View>
+        <SpeedChip playback={playback} />
+      </View>
+    );
+  }
   return (
     <View>
       <Scrubber playback={playback} markersMs={markersMs} />
       <View className="flex-row items-center gap-2">
         <Readout playback={playback} />
-        <IconButton label="Previous frame" icon="play-skip-back" onPress={() => playback.step(-1)} />
-        <Press
-          aria-label={isPlaying ? "Pause" : "Play"}
-          className="size-14 items-center justify-center rounded-full bg-accent"
-          onPress={() => (isPlaying ? playback.pause() : playback.play())}
-        >
-          <Icon name={isPlaying ? "pause" : "play"} tone="on-accent" size={26} />
-        </Press>
-        <IconButton label="Next frame" icon="play-skip-forward" onPress={() => playback.step(1)} />
+        <PlayButtons playback={playback} />
         <View className="flex-1 items-end">
-          <Chip label={speed.label} aria-label={`Speed ${speed.label}`} onPress={() => playback.setSpeed(speed.next)} />
+          <SpeedChip playback={playback} />
         </View>
       </View>
     </View>

@@ -2,8 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { useServices } from "../../hooks/useServices";
-import { type Deck, Playback, type PlaybackState } from "../../lib/playback/playback";
+import { Playback, type PlaybackState, type VideoDriver } from "../../lib/playback/playback";
 import type { Timeline } from "../../lib/playback/timeline";
+
+/** A timer rather than animation frames, so that slow painting never delays a voice note. */
+const TICK_INTERVAL_MS = 16;
 
 /** Redraws only when the chosen value changes, since the state changes with every frame. */
 export function usePlaybackState<Value>(playback: Playback, choose: (state: PlaybackState) => Value): Value {
@@ -21,21 +24,18 @@ export function useWhenHidden(onHidden: () => void): void {
   }, [isFocused]);
 }
 
-export function usePlayback(deck: Deck | undefined, timeline: Timeline): Playback {
+export function usePlayback(driver: VideoDriver | undefined, timeline: Timeline): Playback {
   const { voice } = useServices();
   const [playback] = useState(() => new Playback(timeline, voice));
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
 
-  useEffect(() => deck && playback.attach(deck, timeline), [playback, deck, timeline]);
+  useEffect(() => driver && playback.attachDriver(driver, timeline), [playback, driver, timeline]);
   useEffect(() => () => playback.release(), [playback]);
   useWhenHidden(() => playback.pause());
   useEffect(() => {
     if (!isPlaying) return;
-    let request = requestAnimationFrame(function tick() {
-      request = requestAnimationFrame(tick);
-      playback.tick();
-    });
-    return () => cancelAnimationFrame(request);
+    const timer = setInterval(() => playback.tick(), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [playback, isPlaying]);
 
   return playback;

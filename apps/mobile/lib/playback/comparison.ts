@@ -1,4 +1,4 @@
-import type { Deck } from "./playback";
+import type { VideoDriver } from "./playback";
 import { frameAt, type Timeline } from "./timeline";
 
 export type Pair<Item> = readonly [Item, Item];
@@ -12,8 +12,11 @@ export interface Alignment {
   syncMs: number;
 }
 
+/** Above this drift, the second clip's rate is adjusted, since a seek would stall it further. */
 const TOLERATED_DRIFT_MS = 20;
-const CATCH_UP = 1.25;
+const RATE_CORRECTION_FACTOR = 1.25;
+/** Above this drift one clip is buffering, and the other pauses. */
+const MAX_DRIFT_MS = 250;
 
 export function mapPair<Item, Result>(pair: Pair<Item>, change: (item: Item, side: 0 | 1) => Result): Pair<Result> {
   return [change(pair[0], 0), change(pair[1], 1)];
@@ -32,31 +35,50 @@ export function align(timelines: Pair<Timeline>, syncPointsMs: Pair<number>): Al
   return { timeline: { frameTimesMs, durationMs }, startsMs, syncMs };
 }
 
-/** Two decks as one. The second is eased back into step by its speed, since a seek would stall it further. */
-export function pairDecks(decks: Pair<Deck>, startsMs: Pair<number>): Deck {
-  const [leader, follower] = decks;
+/** The rate of each clip that reduces `secondLagMs`, which is negative when the second clip is ahead. */
+function getCorrectedRates(rate: number, secondLagMs: number): Pair<number> {
+  if (secondLagMs > MAX_DRIFT_MS) return [0, rate];
+  if (secondLagMs < -MAX_DRIFT_MS) return [rate, 0];
+  if (secondLagMs > TOLERATED_DRIFT_MS) return [rate, rate * RATE_CORRECTION_FACTOR];
+  if (secondLagMs < -TOLERATED_DRIFT_MS) return [rate, rate / RATE_CORRECTION_FACTOR];
+  return [rate, rate];
+}
+
+/** Drives two muted videos on their aligned timeline. The first is the master clock. */
+export function createPairDriver(drivers: Pair<VideoDriver>, { timeline, startsMs }: Alignment): VideoDriver {
+  const [first, second] = drivers;
+  const lastFrameStartMs = timeline.frameTimesMs.at(-1) ?? 0;
   let rate = 0;
-  let followerRate = 0;
+  let appliedRates: Pair<number> = [0, 0];
+
+  function applyRates(rates: Pair<number>): void {
+    if (rates[0] !== appliedRates[0]) first.setRate(rates[0]);
+    if (rates[1] !== appliedRates[1]) second.setRate(rates[1]);
+    appliedRates = rates;
+  }
+
   return {
-    readClock() {
-      const [clockMs, followerMs] = mapPair(decks, (deck, side) => deck.readClock() - startsMs[side]);
-      const lagMs = clockMs - followerMs;
-      const eased = Math.abs(lagMs) > TOLERATED_DRIFT_MS ? rate * CATCH_UP ** Math.sign(lagMs) : rate;
-      if (eased !== followerRate) follower.run(eased);
-      followerRate = eased;
-      return clockMs;
+    getPositionMs() {
+      const firstMs = first.getPositionMs() - startsMs[0];
+      const secondMs = second.getPositionMs() - startsMs[1];
+      // A browser restarts a video that is told to play after its end.
+      applyRates(secondMs >= lastFrameStartMs ? [rate, 0] : getCorrectedRates(rate, firstMs - secondMs));
+      return firstMs;
     },
-    seek(ms) {
-      leader.seek(startsMs[0] + ms);
-      follower.seek(startsMs[1] + ms);
+    seek(positionMs) {
+      first.seek(startsMs[0] + positionMs);
+      second.seek(startsMs[1] + positionMs);
     },
-    run(wanted) {
-      rate = followerRate = wanted;
-      for (const deck of decks) deck.run(wanted);
+    setRate(newRate) {
+      rate = newRate;
+      appliedRates = [rate, rate];
+      for (const driver of drivers) driver.setRate(rate);
     },
-    // Two soundtracks at once are only noise.
-    setSound() {
-      for (const deck of decks) deck.setSound("off");
+    setAudioMode() {
+      for (const driver of drivers) driver.setAudioMode("muted");
+    },
+    startScrubbing() {
+      for (const driver of drivers) driver.startScrubbing();
     },
   };
 }

@@ -4,14 +4,18 @@ import { Narrator } from "./narrator";
 import { frameAt, lastFrame, middleOf, type Timeline } from "./timeline";
 import { cueAt, playheadAt } from "./track";
 
-/** A moving picture: one clip, or two that move as one. */
-export interface Deck {
-  readClock(): number;
-  seek(ms: number): void;
-  /** A rate of 0 holds the picture. */
-  run(rate: number): void;
-  /** `microphone` is silence too, for as long as a voice note is being recorded. */
-  setSound(sound: "on" | "off" | "microphone"): void;
+/** `recording` mutes the video too, and lasts while the microphone is in use. */
+export type AudioMode = "audible" | "muted" | "recording";
+
+/** Controls one video, or two that move together. */
+export interface VideoDriver {
+  getPositionMs(): number;
+  seek(positionMs: number): void;
+  /** A `rate` of 0 pauses. */
+  setRate(rate: number): void;
+  setAudioMode(mode: AudioMode): void;
+  /** Optimises a paused video for frequent seeks, until it next plays. */
+  startScrubbing(): void;
 }
 
 export type Speed = Exclude<Cue["rate"], 0>;
@@ -19,30 +23,37 @@ export type Speed = Exclude<Cue["rate"], 0>;
 export interface PlaybackState {
   timeline: Timeline;
   positionMs: number;
-  /** True during a voice note too, even while its picture holds. */
+  /** True during a voice note too, even while its track pauses the video. */
   isPlaying: boolean;
   speed: Speed;
-  speaking?: VoiceNote;
-  spokenMs: number;
-  /** The note whose audio just failed to play. */
-  unheard?: VoiceNote;
+  /** The voice note that is playing, or paused part-way. */
+  activeNote?: VoiceNote;
+  audioPositionMs: number;
+  /** The voice note whose audio has just failed to play. */
+  failedNote?: VoiceNote;
 }
 
-/** How far the picture may stray from a voice note's track before it is put back. */
-const MAX_DRIFT_MS = 300;
+type MoveListener = (move: Omit<Cue, "atMs">) => void;
 
-/** The playhead behind every screen that plays a clip. `tick` is called for each screen refresh while it plays. */
+/** `durationMs` is rounded, so it can fall just before the start of a very short last frame. */
+const DURATION_TOLERANCE_MS = 1;
+/** The largest difference between the video and a voice note's track that is left uncorrected. */
+const MAX_DRIFT_MS = 300;
+/** A seek can outlast `MAX_DRIFT_MS`, so without this interval each catch-up seek would cancel the previous one. */
+const MIN_CATCH_UP_INTERVAL_MS = 1500;
+
+/** The playhead of every screen that plays a clip. Its owner calls `tick` repeatedly while `state.isPlaying`. */
 export class Playback {
   state: PlaybackState;
-  private deck: Deck | undefined;
-  private followed: Cue | undefined;
-  private onMove: ((move: Omit<Cue, "atMs">) => void) | undefined;
+  private driver: VideoDriver | undefined;
+  private appliedCue: (Cue & { appliedAtMs: number }) | undefined;
+  private onMove: MoveListener | undefined;
   private readonly narrator: Narrator;
   private readonly listeners = new Set<() => void>();
 
   constructor(timeline: Timeline, voice: Pick<Voice, "open">) {
-    this.state = { timeline, positionMs: middleOf(timeline, 0), isPlaying: false, speed: 1, spokenMs: 0 };
-    this.narrator = new Narrator(voice, (reason, note) => this.voiceStopped(reason, note));
+    this.state = { timeline, positionMs: middleOf(timeline, 0), isPlaying: false, speed: 1, audioPositionMs: 0 };
+    this.narrator = new Narrator(voice, (reason, note) => this.handleAudioStop(reason, note));
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -50,15 +61,15 @@ export class Playback {
     return () => this.listeners.delete(listener);
   };
 
-  /** The deck takes up whatever the viewer asked for while it was loading. */
-  attach(deck: Deck, timeline: Timeline): () => void {
-    this.deck = deck;
-    this.followed = undefined;
-    this.update({ timeline });
-    this.muteIfTalking();
-    this.move(this.state.positionMs, this.state.isPlaying && !this.narrator.current ? this.state.speed : 0);
+  /** Applies the current state to a `driver` that has finished loading. Returns a function that detaches it. */
+  attachDriver(driver: VideoDriver, timeline: Timeline): () => void {
+    this.driver = driver;
+    this.appliedCue = undefined;
+    this.setState({ timeline });
+    this.applyAudioMode();
+    this.movePlayhead(this.state.positionMs, this.state.isPlaying && !this.narrator.current ? this.state.speed : 0);
     return () => {
-      this.deck = undefined;
+      this.driver = undefined;
     };
   }
 
@@ -68,156 +79,189 @@ export class Playback {
 
   setVoiceNotes(notes: readonly VoiceNote[]): void {
     const { current } = this.narrator;
-    if (current && !notes.some((note) => note.id === current.id)) this.step(0);
-    this.narrator.setNotes(notes, (note) => this.frameOf(note.tMs) < this.frameOf());
+    if (current && !notes.some((note) => note.id === current.id)) this.stepFrames(0);
+    this.narrator.setNotes(notes, (note) => this.isBehindPlayhead(note));
   }
 
   skipVoiceNote(noteId: string): void {
     this.narrator.skip(noteId);
   }
 
-  /** Reports every move of the picture, which stays silent meanwhile, until the returned function is called. */
-  trace(onMove: NonNullable<Playback["onMove"]>): () => void {
+  /** Mutes the video and reports each seek and rate change to `onMove`, until the returned function is called. */
+  recordMoves(onMove: MoveListener): () => void {
     this.onMove = onMove;
-    this.muteIfTalking();
+    this.applyAudioMode();
     return () => {
       this.onMove = undefined;
-      this.step(0);
+      this.stepFrames(0);
     };
   }
 
   play(): void {
-    if (!this.narrator.current && this.frameOf() === lastFrame(this.state.timeline) && !this.nextNote()) this.jumpTo(0);
-    this.update({ isPlaying: true, unheard: undefined });
+    const isAtEnd = this.getFrameIndex() === lastFrame(this.state.timeline);
+    if (isAtEnd && !this.narrator.current && !this.getNextNote()) this.jumpTo(0);
+    this.setState({ isPlaying: true, failedNote: undefined });
     if (this.narrator.current) this.narrator.setPlaying(true);
-    else this.carryOn();
+    else this.resumeVideo();
   }
 
   pause(): void {
     if (!this.state.isPlaying) return;
     if (this.narrator.current) this.narrator.setPlaying(false);
-    this.update({ isPlaying: false });
-    this.holdOn(this.frameOf());
+    this.setState({ isPlaying: false });
+    this.showFrame(this.getFrameIndex());
   }
 
   setSpeed(speed: Speed): void {
-    this.update({ speed });
-    if (this.state.isPlaying && !this.narrator.current) this.run(speed);
+    this.setState({ speed });
+    if (this.state.isPlaying && !this.narrator.current) this.setRate(speed);
   }
 
-  seek(ms: number): void {
-    this.step(this.frameOf(ms) - this.frameOf());
+  seek(positionMs: number): void {
+    this.stepFrames(this.getFrameIndex(positionMs) - this.getFrameIndex());
   }
 
-  /** The viewer's own move, which pauses. Going back arms the voice notes ahead again. */
-  step(frames: number): void {
-    this.endNote();
-    this.update({ isPlaying: false, unheard: undefined });
-    this.holdOn(this.frameOf() + frames);
-    if (frames < 0) this.narrator.armAll();
-    this.narrator.pass((note) => this.frameOf(note.tMs) < this.frameOf());
+  /** One of the many seeks of a drag. */
+  scrubTo(positionMs: number): void {
+    this.seek(positionMs);
+    this.driver?.startScrubbing();
   }
 
-  /** Goes to a moment with every voice note from there on armed, wherever the playhead was. */
-  jumpTo(ms: number): void {
+  /** The user's own move, which pauses. A negative `frameCount` re-arms the voice notes ahead of the playhead. */
+  stepFrames(frameCount: number): void {
+    this.endVoiceNote();
+    this.setState({ isPlaying: false, failedNote: undefined });
+    this.showFrame(this.getFrameIndex() + frameCount);
+    if (frameCount < 0) this.narrator.armAll();
+    this.narrator.pass((note) => this.isBehindPlayhead(note));
+  }
+
+  /** Seeks, and re-arms every voice note from `positionMs` on whatever the direction. */
+  jumpTo(positionMs: number): void {
     this.narrator.armAll();
-    this.seek(ms);
+    this.seek(positionMs);
   }
 
-  hear(noteId: string): void {
+  playVoiceNote(noteId: string): void {
     const note = this.narrator.find(noteId);
-    if (note) this.jumpTo(note.tMs);
-    if (note && !this.onMove) this.speak(note);
+    if (!note) return;
+    this.jumpTo(note.tMs);
+    if (!this.onMove) this.startVoiceNote(note);
   }
 
   tick(): void {
-    if (!this.deck || !this.state.isPlaying) return;
-    const positionMs = Math.min(this.deck.readClock(), this.state.timeline.durationMs);
-    if (this.narrator.current) this.follow(this.narrator.current, positionMs);
-    else if (this.reach(positionMs)) this.update({ positionMs });
+    if (!this.driver || !this.state.isPlaying) return;
+    const reportedMs = this.driver.getPositionMs();
+    const hasEnded = reportedMs >= this.state.timeline.durationMs - DURATION_TOLERANCE_MS;
+    const positionMs = hasEnded ? this.getEndPositionMs() : reportedMs;
+    if (this.narrator.current) this.followTrack(this.narrator.current, positionMs);
+    else if (!this.stopAtNoteOrEnd(positionMs)) this.setState({ positionMs });
   }
 
-  /** Starts the note that is due, or stops at the end. Returns whether the clip simply plays on. */
-  private reach(positionMs: number): boolean {
-    const frame = this.frameOf(positionMs);
-    const note = this.nextNote();
+  /** Starts the voice note that is due at `positionMs`, or pauses on the last frame. Returns whether it did either. */
+  private stopAtNoteOrEnd(positionMs: number): boolean {
+    const frameIndex = this.getFrameIndex(positionMs);
+    const note = this.getNextNote();
     if (note) this.narrator.load(note);
-    if (note && this.frameOf(note.tMs) <= frame) this.speak(note);
-    else if (frame === lastFrame(this.state.timeline)) this.seek(positionMs);
-    else return true;
-    return false;
+    if (note && this.getFrameIndex(note.tMs) <= frameIndex) {
+      this.startVoiceNote(note);
+      return true;
+    }
+    if (frameIndex < lastFrame(this.state.timeline)) return false;
+    this.seek(positionMs);
+    return true;
   }
 
-  private carryOn(): void {
-    if (this.reach(this.state.positionMs)) this.run(this.state.speed);
+  private resumeVideo(): void {
+    if (!this.stopAtNoteOrEnd(this.state.positionMs)) this.setRate(this.state.speed);
   }
 
-  private nextNote(): VoiceNote | undefined {
+  private getNextNote(): VoiceNote | undefined {
     return this.onMove ? undefined : this.narrator.next();
   }
 
-  private speak(note: VoiceNote): void {
-    this.holdOn(this.frameOf(note.tMs));
-    this.update({ isPlaying: true, speaking: note, spokenMs: 0 });
-    this.muteIfTalking();
+  private startVoiceNote(note: VoiceNote): void {
+    this.showFrame(this.getFrameIndex(note.tMs));
+    this.setState({ isPlaying: true, activeNote: note, audioPositionMs: 0 });
+    this.applyAudioMode();
     this.narrator.begin(note);
   }
 
-  /** The audio's own clock leads, so a slow start or a stall never puts picture and voice out of step. */
-  private follow(note: VoiceNote, clockMs: number): void {
-    const spokenMs = this.narrator.spokenMs();
-    if (spokenMs === 0) return;
-    const { timeline, positionMs } = this.state;
-    const endMs = middleOf(timeline, lastFrame(timeline));
-    const recorded = cueAt(note, spokenMs);
-    const cue: Cue = playheadAt(recorded, spokenMs) < endMs ? recorded : { ...recorded, tMs: endMs, rate: 0 };
-    const wantedMs = playheadAt(cue, spokenMs);
-    const isFollowed = cue.tMs === this.followed?.tMs && cue.rate === this.followed.rate;
-    this.update({ spokenMs, positionMs: cue.rate > 0 ? clockMs : positionMs });
-    if (!isFollowed || (cue.rate > 0 && Math.abs(clockMs - wantedMs) > MAX_DRIFT_MS)) this.move(wantedMs, cue.rate);
-    this.followed = cue;
+  /** The audio is the master clock, so a slow start or a stall never desynchronises the video from it. */
+  private followTrack(note: VoiceNote, videoPositionMs: number): void {
+    const audioPositionMs = this.narrator.spokenMs();
+    if (audioPositionMs === 0) return;
+    const cue = this.getCue(note, audioPositionMs);
+    const expectedMs = playheadAt(cue, audioPositionMs);
+    this.setState({ audioPositionMs, positionMs: cue.rate > 0 ? videoPositionMs : this.state.positionMs });
+    if (!this.needsSeek(cue, expectedMs - videoPositionMs)) return;
+    this.movePlayhead(expectedMs, cue.rate);
+    this.appliedCue = { ...cue, appliedAtMs: audioPositionMs };
   }
 
-  private voiceStopped(reason: VoiceStop, note: VoiceNote): void {
+  /** The cue in force, or a pause on the last frame where the track runs past the clip's end. */
+  private getCue(note: VoiceNote, audioPositionMs: number): Cue {
+    const endMs = this.getEndPositionMs();
+    const cue = cueAt(note, audioPositionMs);
+    return playheadAt(cue, audioPositionMs) < endMs ? cue : { ...cue, tMs: endMs, rate: 0 };
+  }
+
+  private needsSeek(cue: Cue, videoLagMs: number): boolean {
+    const applied = this.appliedCue;
+    if (cue.tMs !== applied?.tMs || cue.rate !== applied.rate) return true;
+    if (cue.rate === 0) return false;
+    if (videoLagMs < -MAX_DRIFT_MS) return true;
+    return videoLagMs > MAX_DRIFT_MS && this.state.audioPositionMs - applied.appliedAtMs >= MIN_CATCH_UP_INTERVAL_MS;
+  }
+
+  private handleAudioStop(reason: VoiceStop, note: VoiceNote): void {
     if (reason !== "ended") this.pause();
     if (reason === "interrupted") return;
-    this.endNote();
-    if (reason === "failed") this.update({ unheard: note });
-    else if (this.state.isPlaying) this.carryOn();
+    this.endVoiceNote();
+    if (reason === "failed") this.setState({ failedNote: note });
+    else if (this.state.isPlaying) this.resumeVideo();
   }
 
-  private endNote(): void {
+  private endVoiceNote(): void {
     if (this.narrator.current) this.narrator.release();
-    this.update({ speaking: undefined });
-    this.muteIfTalking();
+    this.setState({ activeNote: undefined });
+    this.applyAudioMode();
   }
 
-  private muteIfTalking(): void {
-    if (this.onMove) this.deck?.setSound("microphone");
-    else this.deck?.setSound(this.state.speaking ? "off" : "on");
+  private applyAudioMode(): void {
+    if (this.onMove) this.driver?.setAudioMode("recording");
+    else this.driver?.setAudioMode(this.state.activeNote ? "muted" : "audible");
   }
 
-  private frameOf(ms: number = this.state.positionMs): number {
-    return frameAt(this.state.timeline, ms);
+  private getFrameIndex(positionMs: number = this.state.positionMs): number {
+    return frameAt(this.state.timeline, positionMs);
   }
 
-  private holdOn(frame: number): void {
-    this.followed = undefined;
-    this.move(middleOf(this.state.timeline, frame), 0);
+  private getEndPositionMs(): number {
+    return middleOf(this.state.timeline, lastFrame(this.state.timeline));
   }
 
-  private move(positionMs: number, rate: Cue["rate"]): void {
-    this.update({ positionMs });
-    this.run(rate);
-    this.deck?.seek(positionMs);
+  private isBehindPlayhead(note: VoiceNote): boolean {
+    return this.getFrameIndex(note.tMs) < this.getFrameIndex();
   }
 
-  private run(rate: Cue["rate"]): void {
-    this.deck?.run(rate);
+  private showFrame(frameIndex: number): void {
+    this.appliedCue = undefined;
+    this.movePlayhead(middleOf(this.state.timeline, frameIndex), 0);
+  }
+
+  private movePlayhead(positionMs: number, rate: Cue["rate"]): void {
+    this.setState({ positionMs });
+    this.setRate(rate);
+    this.driver?.seek(positionMs);
+  }
+
+  private setRate(rate: Cue["rate"]): void {
+    this.driver?.setRate(rate);
     this.onMove?.({ tMs: Math.round(this.state.positionMs), rate });
   }
 
-  private update(changes: Partial<PlaybackState>): void {
+  private setState(changes: Partial<PlaybackState>): void {
     this.state = { ...this.state, ...changes };
     for (const listener of this.listeners) listener();
   }

@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  type AudioStatus,
   createAudioPlayer,
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -7,66 +8,112 @@ import {
 } from "expo-audio";
 import { Platform } from "react-native";
 import type { CoreServices } from "..";
-import { VOICE_BITS_PER_SECOND, type Voice, type VoiceServices } from "./voiceServices";
+import type { Clock } from "../device/clock";
+import {
+  VOICE_BITS_PER_SECOND,
+  type VoicePlayer,
+  type VoiceRecording,
+  type VoiceServices,
+  type VoiceStop,
+} from "./voiceServices";
 
-// The low-quality preset is AMR on Android, which sounds like a telephone.
+// The low-quality preset is narrowband AMR on Android.
 const PRESET = RecordingPresets.HIGH_QUALITY;
-const SPEECH = {
+const RECORDING_OPTIONS = {
   ...PRESET,
   ...(Platform.OS === "ios" ? PRESET.ios : PRESET.android),
   numberOfChannels: 1,
   bitRate: VOICE_BITS_PER_SECOND,
 };
 
-// Each call sets the whole mode, so leaving out `playsInSilentMode` would turn it off.
-function allowRecording(allowsRecording: boolean): Promise<void> {
+/**
+ * The video is paused and muted just before a recording. On iOS expo-video then sets the audio session to playback on a
+ * background queue, in up to 70 ms and with no completion event. That must finish before the microphone takes the session.
+ */
+const IOS_SESSION_RESET_MS = 250;
+/** A player also reports `paused` at its end, just before `didJustFinish`. */
+const END_TOLERANCE_SECONDS = 0.25;
+
+// Each call replaces the whole mode, so omitting `playsInSilentMode` would disable it.
+function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 }
 
-const record: Voice["record"] = async () => {
-  if (!(await requestRecordingPermissionsAsync()).granted) return null;
-  const recorder = new AudioModule.AudioRecorder(SPEECH);
-  const letGo = (): Promise<void> => {
+async function startRecording(clock: Clock): Promise<VoiceRecording | null> {
+  const permission = await requestRecordingPermissionsAsync();
+  if (!permission.granted) return null;
+  if (Platform.OS === "ios") await new Promise<void>((resolve) => clock.after(IOS_SESSION_RESET_MS, resolve));
+  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+
+  function releaseMicrophone(): Promise<void> {
     recorder.release();
-    return allowRecording(false);
-  };
+    return setRecordingAllowed(false);
+  }
+
   try {
-    await allowRecording(true);
+    await setRecordingAllowed(true);
     await recorder.prepareToRecordAsync();
     recorder.record();
   } catch (error) {
-    await letGo();
+    await releaseMicrophone();
     throw error;
   }
   return {
-    stop: () =>
-      recorder
-        .stop()
-        .then(() => recorder.uri ?? "")
-        .finally(letGo),
+    async stop() {
+      try {
+        await recorder.stop();
+        if (!recorder.uri) throw new Error("AudioRecorder.uri is empty after stop().");
+        return recorder.uri;
+      } finally {
+        await releaseMicrophone();
+      }
+    },
   };
-};
+}
 
-const open: Voice["open"] = (uri, onStop) => {
-  // Without this option, the end of a note would pause the video.
+function isPausedBeforeEnd({ timeControlStatus, currentTime, duration }: AudioStatus): boolean {
+  return timeControlStatus === "paused" && currentTime < duration - END_TOLERANCE_SECONDS;
+}
+
+function openPlayer(uri: string, onStop: (reason: VoiceStop) => void): VoicePlayer {
+  // Without `keepAudioSessionActive`, the end of the audio would pause the video.
   const player = createAudioPlayer(uri, { keepAudioSessionActive: true });
-  const updates = player.addListener("playbackStatusUpdate", ({ didJustFinish, error }) => {
-    if (error) onStop("failed");
-    else if (didJustFinish) onStop("ended");
-  });
+  let state: "paused" | "starting" | "playing" = "paused";
+
+  function handleStatus(status: AudioStatus): void {
+    if (status.error) onStop("failed");
+    else if (status.didJustFinish) onStop("ended");
+    else if (state === "playing" && isPausedBeforeEnd(status)) onStop("interrupted");
+    else if (state === "starting" && status.playing) state = "playing";
+    // expo-audio resumes by itself after a call or a return to the foreground, although the video stays paused.
+    else if (state === "paused" && status.playing) player.pause();
+  }
+
+  const subscription = player.addListener("playbackStatusUpdate", handleStatus);
   return {
     positionMs: () => player.currentTime * 1000,
-    play: () => player.play(),
-    pause: () => player.pause(),
+    play() {
+      state = "starting";
+      try {
+        player.play();
+      } catch {
+        // iOS throws when it can't activate the audio session, as during a call.
+        onStop("failed");
+      }
+    },
+    pause() {
+      state = "paused";
+      player.pause();
+    },
     release() {
-      updates.remove();
+      subscription.remove();
       player.pause();
       player.remove();
       player.release();
     },
   };
-};
+}
 
-export function createPhoneVoice(_core: CoreServices): VoiceServices {
-  return { voice: { record, open } };
+export function createPhoneVoice({ clock }: CoreServices): VoiceServices {
+  return { voice: { record: () => startRecording(clock), open: openPlayer } };
 }

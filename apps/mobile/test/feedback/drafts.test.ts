@@ -1,9 +1,9 @@
 import { writeFile } from "node:fs/promises";
 import { dayOf, shiftDay } from "@rollaway/progress";
-import { expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { makeClip, uploadClip } from "../../../../dev/harness/clips";
 import { openDevice } from "../../../../dev/harness/device";
-import { ARROW, giveFeedback, NOTE } from "../../../../dev/harness/feedback";
+import { ARROW, giveFeedback, makeSpeech, NOTE } from "../../../../dev/harness/feedback";
 import { temporaryPath } from "../../../../dev/harness/temporary";
 import { createWorld } from "../../../../dev/harness/world";
 import { serverForFile } from "../../../api/test/support/server";
@@ -17,119 +17,197 @@ import { rowsOf } from "../../store/tables";
 import { addClip } from "../../store/video/clips";
 
 const server = serverForFile();
+const SMALL_CLIP = { sound: false, fps: 5 };
 
-async function deviceOf(person, options?) {
-  const device = await (await openDevice(server.url, options)).signIn(person);
+async function signInOnDevice(person, deviceOptions?) {
+  const device = await openDevice(server.url, deviceOptions);
   onTestFinished(device.stop);
-  return device;
+  return device.signIn(person);
 }
 
-async function setStage(options?) {
+/** An academy with one uploaded clip of Ava Stone, and its coach's device. */
+async function createFixture(deviceOptions?) {
   const world = await createWorld(server);
-  const clip = await uploadClip(world.coach, await makeClip(), { tags: [{ athleteId: world.athlete.id }] });
-  return { world, videoId: clip.id, device: await deviceOf(world.coach, options) };
+  const clip = await uploadClip(world.coach, await makeClip(SMALL_CLIP), { tags: [{ athleteId: world.athlete.id }] });
+  return { world, videoId: clip.id, device: await signInOnDevice(world.coach, deviceOptions) };
 }
 
-async function speak(device, videoId, { uri = "", replacing = undefined } = {}) {
+/** Adds a voice note, by default a tone, to the clip's draft. Returns the device's recording. */
+async function recordVoiceNote({ device, videoId }, { audioPath, replacedId } = {}) {
   const id = device.services.newId();
-  const audio = uri || (await (await device.services.voice.record()).stop());
-  await device.dispatch(addVoiceNote({ videoId }, audio, { ...NOTE, id }, replacing));
+  await device.dispatch(addVoiceNote({ videoId }, audioPath ?? (await makeSpeech()), { ...NOTE, id }, replacedId));
   return device.getState().recordings[id];
 }
 
-const draftOn = (device) => rowsOf(device.tables(), "feedback")[0];
-const send = (device, world) => device.dispatch(sendDraft(draftOn(device), [world.athlete.id]));
-const received = async ({ parent }, id) => (await parent.call("listFeedback", { params: { id } })).items;
-const awaitingIds = (device) => selectAwaitingFeedback(device.getState()).map((video) => video.id);
+async function writeAudioFile(content) {
+  const path = temporaryPath(".m4a");
+  await writeFile(path, content);
+  return path;
+}
 
-test("a clip filmed, drawn on, talked over and sent offline reaches the family whole after a restart", async () => {
-  const world = await createWorld(server);
-  const offline = await deviceOf(world.coach);
-  offline.setOnline(false);
-  const tags = [{ athleteId: world.athlete.id, skillId: null }];
-  const videoId = await offline.dispatch(addClip(await makeClip(), { tags, sessionId: null }));
-  offline.dispatch(addDrawing({ videoId }, ARROW));
-  const recording = await speak(offline, videoId);
-  expect(awaitingIds(offline)).toEqual([videoId]);
-  send(offline, world);
-  expect(awaitingIds(offline)).toEqual([]);
+function getFeedbackRow(device) {
+  return rowsOf(device.tables(), "feedback")[0];
+}
 
-  const device = await offline.restart();
-  onTestFinished(device.stop);
-  await expect.poll(() => selectUnsentVoiceNoteCount(device.getState())).toBe(1);
-  device.setOnline(true);
-  await expect
-    .poll(() => received(world, videoId))
-    .toMatchObject([{ drawings: [ARROW], voiceNotes: [{ hasAudio: true }] }]);
-  await device.sync();
-  await expect.poll(() => device.services.files.find(fileNameOf(recording))).toBeUndefined();
-  expect(device.getState().replica.notSaved).toEqual([]);
-});
+function sendFeedback({ device, world }) {
+  device.dispatch(sendDraft(getFeedbackRow(device), [world.athlete.id]));
+}
 
-test("audio that can't get through holds back its feedback, and no other write", async () => {
-  const audio = { tries: 0, isBlocked: true };
-  const { world, videoId, device } = await setStage({
-    fetch: (url, request) =>
-      url.endsWith("/audio") && ++audio.tries && audio.isBlocked
-        ? Promise.reject(new TypeError("cut"))
-        : fetch(url, request),
+async function listDeliveredFeedback({ world, videoId }) {
+  return (await world.parent.call("listFeedback", { params: { id: videoId } })).items;
+}
+
+function listAwaitingClipIds(device) {
+  return selectAwaitingFeedback(device.getState()).map((video) => video.id);
+}
+
+describe("delivery", () => {
+  test("a clip and its feedback, both created offline, reach the family after a restart", async () => {
+    const world = await createWorld(server);
+    const device = await signInOnDevice(world.coach);
+    device.setOnline(false);
+    const tags = [{ athleteId: world.athlete.id, skillId: null }];
+    const videoId = await device.dispatch(addClip(await makeClip(SMALL_CLIP), { tags, sessionId: null }));
+    device.dispatch(addDrawing({ videoId }, ARROW));
+    await recordVoiceNote({ device, videoId });
+    sendFeedback({ device, world });
+
+    const restartedDevice = await device.restart();
+    onTestFinished(restartedDevice.stop);
+    restartedDevice.setOnline(true);
+    await expect
+      .poll(() => listDeliveredFeedback({ world, videoId }))
+      .toMatchObject([{ drawings: [ARROW], voiceNotes: [{ hasAudio: true }] }]);
   });
-  await speak(device, videoId);
-  send(device, world);
-  await expect.poll(() => audio.tries).toBeGreaterThan(0);
-  device.dispatch(enqueue("updateVideo", { params: { id: videoId }, body: { syncPointMs: 100 } }));
-  await device.sync();
-  expect([device.getState().replica.queue, await received(world, videoId)]).toEqual([[], []]);
-  expect(draftOn(device).isSending).toBe(true);
 
-  audio.isBlocked = false;
-  await expect.poll(() => received(world, videoId)).toHaveLength(1);
+  async function sendWithFailingAudioUpload() {
+    const audioUpload = { isFailing: true, failureCount: 0 };
+    const fixture = await createFixture({
+      fetch(url, request) {
+        if (!audioUpload.isFailing || !url.endsWith("/audio")) return fetch(url, request);
+        audioUpload.failureCount++;
+        return Promise.reject(new TypeError("Connection reset"));
+      },
+    });
+    await recordVoiceNote(fixture);
+    sendFeedback(fixture);
+    await expect.poll(() => audioUpload.failureCount).toBeGreaterThan(0);
+    return { ...fixture, audioUpload };
+  }
+
+  test("feedback is delivered only once a failing audio upload succeeds", async () => {
+    const fixture = await sendWithFailingAudioUpload();
+    await fixture.device.sync();
+    expect(await listDeliveredFeedback(fixture)).toEqual([]);
+    fixture.audioUpload.isFailing = false;
+    await expect.poll(() => listDeliveredFeedback(fixture)).toHaveLength(1);
+  });
+
+  test("a failing audio upload doesn't block other writes", async () => {
+    const { device, videoId } = await sendWithFailingAudioUpload();
+    device.dispatch(enqueue("updateVideo", { params: { id: videoId }, body: { syncPointMs: 100 } }));
+    await device.sync();
+    expect(device.getState().replica).toMatchObject({ queue: [], notSaved: [] });
+  });
 });
 
-test("audio that the server can't read puts the clip back on the coach's list until it is recorded again", async () => {
-  const { world, videoId, device } = await setStage();
-  const uri = temporaryPath(".m4a");
-  await writeFile(uri, "");
-  await expect(speak(device, videoId, { uri })).rejects.toThrow("Nothing was recorded");
-  await writeFile(uri, "cut off");
-  const { id } = await speak(device, videoId, { uri });
-  send(device, world);
-  await expect.poll(() => device.getState().recordings[id].failure).toContain("Record it again");
-  expect([awaitingIds(device), await received(world, videoId)]).toEqual([[videoId], []]);
+describe("unusable audio", () => {
+  async function sendCorruptAudio() {
+    const fixture = await createFixture();
+    const { id: noteId } = await recordVoiceNote(fixture, { audioPath: await writeAudioFile("truncated") });
+    sendFeedback(fixture);
+    await expect.poll(() => fixture.device.getState().recordings[noteId].failure).toContain("Record it again");
+    return { ...fixture, noteId };
+  }
 
-  device.dispatch(enqueue("withdrawFeedback", { params: draftOn(device) }));
-  const retake = await speak(device, videoId, { replacing: id });
-  send(device, world);
-  await expect.poll(() => received(world, videoId)).toMatchObject([{ voiceNotes: [{ id: retake.id }] }]);
+  test("an empty recording is rejected on the device", async () => {
+    const audioPath = await writeAudioFile("");
+    await expect(recordVoiceNote(await createFixture(), { audioPath })).rejects.toThrow("Nothing was recorded");
+  });
+
+  test("audio that the server rejects returns the clip to Awaiting feedback", async () => {
+    const { device, videoId } = await sendCorruptAudio();
+    expect(listAwaitingClipIds(device)).toEqual([videoId]);
+  });
+
+  test("re-recording a rejected note lets the feedback be delivered", async () => {
+    const fixture = await sendCorruptAudio();
+    fixture.device.dispatch(enqueue("withdrawFeedback", { params: { id: getFeedbackRow(fixture.device).id } }));
+    const replacement = await recordVoiceNote(fixture, { replacedId: fixture.noteId });
+    sendFeedback(fixture);
+    await expect.poll(() => listDeliveredFeedback(fixture)).toMatchObject([{ voiceNotes: [{ id: replacement.id }] }]);
+  });
 });
 
-test("signing out wipes voice notes from the device", async () => {
-  const { videoId, device } = await setStage();
-  device.setOnline(false);
-  const name = fileNameOf(await speak(device, videoId));
-  expect(await device.services.files.find(name)).toBeDefined();
-  await device.dispatch(signOut());
-  expect([await device.services.files.find(name), await device.services.storage.keys("work/")]).toEqual([
-    undefined,
-    [],
-  ]);
+describe("local audio files", () => {
+  test("a note recorded offline counts as unsent work", async () => {
+    const fixture = await createFixture();
+    fixture.device.setOnline(false);
+    await recordVoiceNote(fixture);
+    expect(selectUnsentVoiceNoteCount(fixture.device.getState())).toBe(1);
+  });
+
+  test("a file is deleted once its feedback is delivered", async () => {
+    const fixture = await createFixture();
+    const fileName = fileNameOf(await recordVoiceNote(fixture));
+    sendFeedback(fixture);
+    await expect.poll(() => fixture.device.services.files.find(fileName)).toBeUndefined();
+    expect(await listDeliveredFeedback(fixture)).toHaveLength(1);
+  });
+
+  test("signing out deletes the files", async () => {
+    const { device, videoId } = await createFixture();
+    device.setOnline(false);
+    const fileName = fileNameOf(await recordVoiceNote({ device, videoId }));
+    expect(await device.services.files.find(fileName)).toBeDefined();
+    await device.dispatch(signOut());
+    expect(await device.services.files.find(fileName)).toBeUndefined();
+    expect(await device.services.storage.keys("work/")).toEqual([]);
+  });
 });
 
-test("a family's badge counts what they haven't seen, and a filmable athlete is overdue after 30 days", async () => {
-  const { world, videoId, device } = await setStage();
-  await world.log("1", { sessionId: (await world.plan()).id });
-  const id = await giveFeedback(world.admin, videoId, [world.athlete.id], { voiceNotes: [] });
-  const parent = await deviceOf(world.parent);
-  expect(selectVideosBadge(parent.getState())).toBe(1);
-  parent.dispatch(enqueue("markFeedbackSeen", { params: { id } }));
-  expect(selectVideosBadge(parent.getState())).toBe(0);
+describe("Home lists", () => {
+  function listOverdueNames(device, today) {
+    return selectOverdueAthletes(device.getState(), today).map(({ athlete }) => athlete.displayName);
+  }
 
-  await device.sync();
-  const sentOn = dayOf(draftOn(device).sentAt, "Europe/London");
-  const overdueAfter = (days) =>
-    selectOverdueAthletes(device.getState(), shiftDay(sentOn, days)).map(({ athlete }) => athlete.displayName);
-  expect([overdueAfter(29), overdueAfter(30)]).toEqual([["Ben Rivers"], ["Ben Rivers", "Ava Stone"]]);
-  await world.admin.call("updateMember", { params: { id: world.otherAthleteId }, body: { doNotFilm: true } });
-  await device.sync();
-  expect(overdueAfter(30)).toEqual(["Ava Stone"]);
+  async function startSession(world) {
+    await world.log("1", { sessionId: (await world.plan()).id });
+  }
+
+  test("a clip leaves Awaiting feedback as soon as its feedback is queued", async () => {
+    const { world, device, videoId } = await createFixture();
+    device.setOnline(false);
+    device.dispatch(addDrawing({ videoId }, ARROW));
+    expect(listAwaitingClipIds(device)).toEqual([videoId]);
+    sendFeedback({ device, world });
+    expect(listAwaitingClipIds(device)).toEqual([]);
+  });
+
+  test("a family's badge counts unseen feedback", async () => {
+    const { world, videoId } = await createFixture();
+    const id = await giveFeedback(world.coach, videoId, [world.athlete.id], { voiceNotes: [] });
+    const parentDevice = await signInOnDevice(world.parent);
+    expect(selectVideosBadge(parentDevice.getState())).toBe(1);
+    parentDevice.dispatch(enqueue("markFeedbackSeen", { params: { id } }));
+    expect(selectVideosBadge(parentDevice.getState())).toBe(0);
+  });
+
+  test("an athlete is overdue 30 days after any coach's last feedback", async () => {
+    const { world, device, videoId } = await createFixture();
+    await startSession(world);
+    await giveFeedback(world.admin, videoId, [world.athlete.id], { voiceNotes: [] });
+    await device.sync();
+    const sentDay = dayOf(getFeedbackRow(device).sentAt, "Europe/London");
+    expect(listOverdueNames(device, shiftDay(sentDay, 29))).toEqual(["Ben Rivers"]);
+    expect(listOverdueNames(device, shiftDay(sentDay, 30))).toEqual(["Ben Rivers", "Ava Stone"]);
+  });
+
+  test("an athlete marked Do not film is never overdue", async () => {
+    const world = await createWorld(server);
+    await startSession(world);
+    await world.admin.call("updateMember", { params: { id: world.otherAthleteId }, body: { doNotFilm: true } });
+    const device = await signInOnDevice(world.coach);
+    expect(listOverdueNames(device, dayOf(Date.now(), "Europe/London"))).toEqual(["Ava Stone"]);
+  });
 });

@@ -1,6 +1,5 @@
 import * as Audio from "expo-audio";
 import { Platform } from "react-native";
-import { videoDeck } from "../../components/player/videoDeck";
 import { createPhoneVoice } from "../../services/voice/phoneVoice";
 
 jest.mock("expo-audio", () => ({
@@ -11,81 +10,117 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(async () => {}),
 }));
 
-const { voice } = createPhoneVoice();
-const withMethods = (fields, ...names) => ({
-  ...fields,
-  ...Object.fromEntries(names.map((name) => [name, jest.fn()])),
-});
-const modes = () => Audio.setAudioModeAsync.mock.calls.flat();
-const RECORDING_THEN_NOT = [true, false].map((allowsRecording) => ({ allowsRecording, playsInSilentMode: true }));
-
-function nextRecorder() {
-  const recorder = withMethods({ uri: "file:///cache/note.m4a" }, "prepareToRecordAsync", "record", "stop", "release");
-  recorder.stop.mockResolvedValue();
-  Audio.AudioModule.AudioRecorder.mockImplementation(() => recorder);
-  return recorder;
-}
+const clock = { after: jest.fn((_delayMs, callback) => callback()) };
+const { voice } = createPhoneVoice({ clock });
 
 afterEach(() => jest.clearAllMocks());
 
-test("a note is recorded as mono AAC, and the microphone is given back", async () => {
-  const recorder = nextRecorder();
-  expect(await (await voice.record()).stop()).toBe(recorder.uri);
-  expect(Audio.AudioModule.AudioRecorder.mock.calls[0][0]).toMatchObject({
-    ...(Platform.OS === "ios" ? { outputFormat: "aac " } : { outputFormat: "mpeg4", audioEncoder: "aac" }),
-    numberOfChannels: 1,
-    bitRate: 64_000,
+describe("recording", () => {
+  const RECORDING_MODE = { allowsRecording: true, playsInSilentMode: true };
+  const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true };
+  const getAudioModes = () => Audio.setAudioModeAsync.mock.calls.flat();
+  const recorder = {
+    uri: "file:///cache/note.m4a",
+    prepareToRecordAsync: jest.fn(async () => {}),
+    record: jest.fn(),
+    stop: jest.fn(async () => {}),
+    release: jest.fn(),
+  };
+  Audio.AudioModule.AudioRecorder.mockImplementation(() => recorder);
+
+  async function recordNote() {
+    const recording = await voice.record();
+    return recording.stop();
+  }
+
+  test("produces a mono AAC file at 64 kbit/s", async () => {
+    const codec = Platform.OS === "ios" ? { outputFormat: "aac " } : { outputFormat: "mpeg4", audioEncoder: "aac" };
+    expect(await recordNote()).toBe(recorder.uri);
+    expect(Audio.AudioModule.AudioRecorder).toHaveBeenCalledWith(
+      expect.objectContaining({ ...codec, numberOfChannels: 1, bitRate: 64_000 }),
+    );
   });
-  expect(modes()).toEqual(RECORDING_THEN_NOT);
-  expect(recorder.release).toHaveBeenCalled();
+
+  test("releases the microphone on stop", async () => {
+    await recordNote();
+    expect(getAudioModes()).toEqual([RECORDING_MODE, PLAYBACK_MODE]);
+    expect(recorder.release).toHaveBeenCalled();
+  });
+
+  test.each(["prepareToRecordAsync", "stop"])("releases the microphone when %s fails", async (method) => {
+    recorder[method].mockRejectedValueOnce(new Error("Session is busy"));
+    await expect(recordNote()).rejects.toThrow("Session is busy");
+    expect(getAudioModes()).toEqual([RECORDING_MODE, PLAYBACK_MODE]);
+  });
+
+  test("doesn't start without the microphone permission", async () => {
+    Audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    expect(await voice.record()).toBeNull();
+    expect(getAudioModes()).toEqual([]);
+  });
+
+  test("waits for expo-video's audio session reset on iOS only", async () => {
+    await recordNote();
+    expect(clock.after).toHaveBeenCalledTimes(Platform.OS === "ios" ? 1 : 0);
+  });
 });
 
-test.each(["prepareToRecordAsync", "stop"])("the microphone is given back when %s fails", async (step) => {
-  nextRecorder()[step].mockRejectedValue(new Error("busy"));
-  await expect(voice.record().then((recording) => recording.stop())).rejects.toThrow("busy");
-  expect(modes()).toEqual(RECORDING_THEN_NOT);
-});
+describe("playback", () => {
+  const URI = "file:///note.m4a";
+  const PLAYING = { playing: true, timeControlStatus: "playing", currentTime: 1, duration: 5 };
+  const PAUSED = { ...PLAYING, playing: false, timeControlStatus: "paused" };
+  const onStop = jest.fn();
+  const nativePlayer = { addListener: jest.fn(), play: jest.fn(), pause: jest.fn() };
+  Audio.createAudioPlayer.mockReturnValue(nativePlayer);
 
-test("a refused microphone starts nothing", async () => {
-  Audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  expect([await voice.record(), modes()]).toEqual([null, []]);
-});
+  function emitStatus(status) {
+    const [[, listener]] = nativePlayer.addListener.mock.calls;
+    listener(status);
+  }
 
-test("a voice player leaves the video's audio session alone, and says when it ends or fails", () => {
-  const player = withMethods({ currentTime: 1.5 }, "addListener");
-  Audio.createAudioPlayer.mockReturnValue(player);
-  const stops = [];
-  expect(voice.open("file:///note.m4a", (reason) => stops.push(reason)).positionMs()).toBe(1500);
-  const [[, report]] = player.addListener.mock.calls;
-  for (const status of [{ error: null }, { didJustFinish: true }, { error: "Source error" }]) report(status);
-  expect(stops).toEqual(["ended", "failed"]);
-  expect(Audio.createAudioPlayer).toHaveBeenCalledWith("file:///note.m4a", { keepAudioSessionActive: true });
-});
+  function playNote() {
+    const player = voice.open(URI, onStop);
+    player.play();
+    return player;
+  }
 
-test("the picture's clock never reports the time from before a seek", () => {
-  const player = withMethods({}, "play", "pause");
-  const deck = videoDeck(player);
-  deck.seek(1000);
-  player.currentTime = 170;
-  expect(deck.readClock()).toBe(1000);
-  player.currentTime = 1.02;
-  expect(deck.readClock()).toBe(1020);
-});
+  test("keeps the audio session active for the video", () => {
+    playNote();
+    expect(Audio.createAudioPlayer).toHaveBeenCalledWith(URI, { keepAudioSessionActive: true });
+  });
 
-test("while the microphone is live the picture moves, on iOS without a play or pause to take the audio session", () => {
-  jest.useFakeTimers();
-  const player = withMethods({}, "play", "pause");
-  const deck = videoDeck(player);
-  deck.seek(1000);
-  deck.setSound("microphone");
-  jest.advanceTimersByTime(5000);
-  deck.run(0.5);
-  jest.advanceTimersByTime(2000);
-  deck.readClock();
-  deck.run(0);
-  jest.useRealTimers();
-  const calls = player.play.mock.calls.length + player.pause.mock.calls.length;
-  expect([player.muted, calls, player.currentTime]).toEqual(Platform.OS === "ios" ? [true, 0, 2] : [true, 2, 1]);
-  deck.setSound("on");
-  expect(player).toMatchObject({ muted: false, scrubbingModeOptions: { scrubbingModeEnabled: false } });
+  test.each([
+    ["ended", { ...PAUSED, currentTime: 5, didJustFinish: true }],
+    ["failed", { ...PAUSED, error: "Source error" }],
+    ["interrupted", PAUSED],
+  ])("reports %s", (reason, status) => {
+    playNote();
+    emitStatus(PLAYING);
+    emitStatus(status);
+    expect(onStop.mock.calls).toEqual([[reason]]);
+  });
+
+  test.each([
+    ["loading", [PAUSED]],
+    ["buffering", [PLAYING, { ...PAUSED, timeControlStatus: "waitingToPlayAtSpecifiedRate" }]],
+    ["the pause at the end", [PLAYING, { ...PAUSED, currentTime: 5 }]],
+  ])("doesn't report %s as an interruption", (_name, statuses) => {
+    playNote();
+    for (const status of statuses) emitStatus(status);
+    expect(onStop).not.toHaveBeenCalled();
+  });
+
+  test("reports a failure when the audio session can't be activated", () => {
+    nativePlayer.play.mockImplementationOnce(() => {
+      throw new Error("Session activation failed");
+    });
+    playNote();
+    expect(onStop).toHaveBeenCalledWith("failed");
+  });
+
+  test("pauses again when expo-audio resumes a paused note by itself", () => {
+    playNote().pause();
+    emitStatus(PLAYING);
+    expect(nativePlayer.pause).toHaveBeenCalledTimes(2);
+  });
 });

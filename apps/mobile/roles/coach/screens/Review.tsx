@@ -1,5 +1,5 @@
 import { type Feedback, MAX_DRAWINGS, type NewDrawing } from "@rollaway/contracts";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useLayoutEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import Toast from "react-native-toast-message";
 import { DraftComments } from "../../../components/feedback/DraftComments";
@@ -15,9 +15,9 @@ import { Picture } from "../../../components/player/Picture";
 import { PlayerScreen } from "../../../components/player/PlayerScreen";
 import { PlayerWait } from "../../../components/player/PlayerWait";
 import { Transport } from "../../../components/player/Transport";
+import { useClipPlayer } from "../../../components/player/useClipPlayer";
 import { type Footage, useFootage } from "../../../components/player/useFootage";
 import { usePlayback } from "../../../components/player/usePlayback";
-import { useReel } from "../../../components/player/useReel";
 import { SyncIndicator } from "../../../components/sync/SyncIndicator";
 import { IconButton } from "../../../components/ui/Button";
 import { ChipChoice } from "../../../components/ui/Chip";
@@ -66,7 +66,7 @@ function DraftButtons({
   );
 }
 
-function Studio({ footage }: { footage: Footage }): ReactElement {
+function ReviewEditor({ footage }: { footage: Footage }): ReactElement {
   const { video, source } = footage;
   const dispatch = useAppDispatch();
   const navigation = useNav();
@@ -74,28 +74,54 @@ function Studio({ footage }: { footage: Footage }): ReactElement {
   const { title, athletes, when } = useClipWords(video);
   const [pen, setPen] = useState<Pen>({ shape: "arrow", colour: "yellow" });
 
-  const given: Feedback[] = useAppSelector((state) => selectFeedbackByClip(state).get(video.id)) ?? [];
-  // There are several after a withdrawal, or when two of the coach's devices each started one offline.
+  const feedbackRows: Feedback[] = useAppSelector((state) => selectFeedbackByClip(state).get(video.id)) ?? [];
+  const sentFeedback = feedbackRows.filter((row) => row.state === "sent");
+  // A clip has several drafts after a withdrawal, or when two of the coach's devices each started one offline.
   const drafts = sortedByText(
-    given.filter((row) => row.state === "draft"),
+    feedbackRows.filter((row) => row.state === "draft"),
     (row) => row.id,
   );
-  const [chosenId, setChosenId] = useState<string>();
-  const draft = drafts.find((row) => row.id === chosenId) ?? drafts[0];
+  const [selectedDraftId, setSelectedDraftId] = useState<string>();
+  const draft = drafts.find((row) => row.id === selectedDraftId) ?? drafts[0];
   const comments = draft?.comments ?? NO_COMMENTS;
   const markersMs = useMemo(() => momentsOf(comments), [comments]);
+  const isEditable = !draft?.isSending;
   const target = { videoId: video.id, draftId: draft?.id };
 
-  const reel = useReel(footage);
-  const playback = usePlayback(reel.deck, source);
+  const clip = useClipPlayer(footage);
+  const playback = usePlayback(clip.driver, source);
   const recorder = useVoiceRecorder(playback, target);
   useDraftNarration(playback, draft);
+  // On iOS a stroke that starts at the left edge would otherwise go back.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  function draw(drawing: NewDrawing): void {
+  function saveDrawing(drawing: NewDrawing): void {
     if (comments.drawings.length < MAX_DRAWINGS) dispatch(addDrawing(target, drawing));
     else Toast.show({ type: "error", text1: `Feedback can have at most ${MAX_DRAWINGS} drawings.` });
   }
 
+  const footerProps = { video, draft, recorder, hasSentFeedback: sentFeedback.length > 0 };
+  const banners = (
+    <>
+      {recorder.isRefused && <MicrophoneRefused />}
+      <RefusedVoiceNotes notes={comments.voiceNotes} />
+      <UnheardBanner playback={playback} />
+    </>
+  );
+  const fullScreen = {
+    controls: (
+      <>
+        {banners}
+        <Transport inline playback={playback} markersMs={markersMs} />
+      </>
+    ),
+    tools: (
+      <>
+        <PenPicker vertical pen={pen} onChange={setPen} />
+        <ReviewFooter compact {...footerProps} />
+      </>
+    ),
+  };
   return (
     <PlayerScreen
       title={title}
@@ -108,11 +134,11 @@ function Studio({ footage }: { footage: Footage }): ReactElement {
       }
       stage={
         <>
-          <Picture reel={reel}>
+          <Picture clip={clip}>
             {(size) => (
               <>
                 <Drawings playback={playback} drawings={comments.drawings} size={size} />
-                {!draft?.isSending && <Sketchpad playback={playback} pen={pen} size={size} onDraw={draw} />}
+                {isEditable && <Sketchpad playback={playback} pen={pen} size={size} onDraw={saveDrawing} />}
               </>
             )}
           </Picture>
@@ -121,31 +147,28 @@ function Studio({ footage }: { footage: Footage }): ReactElement {
           {draft && isUnderWay(draft) && <DraftButtons draft={draft} isRecording={recorder.isBusy} />}
         </>
       }
-      footer={<ReviewFooter video={video} draft={draft} recorder={recorder} />}
+      footer={<ReviewFooter {...footerProps} />}
+      fullScreen={isEditable ? fullScreen : undefined}
     >
-      {!draft?.isSending && <PenPicker pen={pen} onChange={setPen} />}
+      {banners}
+      {isEditable && <PenPicker pen={pen} onChange={setPen} />}
       <Transport playback={playback} markersMs={markersMs} />
       {drafts.length > 1 && (
         <ChipChoice
           label="Draft"
           options={drafts.map(({ id }, index) => ({ value: id, label: `Draft ${index + 1}` }))}
           value={draft?.id}
-          onChange={setChosenId}
+          onChange={setSelectedDraftId}
         />
       )}
       <DraftComments playback={playback} draft={draft} recorder={recorder} />
-      {recorder.isRefused && <MicrophoneRefused />}
-      <RefusedVoiceNotes notes={comments.voiceNotes} />
-      <UnheardBanner playback={playback} />
-      {given
-        .filter((row) => row.state === "sent")
-        .map((row) => (
-          <SentFeedbackRow
-            key={row.id}
-            feedback={row}
-            onPress={() => navigation.navigate("Watch", { videoId: video.id, feedbackId: row.id })}
-          />
-        ))}
+      {sentFeedback.map((row) => (
+        <SentFeedbackRow
+          key={row.id}
+          feedback={row}
+          onPress={() => navigation.navigate("Watch", { videoId: video.id, feedbackId: row.id })}
+        />
+      ))}
     </PlayerScreen>
   );
 }
@@ -153,7 +176,7 @@ function Studio({ footage }: { footage: Footage }): ReactElement {
 export function Review({ route: { params } }: ScreenProps<"Review">): ReactElement {
   const footage = useFootage(params.videoId);
   return footage.data ? (
-    <Studio key={footage.data.key} footage={footage.data} />
+    <ReviewEditor key={footage.data.key} footage={footage.data} />
   ) : (
     <PlayerWait title="Review" remote={footage} />
   );

@@ -1,9 +1,9 @@
 import type { Video } from "@rollaway/contracts";
 import { type ReactElement, useEffect, useReducer, useState } from "react";
 import { View } from "react-native";
+import { ComparePlayer, type CompareView, SIDE_LABELS } from "../../../components/compare/ComparePlayer";
 import { SideCard } from "../../../components/compare/SideCard";
 import { SyncPointEditor } from "../../../components/compare/SyncPointEditor";
-import { SIDE_LABELS, TwinPlayer, type TwinView } from "../../../components/compare/TwinPlayer";
 import { Screen } from "../../../components/navigation/Screen";
 import { PlayerWait } from "../../../components/player/PlayerWait";
 import { useFootage } from "../../../components/player/useFootage";
@@ -21,61 +21,67 @@ import type { AthleteSkill } from "../../../store/queries";
 import { enqueue } from "../../../store/queue";
 
 const TITLE = "Then and now";
-const FIRST_VIEW: TwinView = { layout: "apart", opacity: 0.5, mirrorsThen: false };
+const DEFAULT_VIEW: CompareView = { layout: "split", opacity: 0.5, isFirstMirrored: false };
+const SIDES = [0, 1] as const;
+
+function mergeView(view: CompareView, changes: Partial<CompareView>): CompareView {
+  return { ...view, ...changes };
+}
 
 interface ComparisonProps {
   subject: AthleteSkill;
   clips: Video[];
+  /** The earlier clip, then the later. */
   pair: Pair<Video>;
-  onChoose(ids: Pair<string>): void;
+  onSelect(videoIds: Pair<string>): void;
 }
 
-function Comparison({ subject, clips, pair, onChoose }: ComparisonProps): ReactElement {
+function Comparison({ subject, clips, pair, onSelect }: ComparisonProps): ReactElement {
   const dispatch = useAppDispatch();
   const { isStaff } = useMe();
   const names = useNames();
   const history = useSkillHistory(subject);
-  const [then, now] = [useFootage(pair[0].id), useFootage(pair[1].id)];
-  const [view, changeView] = useReducer(
-    (shown: TwinView, changes: Partial<TwinView>) => ({ ...shown, ...changes }),
-    FIRST_VIEW,
-  );
+  const first = useFootage(pair[0].id);
+  const second = useFootage(pair[1].id);
+  const [view, updateView] = useReducer(mergeView, DEFAULT_VIEW);
   const [sidesToEdit, setSidesToEdit] = useState<(0 | 1)[]>([]);
-  // An old clip isn't among the device's rows, so the queue alone wouldn't show its new sync point.
-  const [justSet, setJustSet] = useState<Record<string, number>>({});
-  if (!then.data || !now.data) return <PlayerWait title={TITLE} remote={then.error === undefined ? now : then} />;
+  // By video id. A clip older than the sync horizon has no cached row for the queued write to patch.
+  const [editedSyncPointsMs, setEditedSyncPointsMs] = useState<Record<string, number>>({});
+  if (!first.data || !second.data) return <PlayerWait title={TITLE} remote={first.data ? second : first} />;
 
-  const footage = [then.data, now.data] as const;
-  const syncPoints = mapPair(pair, (clip) => justSet[clip.id] ?? clip.syncPointMs);
-  const unsetSides = ([0, 1] as const).filter((side) => syncPoints[side] === null);
-  const [edited, ...laterSides] = sidesToEdit;
-  if (edited !== undefined) {
-    const save = (syncPointMs: number): void => {
-      dispatch(enqueue("updateVideo", { params: pair[edited], body: { syncPointMs } }));
-      setJustSet({ ...justSet, [pair[edited].id]: syncPointMs });
-      setSidesToEdit(laterSides);
+  const footage = [first.data, second.data] as const;
+  const syncPointsMs = mapPair(pair, (clip) => editedSyncPointsMs[clip.id] ?? clip.syncPointMs);
+  const [editedSide, ...remainingSides] = sidesToEdit;
+  if (editedSide !== undefined) {
+    const { id } = pair[editedSide];
+    const saveSyncPoint = (syncPointMs: number): void => {
+      dispatch(enqueue("updateVideo", { params: { id }, body: { syncPointMs } }));
+      setEditedSyncPointsMs({ ...editedSyncPointsMs, [id]: syncPointMs });
+      setSidesToEdit(remainingSides);
     };
     return (
       <SyncPointEditor
-        key={footage[edited].key}
-        footage={footage[edited]}
-        initialMs={syncPoints[edited] ?? 0}
-        onSave={save}
+        key={footage[editedSide].key}
+        footage={footage[editedSide]}
+        initialMs={syncPointsMs[editedSide] ?? 0}
+        onSave={saveSyncPoint}
         onCancel={() => setSidesToEdit([])}
       />
     );
   }
 
+  const [firstSyncMs, secondSyncMs] = syncPointsMs;
+  const hasBothSyncPoints = firstSyncMs !== null && secondSyncMs !== null;
+  const editMissingSyncPoints = (): void => setSidesToEdit(SIDES.filter((side) => syncPointsMs[side] === null));
   return (
-    <TwinPlayer
-      key={then.data.key + now.data.key}
+    <ComparePlayer
+      key={first.data.key + second.data.key}
       title={TITLE}
       subtitle={dotted(names.skill(subject.skillId), names.member(subject.athleteId))}
       footage={footage}
-      // One sync point alone has nothing to meet, so both clips then start from their beginnings.
-      syncPointsMs={mapPair(syncPoints, (ms) => (unsetSides.length === 0 && ms) || 0)}
+      syncPointsMs={hasBothSyncPoints ? [firstSyncMs, secondSyncMs] : [0, 0]}
       view={view}
-      onViewChange={changeView}
+      onViewChange={updateView}
     >
       <View className="flex-row gap-2">
         {mapPair(pair, (video, side) => (
@@ -85,21 +91,29 @@ function Comparison({ subject, clips, pair, onChoose }: ComparisonProps): ReactE
             video={video}
             history={history.isWhole ? history.sessions : undefined}
             choices={clips.filter((clip) => clip === video || !pair.includes(clip))}
-            onChoose={(id) => onChoose(mapPair(pair, (clip) => (clip === video ? id : clip.id)))}
+            onChoose={(id) => onSelect(mapPair(pair, (clip) => (clip === video ? id : clip.id)))}
             onSetSyncPoint={isStaff ? () => setSidesToEdit([side]) : undefined}
           />
         ))}
       </View>
       {!history.isWhole && <ErrorBanner error={history.error} retry={history.retry} />}
-      {isStaff && unsetSides.length > 0 && (
+      {isStaff && !hasBothSyncPoints && (
         <Banner
           icon="locate-outline"
           title="Make both pop together"
-          action={{ label: "Line up", onPress: () => setSidesToEdit(unsetSides) }}
+          action={{ label: "Line up", onPress: editMissingSyncPoints }}
         />
       )}
-    </TwinPlayer>
+    </ComparePlayer>
   );
+}
+
+/** The two selected clips in date order, or else the first and the latest. `clips` is sorted newest first. */
+function pickPair(clips: Video[], selectedIds: readonly string[]): Pair<Video> | undefined {
+  const selected = clips.filter((clip) => selectedIds.includes(clip.id));
+  const [latest, ...earlier] = selected.length === 2 ? selected : clips;
+  const earliest = earlier.at(-1);
+  return latest && earliest && [earliest, latest];
 }
 
 export function Compare({ route: { params } }: ScreenProps<"Compare">): ReactElement {
@@ -107,17 +121,18 @@ export function Compare({ route: { params } }: ScreenProps<"Compare">): ReactEle
   const { isStaff } = useMe();
   const list = useClips(params);
   const uploads = useAppSelector((state) => state.uploads);
-  const [chosenIds, setChosenIds] = useState<Pair<string>>();
+  const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const { loadMore } = list;
-  // biome-ignore lint/correctness/useExhaustiveDependencies: each page that arrives is the reason to read the next
+  // biome-ignore lint/correctness/useExhaustiveDependencies: each loaded page triggers the request for the next
   useEffect(() => loadMore?.(), [loadMore, list.clips.length]);
 
   const clips = list.clips.filter((clip) => clip.status === "ready" || uploads[clip.id]);
-  const now = clips.find((clip) => clip.id === chosenIds?.[1]) ?? clips[0];
-  const then = clips.find((clip) => clip.id === chosenIds?.[0]) ?? clips.filter((clip) => clip !== now).at(-1);
+  const pair = pickPair(clips, selectedIds);
+  // When older clips can't be loaded, as offline, the cached ones are compared.
   const hasFailed = list.error !== undefined;
-  if (hasFailed ? !then : list.isLoading || loadMore) return <PlayerWait title={TITLE} remote={list} />;
-  if (then && now) return <Comparison subject={params} clips={clips} pair={[then, now]} onChoose={setChosenIds} />;
+  const isLoading = !hasFailed && (list.isLoading || loadMore !== undefined);
+  if (pair && !isLoading) return <Comparison subject={params} clips={clips} pair={pair} onSelect={setSelectedIds} />;
+  if (isLoading || hasFailed) return <PlayerWait title={TITLE} remote={list} />;
   return (
     <Screen title={TITLE}>
       <EmptyState

@@ -9,9 +9,9 @@ import { Picture } from "../../../components/player/Picture";
 import { PlayerScreen } from "../../../components/player/PlayerScreen";
 import { PlayerWait } from "../../../components/player/PlayerWait";
 import { Transport } from "../../../components/player/Transport";
+import { useClipPlayer } from "../../../components/player/useClipPlayer";
 import { type Footage, useFootage } from "../../../components/player/useFootage";
 import { usePlayback, usePlaybackState } from "../../../components/player/usePlayback";
-import { useReel } from "../../../components/player/useReel";
 import { ChipChoice } from "../../../components/ui/Chip";
 import { Banner, ErrorBanner } from "../../../components/ui/States";
 import { ClipMenu } from "../../../components/video/ClipMenu";
@@ -49,27 +49,27 @@ function useSeenMark(playback: Playback, feedback: FullFeedback | undefined): vo
 
 interface ViewerProps {
   footage: Footage;
-  given: Remote<{ items: FullFeedback[] }>;
+  feedbackList: Remote<{ items: FullFeedback[] }>;
   feedbackId: string | undefined;
 }
 
-function Viewer({ footage, given, feedbackId }: ViewerProps): ReactElement {
+function Viewer({ footage, feedbackList, feedbackId }: ViewerProps): ReactElement {
   const navigation = useNav();
   const goBack = useBack();
   const names = useNames();
   const { title, athletes, when } = useClipWords(footage.video);
-  const sent = given.data?.items.filter((row) => row.state === "sent") ?? [];
-  const feedback = sent.find((row) => row.id === feedbackId) ?? sent[0];
+  const sentFeedback = feedbackList.data?.items.filter((row) => row.state === "sent") ?? [];
+  const feedback = sentFeedback.find((row) => row.id === feedbackId) ?? sentFeedback[0];
   const isStillSent = useRow("feedback", feedbackId)?.state === "sent" || feedback?.id === feedbackId;
   const comments = feedback ?? NO_COMMENTS;
   const markersMs = useMemo(() => momentsOf(comments), [comments]);
 
-  const reel = useReel(footage);
-  const playback = usePlayback(reel.deck, footage.source);
+  const clip = useClipPlayer(footage);
+  const playback = usePlayback(clip.driver, footage.source);
   useNarration(playback, comments.voiceNotes);
   useSeenMark(playback, feedback);
 
-  function choose(id: string): void {
+  function showFeedback(id: string): void {
     playback.jumpTo(0);
     navigation.setParams({ feedbackId: id });
   }
@@ -81,30 +81,38 @@ function Viewer({ footage, given, feedbackId }: ViewerProps): ReactElement {
       actions={<ClipMenu video={footage.video} onDeleted={goBack} />}
       stage={
         <>
-          <Picture reel={reel}>
+          <Picture clip={clip}>
             {(size) => <Drawings playback={playback} drawings={comments.drawings} size={size} />}
           </Picture>
           <SpeakingTimer playback={playback} />
         </>
       }
+      fullScreen={{
+        controls: (
+          <>
+            <UnheardBanner playback={playback} />
+            <Transport inline playback={playback} markersMs={markersMs} />
+          </>
+        ),
+      }}
     >
       <Transport playback={playback} markersMs={markersMs} />
       <UnheardBanner playback={playback} />
-      {!given.data && <ErrorBanner error={given.error} retry={given.retry} />}
-      {given.data && feedbackId !== undefined && !isStillSent && (
+      {!feedbackList.data && <ErrorBanner error={feedbackList.error} retry={feedbackList.retry} />}
+      {feedbackList.data && feedbackId !== undefined && !isStillSent && (
         <Banner icon="arrow-undo" title="That feedback was withdrawn" detail="You can still watch the clip." />
       )}
       {feedback && <CommentStrip playback={playback} comments={feedback} />}
-      {sent.length > 1 && (
+      {sentFeedback.length > 1 && (
         <ChipChoice
           scrolls
           label="Feedback"
-          options={sent.map(({ id, coachId }, index) => ({
+          options={sentFeedback.map(({ id, coachId }, index) => ({
             value: id,
-            label: `${sent.length - index}. ${names.member(coachId)}`,
+            label: `${sentFeedback.length - index}. ${names.member(coachId)}`,
           }))}
           value={feedback?.id}
-          onChange={choose}
+          onChange={showFeedback}
         />
       )}
       {feedback && <SentFeedbackRow feedback={feedback} />}
@@ -115,9 +123,11 @@ function Viewer({ footage, given, feedbackId }: ViewerProps): ReactElement {
 export function Watch({ route: { params } }: ScreenProps<"Watch">): ReactElement {
   const footage = useFootage(params.videoId);
   const isOnServer = footage.data ? footage.data.video.status === "ready" : true;
-  const given = useRemote("listFeedback", isOnServer ? { params: { id: params.videoId } } : null);
+  const feedbackList = useRemote("listFeedback", isOnServer ? { params: { id: params.videoId } } : null);
   // The clip waits for its feedback, or a quick tap on Play would run past the first comment.
-  const isLoading = isOnServer && !given.data && given.error === undefined;
+  const isLoading = isOnServer && !feedbackList.data && feedbackList.error === undefined;
   if (!footage.data || isLoading) return <PlayerWait title="Clip" remote={footage} />;
-  return <Viewer key={footage.data.key} footage={footage.data} given={given} feedbackId={params.feedbackId} />;
+  return (
+    <Viewer key={footage.data.key} footage={footage.data} feedbackList={feedbackList} feedbackId={params.feedbackId} />
+  );
 }
