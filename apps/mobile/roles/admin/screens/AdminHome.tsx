@@ -1,6 +1,7 @@
 import { shiftDay, weekStart } from "@rollaway/progress";
 import type { ReactElement } from "react";
 import { ProgramFigures } from "../../../components/dashboard/ProgramFigures";
+import { AwaitingFeedback } from "../../../components/feedback/AwaitingFeedback";
 import { CoachingDay } from "../../../components/home/CoachingDay";
 import { HomeScreen } from "../../../components/home/HomeScreen";
 import { useSetupStep } from "../../../components/home/useSetupStep";
@@ -48,5 +49,10 @@ function HomeSections(): ReactElement {
 
 export function AdminHome(): ReactElement {
   const setupStep = useSetupStep();
-  return <HomeScreen wide={!setupStep}>{setupStep ?? <HomeSections />}</HomeScreen>;
+  return (
+    <HomeScreen wide={!setupStep}>
+      {setupStep ?? <HomeSections />}
+      {setupStep && <AwaitingFeedback />}
+    </HomeScreen>
+  );
 }

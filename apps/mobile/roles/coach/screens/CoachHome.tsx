@@ -1,5 +1,6 @@
 import { isWithin, shiftDay, weekStart } from "@rollaway/progress";
 import type { ReactElement } from "react";
+import { AwaitingFeedback } from "../../../components/feedback/AwaitingFeedback";
 import { CoachingDay } from "../../../components/home/CoachingDay";
 import { HomeScreen } from "../../../components/home/HomeScreen";
 import { useSetupStep } from "../../../components/home/useSetupStep";
@@ -25,5 +26,11 @@ function useWeekPills(): HeroProps["pills"] {
 }
 
 export function CoachHome(): ReactElement {
-  return <HomeScreen pills={useWeekPills()}>{useSetupStep() ?? <CoachingDay />}</HomeScreen>;
+  const setupStep = useSetupStep();
+  return (
+    <HomeScreen pills={useWeekPills()}>
+      {setupStep ?? <CoachingDay />}
+      {setupStep && <AwaitingFeedback />}
+    </HomeScreen>
+  );
 }
