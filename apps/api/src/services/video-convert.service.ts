@@ -10,6 +10,7 @@ import { PLAYBACK_FILE, THUMBNAIL_FILE } from "../lib/clip-recipe";
 import type { Context } from "../lib/context";
 import type { Job } from "../lib/job-queue";
 import { withScratch } from "../lib/scratch";
+import { publishWaitingFeedback } from "./feedback-send.service";
 import { saveVideos, type VideoColumns } from "./video.service";
 import { partNumbers, partsPrefix, surveyParts } from "./video-parts.service";
 import { writeAcademy } from "./write.service";
@@ -58,11 +59,13 @@ async function convertVideo(context: Context, video: VideoRow): Promise<void> {
   // The parts hold the clip's location, so they go before anyone is told that it is ready.
   if (outcome.status !== "uploading") await context.media.remove(partsPrefix(video));
   await writeAcademy(context, video.academyId, async (write) => {
-    const isAwaited = await write.db.$count(videos, and(isTarget(video), videos.converting));
-    if (isAwaited) await saveVideos(write, [video.id], { ...outcome, converting: false });
+    const isConverting = await write.db.$count(videos, and(isTarget(video), videos.converting));
+    if (!isConverting) return;
+    await saveVideos(write, [video.id], { ...outcome, converting: false });
+    await publishWaitingFeedback(write, video.id);
   }).catch((error: unknown) => {
-    const isAcademyGone = error instanceof ApiError && error.code === "not_found";
-    if (!isAcademyGone) throw error;
+    const isAcademyDeleted = error instanceof ApiError && error.code === "not_found";
+    if (!isAcademyDeleted) throw error;
   });
 }
 

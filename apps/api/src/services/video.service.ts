@@ -16,6 +16,7 @@ import { videos, videoTags } from "../db/schema/videos";
 import type { AcademyWrite, Write } from "../lib/context";
 import { found } from "../lib/found";
 import { requireAthletes, resetFollowerScopes } from "./access.service";
+import { deleteFeedbackOnClips, recallFromUntagged } from "./feedback-removal.service";
 import { removeMedia } from "./media.service";
 import { getSession } from "./session-read.service";
 import { partSizeFor } from "./video-parts.service";
@@ -90,7 +91,9 @@ export async function updateVideo(write: Write, id: string, { tags, ...fields }:
   if (fields.sessionId) await getSession(write, fields.sessionId);
   if (tags) {
     await replaceTags(write, id, tags, before.tags);
-    await resetFollowerScopes(write.db, [...athletesOnlyIn(before.tags, tags), ...athletesOnlyIn(tags, before.tags)]);
+    const untaggedIds = athletesOnlyIn(before.tags, tags);
+    await recallFromUntagged(write, id, untaggedIds);
+    await resetFollowerScopes(write.db, [...untaggedIds, ...athletesOnlyIn(tags, before.tags)]);
   }
   await saveVideos(write, [id], fields);
 }
@@ -99,13 +102,14 @@ export async function updateVideo(write: Write, id: string, { tags, ...fields }:
 export async function deleteVideos(write: AcademyWrite, ids: readonly string[]): Promise<void> {
   const { db, stamp } = write;
   const tags = await db.select().from(videoTags).where(isAnyId(videoTags.videoId, ids));
-  const gone = await db
+  await deleteFeedbackOnClips(write, ids);
+  const deleted = await db
     .delete(videos)
     .where(and(eq(videos.academyId, stamp.academyId), isAnyId(videos.id, ids)))
     .returning({ id: videos.id, storageKey: videos.storageKey });
   await recordDeletions(
     write,
-    gone.map(({ id }) => ({ collection: "videos", key: id, athleteId: NO_FAMILYS_ATHLETE })),
+    deleted.map(({ id }) => ({ collection: "videos", key: id, athleteId: NO_FAMILYS_ATHLETE })),
   );
   await resetFollowerScopes(
     db,
@@ -113,7 +117,7 @@ export async function deleteVideos(write: AcademyWrite, ids: readonly string[]):
   );
   await removeMedia(
     db,
-    gone.map((video) => video.storageKey),
+    deleted.map((video) => video.storageKey),
   );
 }
 
