@@ -11,8 +11,8 @@ import {
   text,
   whenInstalled,
 } from "./support/app";
-import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
+import { expect, test } from "./support/midday";
 
 const countOf = (page, name) => group(page, name).getByTestId("attempt-count");
 
@@ -94,6 +94,53 @@ test("acceptance 6: undo takes three attempts to two, and names what it removes"
   expect(await serverResult(world, session)).toEqual({ attempts: 2, landings: 0 });
   expect(await landedButton.boundingBox()).toEqual(place);
   expect(place.height).toBeGreaterThanOrEqual(64);
+});
+
+test("a tap changes nothing outside its own row, the screens beneath the logger included", async ({ phone, world }) => {
+  await world.plan();
+  const page = await phone(world.coach);
+  await button(page, /^Saturday session/).click();
+  await expect(heading(page, "Plan")).toBeVisible();
+  await button(page, "Start logging").click();
+  await page.context().setOffline(true);
+  await tapMarks(page, "Ava Stone", "1");
+  await expect(button(page, "Sync status: Offline")).toBeVisible();
+  const outsideChanges = await group(page, "Ava Stone").evaluateHandle((row) => {
+    const changes = [];
+    const observer = new MutationObserver((mutations) => {
+      for (const { target } of mutations) if (!row.contains(target)) changes.push(target.textContent);
+    });
+    for (const screen of document.querySelectorAll("[role=main]")) {
+      observer.observe(screen, { subtree: true, childList: true, characterData: true });
+    }
+    return changes;
+  });
+  await tapMarks(page, "Ava Stone", "10");
+  await expect(countOf(page, "Ava Stone")).toHaveText("3 / 10");
+  expect(await outsideChanges.jsonValue()).toEqual([]);
+});
+
+test("the session screen shows the new taps on the way back from the logger", async ({ phone, world }) => {
+  const session = await world.plan();
+  const page = await phone(world.coach);
+  await page.goto(`/app/sessions/${session.id}`);
+  await button(page, "Start logging").click();
+  await tapMarks(page, "Ava Stone", "110");
+  await button(page, "Back").click();
+  await expect(group(page, "Result for Ava Stone")).toContainText("67% · 2 of 3");
+});
+
+test("a suggestion ticked at Finish stays as it was when another coach's attempts arrive", async ({ phone, world }) => {
+  const session = await world.plan();
+  await world.log("1", { sessionId: session.id });
+  const page = await phone(world.admin);
+  await page.goto(`/app/sessions/${session.id}/finish`);
+  await page.getByRole("checkbox", { name: "Bunny hop: Learning?" }).click();
+  await page.context().setOffline(true);
+  await world.log("1111111", { sessionId: session.id });
+  await page.context().setOffline(false);
+  await expect(group(page, "Result for Ava Stone")).toContainText("8 of 8");
+  await expect(page.getByRole("checkbox", { checked: true })).toContainText("Bunny hop: Learning?");
 });
 
 test("acceptance 12: a parent is refused another athlete's result", async ({ phone, world }) => {

@@ -45,6 +45,24 @@ test("the planner checks its fields, adds a whole group, orders blocks and repea
     .toEqual(["04-12T09:00 2", "04-05T09:00 2", "03-29T10:00 2", "03-22T10:00 2"]);
 });
 
+test("with many groups, the coach's own come first and the rest are found by search", async ({ phone, world }) => {
+  const setGroups = (id, groups) => world.coach.call("updateMember", { params: { id }, body: { groups } });
+  await setGroups(world.athlete.id, ["Vert"]);
+  await setGroups(
+    world.otherAthleteId,
+    [..."ABCDEFGH"].map((letter) => `Group ${letter}`),
+  );
+  await world.plan({ athleteIds: [world.athlete.id] });
+  const page = await phone(world.coach);
+  await button(page, "Plan a session").click();
+  await expect(button(page, /^(Vert|Group .)$/).first()).toHaveAccessibleName("Vert");
+  await button(page, "All groups").click();
+  await field(page, "Search").fill("Group H");
+  await inspect(page, "planner-groups");
+  await page.getByRole("radio", { name: "Group H" }).click();
+  await expect(button(page, /Ben Rivers/)).toBeVisible();
+});
+
 test("a plan is edited, handed to a substitute and cancelled; leaving an edit asks first", async ({ phone, world }) => {
   const session = await world.plan();
   const page = await phone(world.coach);

@@ -3,8 +3,8 @@ import { useMemo } from "react";
 import { athleteHistory, skillHistory } from "../store/history";
 import type { AthleteSkill } from "../store/queries";
 import { useCalendar } from "./useCalendar";
+import { useFocusedTables } from "./useFocusedTables";
 import { type Remote, useRemote } from "./useRemote";
-import { useTables } from "./useRows";
 
 export interface HistoryStatus extends Omit<Remote<unknown>, "data"> {
   /** False while only the days from the sync horizon on are there. */
@@ -12,7 +12,7 @@ export interface HistoryStatus extends Omit<Remote<unknown>, "data"> {
 }
 
 export function useAthleteHistory(athleteId: string): AthleteHistory & HistoryStatus {
-  const tables = useTables();
+  const tables = useFocusedTables();
   const query = { before: useCalendar().horizon };
   const { data, ...read } = useRemote("getAthleteHistory", { params: { id: athleteId }, query });
   const history = useMemo(() => athleteHistory(tables, athleteId, data?.item), [tables, athleteId, data]);
@@ -20,7 +20,7 @@ export function useAthleteHistory(athleteId: string): AthleteHistory & HistorySt
 }
 
 export function useSkillHistory({ athleteId, skillId }: AthleteSkill): SkillHistory & HistoryStatus {
-  const tables = useTables();
+  const tables = useFocusedTables();
   const query = { before: useCalendar().horizon };
   const { data, ...read } = useRemote("getSkillHistory", { params: { id: athleteId, skillId }, query });
   const history = useMemo(

@@ -2,15 +2,16 @@ import { type Session, type SessionResult, sessionResult } from "@rollaway/contr
 import { useMemo } from "react";
 import { rowsOf } from "../store/tables";
 import { useCalendar } from "./useCalendar";
+import { useFocusedTables } from "./useFocusedTables";
 import { type Remote, useRemote } from "./useRemote";
-import { useRow, useTables } from "./useRows";
+import { useRow } from "./useRows";
 import { useClosedReason } from "./useSessions";
 
 export type SessionWithResults = Session & { results: SessionResult[] };
 
 /** From the device where it holds all of the session's tallies, and otherwise from the server. */
 export function useSessionResults(sessionId: string): Remote<SessionWithResults> {
-  const tables = useTables();
+  const tables = useFocusedTables();
   const session = useRow("sessions", sessionId);
   const { horizon } = useCalendar();
   const isLocked = useClosedReason(session) === "session_locked";

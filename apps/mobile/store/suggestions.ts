@@ -12,6 +12,7 @@ import type { Thunk } from ".";
 import { statusFinder } from "./figures";
 import { type AthleteSkill, statusOf } from "./queries";
 import { enqueue } from "./queue";
+import { selectCache } from "./selectors";
 import { findRow, rowsOf, type Tables } from "./tables";
 
 export interface Suggestion extends AthleteSkill {
@@ -32,8 +33,9 @@ export function suggestionsFor(tables: Tables, { sessionId, athleteId, skills }:
 }
 
 export function setSkillState({ athleteId, skillId }: AthleteSkill, change: Omit<NewStateChange, "at">): Thunk {
-  return (dispatch, _getState, { clock }) => {
-    const body = { ...change, at: new Date(clock.now()).toISOString() };
+  return (dispatch, getState, { clock }) => {
+    const serverNow = clock.now() + (selectCache(getState())?.clockOffsetMs ?? 0);
+    const body = { ...change, at: new Date(serverNow).toISOString() };
     dispatch(enqueue("setSkillState", { params: { id: athleteId, skillId }, body }));
   };
 }

@@ -50,30 +50,37 @@ export function StageBar({
         </View>
         <BarButton label="Next block" icon="chevron-forward" onPress={next} />
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow gap-2 px-3">
-        <View role="radiogroup" aria-label="Skill" className="grow flex-row gap-2">
-          {stage.skillIds.map((id) => (
-            <Press
-              key={id}
-              role="radio"
-              aria-checked={id === skillId}
-              onPress={() => showSkill(id)}
-              className={`h-14 grow items-center justify-center rounded-full border-2 px-4 ${id === skillId ? "border-accent bg-accent-soft" : "border-field bg-field"}`}
-            >
-              <Text
-                variant="row"
-                tone={id === skillId ? "accent" : "ink"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                className="max-w-60"
+      <View className="flex-row gap-2 pr-3">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="flex-1"
+          contentContainerClassName="grow pl-3"
+        >
+          <View role="radiogroup" aria-label="Skill" className="grow flex-row gap-2">
+            {stage.skillIds.map((id) => (
+              <Press
+                key={id}
+                role="radio"
+                aria-checked={id === skillId}
+                onPress={() => showSkill(id)}
+                className={`h-14 grow items-center justify-center rounded-full border-2 px-3 ${id === skillId ? "border-accent bg-accent-soft" : "border-field bg-field"}`}
               >
-                {names.skill(id)}
-              </Text>
-            </Press>
-          ))}
-        </View>
+                <Text
+                  variant="row"
+                  tone={id === skillId ? "accent" : "ink"}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                  className="max-w-60"
+                >
+                  {names.skill(id)}
+                </Text>
+              </Press>
+            ))}
+          </View>
+        </ScrollView>
         <BarButton label="Add a skill" icon="add" onPress={onAddSkill} />
-      </ScrollView>
+      </View>
     </View>
   );
 }

@@ -10,8 +10,8 @@ export function Evidence({ evidence, state }: { evidence: Outcomes; state: Maste
   const { attempts, landings, sessions } = outcomeWindow(evidence, evidence.length);
   return (
     <View className="gap-1.5">
-      <OutcomeDots outcomes={evidence} size={attempts} />
-      <Text variant="caption" tone="secondary">
+      <OutcomeDots large outcomes={evidence} dotCount={attempts} />
+      <Text tone="secondary">
         {landings} of the last {attempts} landed, over {counted(sessions, "session")}
       </Text>
       {state === "mastered" && sessions === 1 && (

@@ -18,7 +18,7 @@ interface CurrentStateProps {
   status: SkillStatus;
 }
 
-function RecentForm({ skill, status: { state, recent } }: CurrentStateProps): ReactElement {
+function RecentOutcomes({ skill, status: { state, recent } }: CurrentStateProps): ReactElement {
   const next = nextState(state, recent, skill);
   const { landings, attempts, window } = next ?? stateDistance(state, recent, skill);
   return (
@@ -27,7 +27,7 @@ function RecentForm({ skill, status: { state, recent } }: CurrentStateProps): Re
         {next ? `Next: ${MASTERY_LABELS[next.state]}` : "Latest attempts"}
       </Text>
       <Text variant="row">{next ? formatDistance(next) : `${landings} of the last ${attempts} landed`}</Text>
-      <OutcomeDots outcomes={recent} size={window} />
+      <OutcomeDots large outcomes={recent} dotCount={window} />
     </View>
   );
 }
@@ -69,7 +69,7 @@ export function CurrentState(props: CurrentStateProps): ReactElement {
         {skill.archived && <Pill tone="muted" icon="archive-outline" label="Archived" />}
       </View>
       {skill.description ? <Text tone="secondary">{skill.description}</Text> : null}
-      {status.recent !== "" && <RecentForm {...props} />}
+      {status.recent !== "" && <RecentOutcomes {...props} />}
       <Earned {...props} />
     </Card>
   );

@@ -26,14 +26,14 @@ export function describeSource({ source, changedBy }: StateChange, names: Names)
   return `${SOURCES[source]} ${names.member(changedBy)}`;
 }
 
-function Grounds({ change: { source, evidence, to } }: { change: StateChange }): ReactElement {
+function ChangeEvidence({ change: { source, evidence, to } }: { change: StateChange }): ReactElement {
   const { attempts, landings } = outcomeWindow(evidence, evidence.length);
   if (source === "imported") return <Text>It came from the academy's earlier records, not from logged attempts.</Text>;
   if (attempts === 0) return <Text>It rests on the coach's judgement. No attempts had been logged.</Text>;
   if (source === "suggested") return <Evidence evidence={evidence} state={to} />;
   return (
     <>
-      <OutcomeDots outcomes={evidence} size={attempts} />
+      <OutcomeDots large outcomes={evidence} dotCount={attempts} />
       <Text>
         It rests on the coach's judgement. At the time, {landings} of the last {attempts} had landed.
       </Text>
@@ -65,7 +65,7 @@ export function ProofSheet({ change, onClose }: { change: StateChange; onClose()
         <Text tone="secondary">{formatDay(dayOf(change.at, timezone), "EEEE d MMMM yyyy")}</Text>
       </View>
       <View className="gap-2 rounded-field bg-field p-4">
-        <Grounds change={change} />
+        <ChangeEvidence change={change} />
       </View>
       {clip && (
         <View role="group" aria-label="Nearest clip" className="gap-2">

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useTables } from "../../hooks/useRows";
+import { useFocusedTables } from "../../hooks/useFocusedTables";
 import { formatNumber, nounFor } from "../../lib/text";
 import { achievementsOf } from "../../store/figures";
 import type { IconName } from "../ui/Icon";
@@ -16,7 +16,7 @@ function ifAny(count: number, icon: IconName, noun: string, state: string): Achi
 
 /** An athlete's headline figures, for a hero's pills or for stat tiles. A beginner isn't greeted with zeros. */
 export function useAchievements(athleteId: string | undefined): Achievement[] {
-  const tables = useTables();
+  const tables = useFocusedTables();
   return useMemo(() => {
     if (!athleteId) return [];
     const { skills, levels } = achievementsOf(tables, athleteId);

@@ -1,18 +1,17 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useAppForm } from "../../hooks/useAppForm";
-import { useGroups } from "../../hooks/useMembers";
 import { useNames } from "../../hooks/useNames";
 import { unique } from "../../lib/lists";
 import { type Plan, planSchema } from "../../lib/sessionPlan";
 import { AthletePicker } from "../members/AthletePicker";
 import { FormScreen } from "../navigation/FormScreen";
 import { Card } from "../ui/Card";
-import { Chip, ChipWrap } from "../ui/Chip";
 import { ChoiceField, Field, MomentField, NumberField, SelectButton, TextField } from "../ui/Field";
 import { PickedField } from "../ui/PickedField";
 import { BlockFields } from "./BlockFields";
 import { CoachPicker } from "./CoachPicker";
+import { GroupChips } from "./GroupChips";
 
 const REPEATS = [
   { value: 1, label: "Once" },
@@ -33,7 +32,6 @@ export function PlanForm({ plan, isNew, onSave }: PlanFormProps): ReactElement {
   const form = useAppForm(planSchema, opened, (values) => onSave(values, opened));
   const { control, setValue } = form;
   const [athleteIds, coachId, weeks] = form.watch(["athleteIds", "coachId", "weeks"]);
-  const groupsToAdd = useGroups().filter((group) => group.athleteIds.some((id) => !athleteIds.includes(id)));
 
   return (
     <FormScreen
@@ -49,6 +47,7 @@ export function PlanForm({ plan, isNew, onSave }: PlanFormProps): ReactElement {
           <NumberField control={control} name="durationMin" label="Minutes" className="flex-1" />
         </View>
         <TextField control={control} name="location" label="Location" />
+        {isNew && <ChoiceField control={control} name="weeks" label="Repeat weekly" options={REPEATS} />}
       </Card>
       <Card>
         <PickedField
@@ -59,20 +58,11 @@ export function PlanForm({ plan, isNew, onSave }: PlanFormProps): ReactElement {
           picker={AthletePicker}
           nameOf={names.member}
         />
-        {groupsToAdd.length > 0 && (
-          <Field label="Add a whole group">
-            <ChipWrap>
-              {groupsToAdd.map((group) => (
-                <Chip
-                  key={group.name}
-                  icon="people"
-                  label={group.name}
-                  onPress={() => setValue("athleteIds", unique([...athleteIds, ...group.athleteIds]))}
-                />
-              ))}
-            </ChipWrap>
-          </Field>
-        )}
+        <GroupChips
+          coachId={coachId}
+          athleteIds={athleteIds}
+          onAdd={(addedIds) => setValue("athleteIds", unique([...athleteIds, ...addedIds]))}
+        />
       </Card>
       <BlockFields control={control} />
       <Card>
@@ -86,7 +76,6 @@ export function PlanForm({ plan, isNew, onSave }: PlanFormProps): ReactElement {
           kind="notes"
           placeholder="Only coaches see this"
         />
-        {isNew && <ChoiceField control={control} name="weeks" label="Repeat weekly" options={REPEATS} />}
       </Card>
       {isPickingCoach && (
         <CoachPicker

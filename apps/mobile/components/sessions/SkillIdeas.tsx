@@ -1,5 +1,6 @@
 import { type Day, daysBetween, formatCounts, formatDistance, type Reason, type SkillIdea } from "@rollaway/progress";
 import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useCurriculum } from "../../hooks/useCurriculum";
 import { useNames } from "../../hooks/useNames";
@@ -8,6 +9,7 @@ import { counted, dotted } from "../../lib/text";
 import { ideasFor } from "../../store/suggestions";
 import { Button, IconButton } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
 import type { PillLook } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Heading, Text } from "../ui/Text";
@@ -16,14 +18,14 @@ import { Heading, Text } from "../ui/Text";
 const FEW = 1;
 const MORE = 4;
 
-const LOOKS: Record<Reason["kind"], PillLook> = {
+const LOOKS: Record<Reason["kind"], Required<PillLook>> = {
   close: { label: "Close to mastery", tone: "accent", icon: "ribbon-outline" },
   stalled: { label: "Stalled", tone: "warning", icon: "pause-outline" },
   lapsed: { label: "Not practised lately", tone: "info", icon: "time-outline" },
   next: { label: "Next in the level", tone: "muted", icon: "arrow-forward" },
 };
 
-function inCounts(reason: Reason, today: Day): string {
+function describeReason(reason: Reason, today: Day): string {
   switch (reason.kind) {
     case "close":
       return formatDistance(reason);
@@ -51,7 +53,7 @@ function IdeaRow({ idea, athleteIds, plannedSkillIds, onAdd }: SkillIdeasProps &
   const isGroup = athleteIds.length > 1;
   // An added skill keeps its row, so that the next one doesn't slide under the thumb.
   const isPlanned = plannedSkillIds.includes(strongest.skillId);
-  const add = (
+  const addButton = (
     <IconButton
       variant={isPlanned ? "ghost" : "soft"}
       icon={isPlanned ? "checkmark" : "add"}
@@ -61,13 +63,16 @@ function IdeaRow({ idea, athleteIds, plannedSkillIds, onAdd }: SkillIdeasProps &
     />
   );
   return (
-    <Row bare icon={icon} tone={tone} title={name} action={add}>
-      <Text variant="small" tone={tone}>
-        {dotted(label, isGroup && `${idea.length} of ${athleteIds.length} athletes`)}
-      </Text>
+    <Row bare title={name} action={addButton}>
+      <View className="flex-row items-center gap-1">
+        <Icon name={icon} tone={tone} size={14} />
+        <Text variant="small" tone={tone} className="shrink">
+          {dotted(label, isGroup && `${idea.length} of ${athleteIds.length} athletes`)}
+        </Text>
+      </View>
       <Text variant="caption" tone="secondary">
         {isGroup && `${names.member(strongest.athleteId)}: `}
-        {inCounts(strongest, today)}
+        {describeReason(strongest, today)}
       </Text>
     </Row>
   );

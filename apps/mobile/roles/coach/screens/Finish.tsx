@@ -44,16 +44,15 @@ function SuggestionCheck({
   const { skillId, from, to, evidence } = suggestion;
   const { icon, tone, label } = MASTERY_LOOKS[to];
   return (
-    <View className="rounded-field border border-track px-3 py-2">
+    <View className="gap-1 rounded-field border border-track px-3 pt-1 pb-3">
       <CheckRow
         {...check}
         icon={icon}
         tone={tone}
         title={`${useNames().skill(skillId)}: ${label}?`}
-        detail={`Now ${MASTERY_LABELS[from].toLowerCase()}`}
-      >
-        <Evidence evidence={evidence} state={to} />
-      </CheckRow>
+        detail={`Up from ${MASTERY_LABELS[from].toLowerCase()}`}
+      />
+      <Evidence evidence={evidence} state={to} />
     </View>
   );
 }
@@ -63,7 +62,6 @@ function WrapUp({ session }: { session: Session }): ReactElement {
   const navigation = useNav();
   const tables = useTables();
   const results = useSessionResults(session.id).data?.results ?? [];
-  const suggestions = results.flatMap((result) => suggestionsFor(tables, result));
   const [openedNotes] = useState(() =>
     Object.fromEntries(session.roster.map((entry) => [entry.athleteId, entry.coachNote])),
   );
@@ -79,7 +77,11 @@ function WrapUp({ session }: { session: Session }): ReactElement {
     navigation.navigate("Session", { sessionId: session.id });
   });
   const confirmed = form.watch("confirmed");
-  const tick = (suggestion: Suggestion, checked: boolean): void =>
+  // A ticked suggestion is the one that will be saved, so it stays on screen even if newer attempts change the offer.
+  const suggestions = results
+    .flatMap((result) => suggestionsFor(tables, result))
+    .map((latest) => confirmed.find((ticked) => isSamePair(ticked, latest)) ?? latest);
+  const setConfirmed = (suggestion: Suggestion, checked: boolean): void =>
     form.setValue(
       "confirmed",
       checked ? [...confirmed, suggestion] : confirmed.filter((other) => !isSamePair(other, suggestion)),
@@ -110,7 +112,7 @@ function WrapUp({ session }: { session: Session }): ReactElement {
                 key={suggestion.skillId}
                 suggestion={suggestion}
                 checked={confirmed.some((other) => isSamePair(other, suggestion))}
-                onChange={(checked) => tick(suggestion, checked)}
+                onChange={(checked) => setConfirmed(suggestion, checked)}
               />
             ))}
           <TextField

@@ -17,11 +17,13 @@ export function AthleteProfile({ route }: ScreenProps<"Athlete">): ReactElement 
   return (
     <Screen title={athlete.displayName} actions={<SyncIndicator quiet />}>
       <AthleteCard athlete={athlete} />
-      <StatTiles>
-        {achievements.map((achievement) => (
-          <StatTile key={achievement.icon} {...achievement} />
-        ))}
-      </StatTiles>
+      {achievements.length > 0 && (
+        <StatTiles>
+          {achievements.map((achievement) => (
+            <StatTile key={achievement.icon} {...achievement} />
+          ))}
+        </StatTiles>
+      )}
       <AthleteRecord key={athlete.id} athleteId={athlete.id} />
     </Screen>
   );
