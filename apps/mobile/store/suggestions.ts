@@ -2,6 +2,8 @@ import type { NewStateChange, SessionResult } from "@rollaway/contracts";
 import {
   type Day,
   evidenceFor,
+  lastOutcomes,
+  MAX_MASTERY_WINDOW,
   type MasteryState,
   type Outcomes,
   type Pathway,
@@ -12,7 +14,7 @@ import type { Thunk } from ".";
 import { statusFinder } from "./figures";
 import { type AthleteSkill, statusOf } from "./queries";
 import { enqueue } from "./queue";
-import { selectCache } from "./selectors";
+import { selectCache, selectTables } from "./selectors";
 import { findRow, rowsOf, type Tables } from "./tables";
 
 export interface Suggestion extends AthleteSkill {
@@ -32,16 +34,19 @@ export function suggestionsFor(tables: Tables, { sessionId, athleteId, skills }:
   });
 }
 
+/** Sends the outcomes that the coach saw: the server may have other coaches' attempts by the time this arrives. */
 export function setSkillState({ athleteId, skillId }: AthleteSkill, change: Omit<NewStateChange, "at">): Thunk {
   return (dispatch, getState, { clock }) => {
     const serverNow = clock.now() + (selectCache(getState())?.clockOffsetMs ?? 0);
-    const body = { ...change, at: new Date(serverNow).toISOString() };
+    const { recent } = statusOf(selectTables(getState()), { athleteId, skillId });
+    const evidence = change.evidence ?? lastOutcomes(recent, MAX_MASTERY_WINDOW);
+    const body = { ...change, evidence, at: new Date(serverNow).toISOString() };
     dispatch(enqueue("setSkillState", { params: { id: athleteId, skillId }, body }));
   };
 }
 
-export function confirmSuggestion({ sessionId, from, to, ...pair }: Suggestion): Thunk {
-  return setSkillState(pair, { sessionId, from, to, source: "suggested" });
+export function confirmSuggestion({ sessionId, from, to, evidence, ...pair }: Suggestion): Thunk {
+  return setSkillState(pair, { sessionId, from, to, evidence, source: "suggested" });
 }
 
 export function ideasFor(

@@ -91,7 +91,7 @@ export async function setSkillState(write: Write, pair: AthleteSkill, change: Ne
     .insert(skillStatuses)
     .values({ ...pair, ...confirmed })
     .onConflictDoUpdate({ target: [skillStatuses.athleteId, skillStatuses.skillId], set: confirmed });
-  const evidence = evidenceFor(change.to, status.recent, skill);
+  const evidence = evidenceFor(change.to, change.evidence ?? status.recent, skill);
   await db.insert(stateChanges).values({ ...stamp, ...pair, ...change, at, changedBy: actor.id, evidence });
   if (change.to === "mastered")
     await notifyFamilies(write, { kind: "mastery", subjectId: pair.skillId, athleteIds: [pair.athleteId] });

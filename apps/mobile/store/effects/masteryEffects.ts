@@ -17,7 +17,7 @@ export const masteryEffects: Effects = {
       ...body,
       id,
       changedBy: memberId,
-      evidence: evidenceFor(body.to, status.recent, skill),
+      evidence: evidenceFor(body.to, body.evidence ?? status.recent, skill),
     });
   },
 };

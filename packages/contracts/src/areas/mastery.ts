@@ -1,4 +1,4 @@
-import { MASTERY_STATES } from "@rollaway/progress";
+import { MASTERY_STATES, MAX_MASTERY_WINDOW } from "@rollaway/progress";
 import { z } from "zod";
 import { groupedCollection } from "../collection";
 import { byId, type Endpoints, itemOf } from "../endpoint";
@@ -45,6 +45,12 @@ const newStateChangeSchema = z.object({
   source: z.enum(["suggested", "manual"]).default("manual"),
   sessionId: idSchema.optional(),
   at: instantSchema.optional().describe("When the coach chose it, for a change made offline"),
+  evidence: z
+    .string()
+    .max(2 * MAX_MASTERY_WINDOW)
+    .regex(/^[01 ]*$/, "Evidence holds only 1, 0 and spaces.")
+    .optional()
+    .describe("The latest outcomes as the coach saw them. By default, those that the server has on arrival"),
 });
 export type NewStateChange = z.infer<typeof newStateChangeSchema>;
 
