@@ -92,7 +92,6 @@ test("acceptance 5: 8 of 10 suggests mastered, and once confirmed it shows on th
   await expect(level).toContainText("1 of 2 mastered");
   await expect(button(level, /^Bunny hop/)).toContainText("Mastered");
   await expect(button(level, /^Manual/)).toContainText("Not started");
-  await inspect(parent, "progress-tab");
 });
 
 test.describe("a family's Home", () => {
@@ -149,7 +148,6 @@ test.describe("the athlete profile", () => {
     await expect(text(page, `0 of 10 · ${formatDay(getDay(200), "MMMM yyyy")}`)).toBeVisible();
     await chart.hover({ position: { x: 85, y: 80 } });
     await expect(text(page, /^No attempts · /)).toBeVisible();
-    await inspect(page, "athlete-profile");
   });
 
   test("lists only that athlete's sessions", async ({ phone, world }) => {
@@ -160,7 +158,6 @@ test.describe("the athlete profile", () => {
     await button(page, "All sessions").click();
     await expect(getRadio(page, "Upcoming")).toBeChecked();
     await expect(button(page, /lesson/)).toHaveText([/Ava's lesson/]);
-    await inspect(page, "athlete-sessions");
   });
 
   test("lets an athlete edit their own details", async ({ phone, world }) => {
@@ -191,7 +188,6 @@ test.describe("skill detail", () => {
     await openSkillAsFamily(page);
     await expect(group(page, "Current state")).toContainText(/Consistent.*Next: Mastered6 of the last 10; 8 needed/);
     await expect(button(page, "Set state")).toBeHidden();
-    await inspect(page, "skill-detail");
   });
 
   test("compares any chosen session with the 90 days that end on its day", async ({ phone, world }) => {

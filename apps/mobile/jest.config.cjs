@@ -27,6 +27,8 @@ module.exports = {
     roots: ["<rootDir>/test/phone"],
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/phone/support/libraryMocks.ts"],
+    // d3 ships .mjs files, which the preset's transform pattern omits.
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!${SHIPPED_AS_SOURCE.join("|")})`,
       "/node_modules/@react-native/babel-preset/",

@@ -5,7 +5,7 @@ import { useMe } from "../../hooks/useMe";
 import { useNav } from "../../hooks/useNav";
 import { useSessions } from "../../hooks/useSessions";
 import { SessionRow } from "../sessions/SessionRow";
-import { Button } from "../ui/Button";
+import { IconButton } from "../ui/Button";
 import { Section } from "../ui/Card";
 
 /** The coach's sessions of the past week that nothing of the same title follows yet. */
@@ -19,17 +19,16 @@ export function PlanAgain(): ReactElement | null {
     .filter((session) => !sessions.some((later) => later.title === session.title && later.day > session.day));
   if (unrepeated.length === 0) return null;
   return (
-    <Section title="Past week">
+    <Section title="Plan again">
       {unrepeated.map((session) => (
         <SessionRow
           key={session.id}
           session={session}
           action={
-            <Button
+            <IconButton
               variant="soft"
-              size="small"
-              label="Plan again"
-              aria-label={`Plan again: ${session.title}`}
+              icon="repeat"
+              label={`Plan again: ${session.title}`}
               onPress={() => navigation.navigate("Planner", { copyOf: session.id })}
             />
           }

@@ -19,13 +19,13 @@ import { PointsPill } from "./PointsPill";
 
 const SKILLS_SHOWN = 3;
 
-function Half({ label, counts }: { label: string; counts: Counts }): ReactElement {
+function PeriodRate({ label, counts }: { label: string; counts: Counts }): ReactElement {
   return (
     <View className="flex-1 gap-1">
       <Text variant="label" tone="on-accent">
         {label}
       </Text>
-      <Text variant="hero" tone="on-accent" maxFontSizeMultiplier={1.3}>
+      <Text variant="hero" tone="on-accent" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
         {formatRate(counts)}
       </Text>
       <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full">
@@ -54,9 +54,9 @@ function Headline({ trend, onPress }: { trend: SkillTrend; onPress(): void }): R
         </View>
       </View>
       <View className="flex-row items-center gap-4">
-        <Half label="Before" counts={trend.before} />
+        <PeriodRate label="Before" counts={trend.before} />
         <Icon name="arrow-forward" tone="on-accent" />
-        <Half label="Lately" counts={trend.after} />
+        <PeriodRate label="Lately" counts={trend.after} />
       </View>
     </Press>
   );

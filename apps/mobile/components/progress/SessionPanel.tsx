@@ -33,7 +33,9 @@ function Rate({ label, counts }: { label: string; counts: Counts | undefined }):
       <Text variant="label" tone="secondary">
         {label}
       </Text>
-      <Text variant="hero">{counts ? formatRate(counts) : "—"}</Text>
+      <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+        {counts ? formatRate(counts) : "—"}
+      </Text>
       <Meter value={counts?.landings ?? 0} of={counts?.attempts ?? 0} />
       <Text variant="caption" tone="secondary">
         {counts ? formatCounts(counts) : "Needs earlier sessions"}

@@ -38,7 +38,11 @@ export function ResultCard({ result, children }: { result: SessionResult; childr
         leading={<Avatar name={name} />}
         title={name}
         detail={summaryOf(result)}
-        trailing={<Text variant="stat">{formatRate(result)}</Text>}
+        trailing={
+          <Text variant="stat" maxFontSizeMultiplier={1.2}>
+            {formatRate(result)}
+          </Text>
+        }
       />
       {result.skills.length > 0 && (
         <View className="-mt-2">

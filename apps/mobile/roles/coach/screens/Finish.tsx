@@ -50,7 +50,7 @@ function SuggestionCheck({
         icon={icon}
         tone={tone}
         title={`${useNames().skill(skillId)}: ${label}?`}
-        detail={`Up from ${MASTERY_LABELS[from].toLowerCase()}`}
+        detail={`From ${MASTERY_LABELS[from].toLowerCase()} to ${label.toLowerCase()}`}
       />
       <Evidence evidence={evidence} state={to} />
     </View>
