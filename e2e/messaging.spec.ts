@@ -65,6 +65,20 @@ test("acceptance 9: a message sent offline is queued, and reaches the coach with
   await expect(getIcons(parent, "Sent")).toBeVisible();
 });
 
+test("queued messages keep their order after an offline reload", async ({ phone, world }) => {
+  await sendMessage(world.coach, await createThread(world), "Are you on your way?");
+  const page = await phone(world.parent);
+  await whenInstalled(page);
+  await page.context().setOffline(true);
+  await openThread(page, "Cal Coach");
+  await submitMessage(page, "Yes, just parking.");
+  await submitMessage(page, "Two minutes.");
+  await expect(getIcons(getBubbles(page), "Queued")).toHaveCount(2);
+  await inspect(page, "thread-queued");
+  await page.reload();
+  await expectMessages(page, ["Are you on your way?", "Yes, just parking.", "Two minutes."]);
+});
+
 test("opening a thread clears its badges and shows the sender a read receipt", async ({ phone, world }) => {
   await sendMessage(world.parent, await createThread(world), "Is Saturday still on if it rains?");
   const [parent, coach] = await Promise.all([phone(world.parent), phone(world.coach)]);
@@ -209,6 +223,13 @@ test.describe("the composer", () => {
 });
 
 test.describe("moderation", () => {
+  async function openReportSheet(page) {
+    await openThread(page, "Cal Coach");
+    await chooseFromMenu(page, "Cal Coach", "Report a message");
+    await inspect(page, "thread-reporting");
+    await button(page, "Report: An unkind message").click();
+  }
+
   test("a parent reports a message, and an admin removes it", async ({ phone, world }) => {
     const thread = await createThread(world);
     await sendMessages(world.coach, [
@@ -216,10 +237,7 @@ test.describe("moderation", () => {
       buildMessage(thread, "An unkind message"),
     ]);
     const [parent, admin] = await Promise.all([phone(world.parent), phone(world.admin)]);
-    await openThread(parent, "Cal Coach");
-    await chooseFromMenu(parent, "Cal Coach", "Report a message");
-    await inspect(parent, "thread-reporting");
-    await button(parent, "Report: An unkind message").click();
+    await openReportSheet(parent);
     await expect(sheet(parent)).toContainText("hello@rollaway.test");
     await parent.getByRole("radio", { name: "Bullying or harassment" }).click();
     await field(parent, "Anything to add").fill("This upset Ava.");
@@ -233,6 +251,16 @@ test.describe("moderation", () => {
     await button(admin, "Remove it").click();
     await button(sheet(admin), "Remove").click();
     await expectMessages(parent, ["An ordinary message", "Removed by an admin"]);
+  });
+
+  test("closing a started report asks first, and keeps its note on Keep editing", async ({ phone, world }) => {
+    await sendMessage(world.coach, await createThread(world), "An unkind message");
+    const page = await phone(world.parent);
+    await openReportSheet(page);
+    await field(page, "Anything to add").fill("An unfinished note");
+    await button(sheet(page), "Close").click();
+    await button(page, "Keep editing").click();
+    await expect(field(page, "Anything to add")).toHaveValue("An unfinished note");
   });
 
   test("blocking a thread replaces the composer until it is unblocked", async ({ phone, world }) => {

@@ -20,6 +20,11 @@ export function AttachSheet({ athleteId, onPick, onClose }: AttachSheetProps): R
     onClose();
     onPick(videoId);
   };
+  const placeholder = isLoading ? (
+    <Skeleton />
+  ) : (
+    <EmptyState icon="film-outline" title="No clips yet" detail={`Clips that coaches film of ${athlete} show here.`} />
+  );
   return (
     <Sheet tall title="Attach a clip" onClose={onClose}>
       <FlashList
@@ -32,17 +37,7 @@ export function AttachSheet({ athleteId, onPick, onClose }: AttachSheetProps): R
         )}
         onEndReached={loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          isLoading ? (
-            <Skeleton />
-          ) : (
-            <EmptyState
-              icon="film-outline"
-              title="No clips yet"
-              detail={`Clips that coaches film of ${athlete} show here.`}
-            />
-          )
-        }
+        ListEmptyComponent={error === undefined ? placeholder : null}
         ListFooterComponent={<ErrorBanner error={error} retry={retry} />}
       />
     </Sheet>

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH, messageBodySchema, type Participants } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { useAppDispatch } from "../../hooks/useStore";
 import { counted } from "../../lib/text";
 import { sendMessage } from "../../store/chat/messages";
@@ -47,11 +47,6 @@ export function Composer({ participants }: { participants: Participants }): Reac
     setDraft(EMPTY_DRAFT);
   }
 
-  function openAttachSheet(): void {
-    Keyboard.dismiss();
-    setAttaching(true);
-  }
-
   return (
     <View className="gap-2">
       {videoId && (
@@ -64,7 +59,7 @@ export function Composer({ participants }: { participants: Participants }): Reac
       )}
       <ValidationHint text={text} />
       <View className="flex-row items-end gap-2">
-        <IconButton label="Attach a clip" icon="film-outline" className="mb-1" onPress={openAttachSheet} />
+        <IconButton label="Attach a clip" icon="film-outline" className="mb-1" onPress={() => setAttaching(true)} />
         <MessageInput
           aria-label="Message"
           placeholder={videoId ? "Add a few words" : "Message"}

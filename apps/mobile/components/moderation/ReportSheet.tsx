@@ -1,10 +1,11 @@
 import { CONCERN_REASON_LABELS, concernDetailsSchema } from "@rollaway/contracts";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import Toast from "react-native-toast-message";
 import { useAppForm } from "../../hooks/useAppForm";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { enqueue } from "../../store/queue";
 import { optionsFrom } from "../ui/Chip";
+import { useConfirm } from "../ui/Confirm";
 import { ChoiceField, TextField } from "../ui/Field";
 import { Sheet } from "../ui/Sheet";
 import { Submit } from "../ui/Submit";
@@ -17,8 +18,10 @@ interface ReportSheetProps {
   onClose(): void;
 }
 
-export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement | null {
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const supportEmail = useAppSelector((state) => state.account.account?.supportEmail);
   const isOffline = useAppSelector((state) => state.syncStatus.connection === "offline");
   const [subject, subjectId] =
@@ -32,8 +35,24 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     });
     onClose();
   });
+
+  async function requestClose(): Promise<void> {
+    if (!form.dirty) return onClose();
+    // A swipe has already dismissed the sheet, so it unmounts here and mounts again if the user keeps the report.
+    setConfirmingDiscard(true);
+    const shouldDiscard = await confirm({
+      title: "Discard this report?",
+      detail: "It hasn't been sent.",
+      action: "Discard",
+      cancel: "Keep editing",
+    });
+    if (shouldDiscard) onClose();
+    else setConfirmingDiscard(false);
+  }
+
+  if (isConfirmingDiscard) return null;
   return (
-    <Sheet title={`Report this ${subject}`} onClose={onClose}>
+    <Sheet title={`Report this ${subject}`} onClose={requestClose}>
       <Text tone="secondary">
         Your academy's admins will see this {subject}, your name and what you write here. The person who posted it
         won't. If they are the only admin, it goes to {supportEmail} instead.
