@@ -80,7 +80,7 @@ test("a part that is repeated after the clip is ready is not stored", async () =
 });
 
 test("500 MB is accepted, and a byte more is refused", async () => {
-  expect((await createVideo(500_000_000)).partSize).toBe(8 * MIB);
+  expect((await createVideo(500_000_000)).partSize).toBe(4 * MIB);
   await expect(createVideo(500_000_001)).rejects.toMatchObject({
     status: 413,
     message: expect.stringContaining("500 MB"),

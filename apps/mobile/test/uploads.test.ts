@@ -1,11 +1,11 @@
 import { once } from "node:events";
 import { copyFile } from "node:fs/promises";
 import { connect, createServer } from "node:net";
-import { afterEach, beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { prepareSurroundings } from "../../../dev/harness/backend";
 import { makeClip } from "../../../dev/harness/clips";
 import { openDevice } from "../../../dev/harness/device";
-import { foundAcademy } from "../../../dev/harness/person";
+import { foundAcademy, join } from "../../../dev/harness/person";
 import { startServerProcess } from "../../../dev/harness/server-process";
 import { temporaryPath } from "../../../dev/harness/temporary";
 import { createWorld } from "../../../dev/harness/world";
@@ -225,26 +225,56 @@ test("a clip that the server can't use shows the reason, and its file is kept", 
   expect(phone.sentParts).toEqual([1, 2, 3, 4]);
 });
 
-test("a queued clip of a child since marked Do not film is kept, to retag or delete", async () => {
-  const phone = await openPhone();
-  phone.setOnline(false);
-  const benLabels = { tags: [{ athleteId: world.otherAthleteId, skillId: null }] };
-  const [retagged, deleted] = [await phone.queueClip(benLabels), await phone.queueClip(benLabels)];
-  await world.otherParent.call("updateMember", { params: { id: world.otherAthleteId }, body: { doNotFilm: true } });
-  phone.setOnline(true);
-  await phone.sync();
-  expect(phone.getState().replica.notSaved.map(({ refusal }) => refusal.message)).toEqual(
-    Array(2).fill(expect.stringContaining("Do not film")),
-  );
-  expect(phone.sentParts).toEqual([]);
+describe("a clip queued offline, of a child since marked Do not film,", () => {
+  const buildLabels = (athleteId) => ({ tags: [{ athleteId, skillId: null }], sessionId: null });
 
-  await phone.dispatch(deleteClip(deleted));
-  await phone.dispatch(
-    retagClip(retagged, { tags: [{ athleteId: world.athlete.id, skillId: null }], sessionId: null }),
-  );
-  await phone.waitUntilReady(retagged);
-  expect(await phone.findFile(deleted)).toBeUndefined();
-  expect(phone.getState().replica.notSaved).toEqual([]);
+  async function queueRefusedClip(beforeReconnect = async (_phone, _id) => {}) {
+    const { item: child } = await world.admin.call("createMember", { body: { role: "athlete", displayName: "Cara" } });
+    const phone = await openPhone();
+    phone.setOnline(false);
+    const id = await phone.queueClip(buildLabels(child.id));
+    await beforeReconnect(phone, id);
+    await world.admin.call("updateMember", { params: child, body: { doNotFilm: true } });
+    phone.setOnline(true);
+    await phone.sync();
+    return { phone, id };
+  }
+
+  test("is kept on the device, and none of it is sent", async () => {
+    const { phone, id } = await queueRefusedClip();
+    expect(phone.getState().replica.notSaved).toMatchObject([
+      { refusal: { message: expect.stringContaining("Do not film") } },
+    ]);
+    expect(await phone.findFile(id)).toBeDefined();
+    expect(phone.sentParts).toEqual([]);
+  });
+
+  test("can be deleted", async () => {
+    const { phone, id } = await queueRefusedClip();
+    await phone.dispatch(deleteClip(id));
+    expect(await phone.findFile(id)).toBeUndefined();
+    expect(phone.getState().replica.notSaved).toEqual([]);
+  });
+
+  test("uploads once it is retagged, with its latest tags", async () => {
+    const retagToBen = (device, videoId) => device.dispatch(retagClip(videoId, buildLabels(world.otherAthleteId)));
+    const { phone, id } = await queueRefusedClip(retagToBen);
+    const expected = buildLabels(world.athlete.id);
+    await phone.dispatch(retagClip(id, expected));
+    await phone.waitUntilReady(id);
+    expect((await world.coach.call("getVideo", { params: { id } })).item).toMatchObject(expected);
+    expect(phone.getState().replica.notSaved).toEqual([]);
+  });
+});
+
+test("a removed coach's unsent clips are erased at the next contact", async () => {
+  const coach = await join(server, world.admin, { role: "coach", displayName: "Lee Leaver" });
+  const phone = await openPhone({ person: coach });
+  phone.setOnline(false);
+  const id = await phone.queueClip();
+  await world.admin.call("removeMember", { params: coach });
+  phone.setOnline(true);
+  await expect.poll(() => phone.findFile(id)).toBeUndefined();
 });
 
 test("a clip that the server no longer knows is kept, and a retry sends it afresh", async () => {

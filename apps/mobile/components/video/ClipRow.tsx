@@ -1,7 +1,6 @@
 import type { Video } from "@rollaway/contracts";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { dotted } from "../../lib/text";
 import { Meter } from "../ui/Meter";
 import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
@@ -23,7 +22,15 @@ export function ClipRow({ video, children, ...row }: ClipRowProps): ReactElement
   const { title, athletes, when } = useClipWords(video);
   const { look, note, percentSent } = useClipState(video);
   return (
-    <Row {...row} leading={<ClipThumbnail videoId={video.id} />} title={title} detail={dotted(athletes, when)}>
+    <Row {...row} leading={<ClipThumbnail videoId={video.id} />} title={title}>
+      <View>
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
+          {athletes}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {when}
+        </Text>
+      </View>
       <View className="flex-row flex-wrap gap-1 pt-0.5">
         {look && <Pill {...look} />}
         {children}

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { ScrollView } from "react-native";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useAthletes } from "../../hooks/useMembers";
 import { useNames } from "../../hooks/useNames";
@@ -8,7 +9,7 @@ import type { Tagging } from "../../lib/clips";
 import { friendlyDay, sessionHours } from "../../lib/dates";
 import { athleteDetail } from "../../lib/members";
 import { SkillPicker } from "../curriculum/SkillPicker";
-import { Chip, ChipWrap } from "../ui/Chip";
+import { Chip } from "../ui/Chip";
 import { type PickerProps, PickerSheet } from "../ui/PickerSheet";
 import { Row } from "../ui/Row";
 
@@ -44,7 +45,7 @@ function SessionPicker(picker: PickerProps): ReactElement {
 interface TagFieldsProps {
   value: Tagging;
   onChange(value: Tagging): void;
-  /** Renders chips instead of rows, to leave more height for the viewfinder. */
+  /** Renders one line of chips instead of rows, to leave more height for the viewfinder. */
   compact?: boolean;
 }
 
@@ -53,24 +54,45 @@ export function TagFields({ value, onChange, compact }: TagFieldsProps): ReactEl
   const names = useNames();
   const session = useRow("sessions", sessionId);
   const fields = [
-    { label: "Athletes", icon: "people-outline", selection: athleteIds.map(names.member).join(", ") },
-    { label: "Skill", icon: "flash-outline", selection: skillId && names.skill(skillId) },
-    { label: "Session", icon: "calendar-outline", selection: sessionId && (session?.title ?? "An earlier session") },
+    {
+      label: "Athletes",
+      icon: "people-outline",
+      placeholder: "Who is in it?",
+      selection: athleteIds.map(names.member).join(", "),
+    },
+    { label: "Skill", icon: "flash-outline", placeholder: "Which trick?", selection: skillId && names.skill(skillId) },
+    {
+      label: "Session",
+      icon: "calendar-outline",
+      placeholder: "Optional",
+      selection: sessionId && (session?.title ?? "An earlier session"),
+    },
   ] as const;
   const [openPicker, setOpenPicker] = useState<"Athletes" | "Skill" | "Session">();
   const picker = { title: openPicker ?? "", onClose: () => setOpenPicker(undefined) };
 
-  const controls = fields.map(({ label, icon, selection }) => {
+  const controls = fields.map(({ label, icon, placeholder, selection }) => {
     const onPress = (): void => setOpenPicker(label);
     if (!compact)
-      return <Row key={label} bare icon={icon} title={label} detail={selection || "None chosen"} onPress={onPress} />;
+      return <Row key={label} bare icon={icon} title={label} detail={selection || placeholder} onPress={onPress} />;
     if (!selection) return <Chip key={label} icon="add" label={label} onPress={onPress} />;
     return <Chip key={label} icon={icon} label={selection} aria-label={`${label}: ${selection}`} onPress={onPress} />;
   });
 
   return (
     <>
-      {compact ? <ChipWrap>{controls}</ChipWrap> : controls}
+      {compact ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-5"
+          contentContainerClassName="gap-2 px-5"
+        >
+          {controls}
+        </ScrollView>
+      ) : (
+        controls
+      )}
       {openPicker === "Athletes" && (
         <FilmablePicker
           {...picker}

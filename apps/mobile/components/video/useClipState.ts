@@ -27,7 +27,7 @@ export function useClipState({ id, status, failure }: Video): ClipState {
   if (!upload) return status === "ready" ? {} : { look: LOOKS[status], note: failure ?? undefined };
   if (status === "ready" || upload.stage === "ready") return { look: LOOKS.ready };
   if (refusal || upload.failure) return { look: LOOKS.failed, note: refusal ?? upload.failure, canRetry: true };
-  if (isWaiting) return { look: LOOKS.queued, note: "Saved on this device. It uploads when you're back online." };
+  if (isWaiting) return { look: LOOKS.queued, note: "Saved. Uploads when you're back online." };
   if (upload.stage !== "uploading") return { look: LOOKS[upload.stage] };
   const percentSent = Math.floor((100 * upload.sentBytes) / upload.clip.sizeBytes);
   return { look: { ...LOOKS.uploading, label: `Uploading ${percentSent}%` }, percentSent };

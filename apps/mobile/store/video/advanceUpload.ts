@@ -5,8 +5,8 @@ import { call } from "../calls";
 import { amendUpload } from "./uploadStorage";
 import { type Upload, uploadChanged } from "./uploadsSlice";
 
-/** Lets the smallest part through at 100 kbit/s. */
-const PART_TIMEOUT_MS = 180_000;
+/** A part times out below this speed, which is about 100 kbit/s. */
+const MIN_BYTES_PER_MS = 12;
 
 const FILE_GONE = "This clip's file is no longer on this device.";
 const UNKNOWN = "This clip was removed from the server. Retry to send it again, or delete it.";
@@ -18,14 +18,13 @@ function sendMissingParts(
   signal: AbortSignal,
 ): Thunk<Promise<void>> {
   return async (dispatch) => {
-    // One part travels at a time, so a cut never costs more than one.
+    const timeoutMs = Math.ceil(partSize / MIN_BYTES_PER_MS);
+    // Parts are sent sequentially, so an interruption resends at most one.
     for (let n = 1, start = 0; start < file.size; n++, start += partSize) {
       if (receivedParts.includes(n)) continue;
       dispatch(uploadChanged({ id, stage: "uploading", sentBytes: start }));
       const bytes = await file.read(start, start + partSize);
-      await dispatch(
-        call("putVideoPart", { params: { id, n } }, { memberId, signal, bytes, timeoutMs: PART_TIMEOUT_MS }),
-      );
+      await dispatch(call("putVideoPart", { params: { id, n } }, { memberId, signal, bytes, timeoutMs }));
     }
     dispatch(uploadChanged({ id, sentBytes: file.size }));
   };

@@ -2,7 +2,7 @@ import { ApiError, type NewVideo } from "@rollaway/contracts";
 import type { ClipLabels } from "../../lib/clips";
 import type { Thunk } from "..";
 import { discardItems, enqueue, retryItems } from "../queue";
-import { dependentsOf } from "../queueItem";
+import { dependentsOf, isCall, type QueueItem } from "../queueItem";
 import { selectRefusedCreation } from "./selectors";
 import { amendUpload, eraseUpload, storeUpload } from "./uploadStorage";
 import { clipDeleted, type StoredUpload, UPLOAD_FORMAT, uploadsAdded } from "./uploadsSlice";
@@ -45,11 +45,21 @@ export function retryUpload(id: string): Thunk<Promise<void>> {
   };
 }
 
+function isRetag(item: QueueItem): boolean {
+  return isCall(item, "updateVideo") && item.input.body.tags !== undefined;
+}
+
 export function retagClip(id: string, labels: ClipLabels): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     const upload = getState().uploads[id];
     if (upload) await dispatch(amendUpload(id, { clip: { ...upload.clip, ...labels } }));
-    if (upload?.isUnknown || selectRefusedCreation(getState(), id)) await dispatch(retryUpload(id));
+    const refused = selectRefusedCreation(getState(), id);
+    if (refused) {
+      // Earlier retags would replay after the creation and overwrite `labels`.
+      const dependents = dependentsOf([refused], getState().replica.notSaved);
+      await dispatch(discardItems(dependents.filter(isRetag)));
+    }
+    if (refused || upload?.isUnknown) await dispatch(retryUpload(id));
     else dispatch(enqueue("updateVideo", { params: { id }, body: labels }, upload?.memberId));
   };
 }

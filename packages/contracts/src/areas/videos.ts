@@ -10,7 +10,7 @@ export const MAX_CLIP_BYTES = 500_000_000;
 export const MAX_CLIP_MS = 180_000;
 /** A clip that was cut at the limit measures a little over it. */
 export const MAX_MEASURED_CLIP_MS = MAX_CLIP_MS + 1000;
-export const MAX_PART_BYTES = 8 * 2 ** 20;
+export const MAX_PART_BYTES = 4 * 2 ** 20;
 const MAX_TAGS = 100;
 
 const tagsSchema = z
