@@ -1,5 +1,5 @@
 import { ApiError, type Message, type Page, type Participants, type Thread } from "@rollaway/contracts";
-import { and, between, desc, eq, gt, gte, isNull, lt, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, between, desc, eq, isNull, lt, ne, or, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import { messages, threads } from "../db/schema/messages";
 import type { Actor, Scope } from "../lib/context";
@@ -11,8 +11,7 @@ import { maySeeAthlete, visibleAthlete } from "./access.service";
 export type ThreadRow = typeof threads.$inferSelect;
 
 const PAGE_SIZE = 50;
-/** How much of each thread a first sync brings. */
-const SYNCED_TAIL = 30;
+const FIRST_SYNC_MESSAGES_PER_THREAD = 30;
 
 const { id, threadId, position, senderId, body, videoId, sentAt, readAt, removed } = messages;
 const MESSAGE_FIELDS = { id, threadId, position, senderId, body, videoId, sentAt, readAt, removed };
@@ -115,14 +114,23 @@ export async function listMessages(
   return toPage(rows, PAGE_SIZE, (message) => message.position);
 }
 
-const tailStart = sql`(select ${threads.lastPosition} - ${SYNCED_TAIL} from ${threads} where ${threads.id} = ${messages.threadId})`;
+/** Matches each visible thread's newest messages since `horizon`. The id array keeps PostgreSQL from scanning whole threads. */
+function buildRecentMessagesFilter(horizon: string, { actor }: Scope): SQL {
+  return sql`${messages.id} = any(array(
+    select newest.id from ${threads}
+    cross join lateral (
+      select ${messages.id}, ${messages.sentAt} from ${messages}
+      where ${messages.threadId} = ${threads.id} order by ${messages.position} desc limit ${FIRST_SYNC_MESSAGES_PER_THREAD}
+    ) as newest
+    where ${visibleThread(actor)} and newest.sent_at >= ${horizon}))`;
+}
 
 export const messageFeeds: Feeds<"threads" | "messages"> = {
   threads: { table: threads, visible: ({ actor }) => visibleThread(actor), load: loadThreads },
   messages: {
     table: messages,
     visible: ({ actor }) => visibleMessage(actor),
-    recent: (horizon) => and(gte(messages.sentAt, horizon), gt(messages.position, tailStart)),
+    recent: buildRecentMessagesFilter,
     load: loadMessages,
   },
 };

@@ -197,6 +197,13 @@ describe("a thread of 120 messages", () => {
     expect(changes.messages.map(({ body }) => body)).toEqual(bodies.slice(-30));
   });
 
+  test("is first synced with only its last message when it has been idle for 100 days", async () => {
+    await server.context.pool.query("update messages set sent_at = now() - interval '100 days'");
+    const { changes } = await pullAll(world.coach);
+    expect(changes.messages).toBeUndefined();
+    expect(changes.threads).toMatchObject([{ lastMessage: { body: "Message 120." } }]);
+  });
+
   test("pages back to its start without gaps while new messages arrive", async () => {
     const first = await world.coach.call("listMessages", { params: thread, query: { before: 91 } });
     await sendMessage(world.parent, thread);
