@@ -312,7 +312,7 @@ test.describe("the inbox, without push", () => {
     const page = await openWithThreeNotices(phone, world);
     await button(page, "Inbox, 3 new").click();
     await inspect(page, "inbox");
-    await button(page, /^Ava Stone's result/).click();
+    await button(page, /^Session result Ava Stone/).click();
     await expect(group(page, "Result for Ava Stone")).toContainText("80% · 8 of 10");
   });
 

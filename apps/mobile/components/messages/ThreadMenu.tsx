@@ -29,7 +29,8 @@ export function ThreadMenu({ athleteId, withId, thread, onReport }: ThreadMenuPr
       title={names.member(withId)}
       items={[
         {
-          title: `Open ${names.member(athleteId)}'s profile`,
+          title: "Open athlete profile",
+          detail: names.member(athleteId),
           icon: "stats-chart",
           onPress: () => navigation.navigate("Athlete", { athleteId }),
         },

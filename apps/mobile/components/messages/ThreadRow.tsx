@@ -5,12 +5,13 @@ import { useMe } from "../../hooks/useMe";
 import { useNames } from "../../hooks/useNames";
 import { useNav } from "../../hooks/useNav";
 import type { StartedThread } from "../../hooks/useThreads";
-import { useWhen } from "../../hooks/useWhen";
+import { useTimestampLabel } from "../../hooks/useTimestampLabel";
 import { dotted } from "../../lib/text";
 import { Avatar } from "../ui/Avatar";
 import { Icon } from "../ui/Icon";
 import { Badge } from "../ui/Pill";
-import { Row } from "../ui/Row";
+import { Press } from "../ui/Press";
+import { ROW_LAYOUT } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { getMessageText } from "./MessageBubble";
@@ -20,39 +21,45 @@ export function ThreadRow({ thread }: { thread: StartedThread }): ReactElement {
   const me = useMe();
   const names = useNames();
   const { athleteId, lastMessage, unread } = thread;
-  const sentLabel = useWhen(lastMessage.sentAt);
+  const sentLabel = useTimestampLabel(lastMessage.sentAt);
   const withId = otherParticipant(thread, me.id);
+  const isUnread = unread > 0;
   return (
-    <Row
-      leading={<Avatar name={names.member(withId)} />}
-      title={names.member(withId)}
-      detail={dotted(`About ${names.member(athleteId)}`, thread.blockedBy.length > 0 && "Blocked")}
-      trailing={
-        <View className="items-end gap-2 self-start pt-1">
-          <Text variant="small" tone={unread > 0 ? "accent" : "muted"}>
+    <Press
+      className={`${ROW_LAYOUT} rounded-row bg-card px-4 py-3`}
+      onPress={() => navigation.navigate("Thread", { athleteId, withId })}
+    >
+      <Avatar name={names.member(withId)} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="row" numberOfLines={1} className="flex-1">
+            {names.member(withId)}
+          </Text>
+          <Text variant="small" tone={isUnread ? "accent" : "muted"} maxFontSizeMultiplier={1.2}>
             {sentLabel}
           </Text>
-          {unread > 0 && (
+        </View>
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {dotted(thread.blockedBy.length > 0 && "Blocked", `About ${names.member(athleteId)}`)}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          {lastMessage.senderId === me.id && <DeliveryStatus message={lastMessage} tone="muted" />}
+          {lastMessage.videoId && <Icon name="film-outline" tone="muted" size={16} />}
+          <Text
+            variant={isUnread ? "strong" : "body"}
+            tone={isUnread ? "ink" : "secondary"}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {getMessageText(lastMessage)}
+          </Text>
+          {isUnread && (
             <View role="img" aria-label={`${unread} unread`}>
               <Badge count={unread} />
             </View>
           )}
         </View>
-      }
-      onPress={() => navigation.navigate("Thread", { athleteId, withId })}
-    >
-      <View className="flex-row items-center gap-1">
-        {lastMessage.senderId === me.id && <DeliveryStatus message={lastMessage} tone="muted" />}
-        {lastMessage.videoId && <Icon name="film-outline" tone="muted" size={16} />}
-        <Text
-          variant={unread > 0 ? "strong" : "body"}
-          tone={unread > 0 ? "ink" : "secondary"}
-          numberOfLines={1}
-          className="flex-1"
-        >
-          {getMessageText(lastMessage)}
-        </Text>
       </View>
-    </Row>
+    </Press>
   );
 }

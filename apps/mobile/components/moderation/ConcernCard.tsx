@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useAction } from "../../hooks/useAction";
 import { useNames } from "../../hooks/useNames";
 import { useAppDispatch } from "../../hooks/useStore";
-import { useWhen } from "../../hooks/useWhen";
+import { useTimestampLabel } from "../../hooks/useTimestampLabel";
 import { dotted } from "../../lib/text";
 import { writeNow } from "../../store/calls";
 import { AttachedClip } from "../messages/AttachedClip";
@@ -61,7 +61,7 @@ function OutcomeButtons({ concern: { id, subject } }: { concern: Concern }): Rea
 
 export function ConcernCard({ concern }: { concern: Concern }): ReactElement {
   const names = useNames();
-  const createdLabel = useWhen(concern.createdAt);
+  const createdLabel = useTimestampLabel(concern.createdAt);
   const { subject, outcome, body, videoId, note } = concern;
   const title = `${subject === "clip" ? "Clip" : "Message"} from ${names.member(concern.authorId)}`;
   return (

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { namesIn } from "../../hooks/useNames";
 import { useTables } from "../../hooks/useRows";
 import { useAppDispatch } from "../../hooks/useStore";
-import { useWhen } from "../../hooks/useWhen";
+import { useTimestampLabel } from "../../hooks/useTimestampLabel";
 import { dotted } from "../../lib/text";
 import { markNoticesRead } from "../../store/chat/notices";
 import { findRow, type Tables } from "../../store/tables";
@@ -25,31 +25,29 @@ function describeNotice({ kind, athleteId, subjectId }: Notice, tables: Tables):
   }
   const session = findRow(tables, "sessions", subjectId);
   return {
-    title: kind === "result" ? `${athlete}'s result` : `${athlete}'s session is cancelled`,
-    detail: dotted(session?.title, session && formatDay(session.day, "EEE d MMM")),
+    title: kind === "result" ? "Session result" : "Session cancelled",
+    detail: dotted(athlete, session?.title, session && formatDay(session.day, "EEE d MMM")),
   };
 }
 
 export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const dispatch = useAppDispatch();
-  const open = useOpenNotice();
-  const createdLabel = useWhen(notice.createdAt);
+  const openNotice = useOpenNotice();
+  const createdLabel = useTimestampLabel(notice.createdAt);
+  const isUnread = !notice.readAt;
   return (
     <Row
       {...NOTICE_ICONS[notice.kind]}
       {...describeNotice(notice, useTables())}
-      trailing={
-        <View className="items-end gap-2">
-          <Text variant="small" tone={notice.readAt ? "muted" : "accent"}>
-            {createdLabel}
-          </Text>
-          {!notice.readAt && <View role="img" aria-label="New" className="size-2.5 rounded-full bg-danger" />}
-        </View>
-      }
+      trailing={isUnread && <View role="img" aria-label="New" className="size-2.5 rounded-full bg-danger" />}
       onPress={() => {
         dispatch(markNoticesRead([notice]));
-        void open(notice);
+        void openNotice(notice);
       }}
-    />
+    >
+      <Text variant="small" tone={isUnread ? "accent" : "muted"}>
+        {createdLabel}
+      </Text>
+    </Row>
   );
 }

@@ -10,7 +10,16 @@ import { signOut } from "../../store/account";
 import { syncNow } from "../../store/calls";
 import { selectBellBadge } from "../../store/chat/badges";
 import { requestPushPermission } from "../../store/chat/pushTask";
-import { api, buildSyncPage, flushPromises, launchApp, PUSH_TOKEN, setAppState } from "./support/chatApp";
+import {
+  api,
+  buildSyncPage,
+  COACH_ID,
+  flushPromises,
+  launchApp,
+  PARENT_ID,
+  PUSH_TOKEN,
+  setAppState,
+} from "./support/chatApp";
 import {
   channelManager,
   PERMISSIONS,
@@ -30,7 +39,7 @@ jest.mock("../../app/screens", () => {
   return { SCREENS: Object.fromEntries(ROUTE_NAMES.map((name) => [name, EmptyScreen])) };
 });
 
-function buildNotice(kind, memberId = "parent-id") {
+function buildNotice(kind, memberId = PARENT_ID) {
   return { id: "notice-id", kind, memberId, athleteId: "athlete-id", subjectId: "subject-id" };
 }
 
@@ -133,10 +142,10 @@ describe.each(["denied", "disabledInSettings"])("with the permission %s", (permi
 
 describe("a push received in the foreground", () => {
   test.each([
-    { kind: "result", memberId: "parent-id", shouldShowBanner: true },
-    { kind: "message", memberId: "parent-id", shouldShowBanner: false },
-    { kind: "message", memberId: "coach-id", shouldShowBanner: true },
-  ])("$kind for $memberId has shouldShowBanner $shouldShowBanner", async ({ kind, memberId, shouldShowBanner }) => {
+    ["shows a banner for a result", "result", PARENT_ID, true],
+    ["shows no banner for a message to the membership on screen", "message", PARENT_ID, false],
+    ["shows a banner for a message to another membership", "message", COACH_ID, true],
+  ])("%s", async (_, kind, memberId, shouldShowBanner) => {
     await renderNavigator(await launchApp());
     expect(await receiveInForeground(buildNotice(kind, memberId))).toMatchObject({ shouldShowBanner });
   });
@@ -168,10 +177,10 @@ describe("a tap that launches the app", () => {
   });
 
   test("switches to the membership that the push was sent to", async () => {
-    await tapNotification(buildNotice("message", "coach-id"));
+    await tapNotification(buildNotice("message", COACH_ID));
     const app = await launchApp();
     expect(listRouteNames(await renderNavigator(app))).toEqual(["Tabs", "Thread"]);
-    expect(app.store.getState().account.memberId).toBe("coach-id");
+    expect(app.store.getState().account.memberId).toBe(COACH_ID);
   });
 
   test("waits for the first sync when there is no cache", async () => {

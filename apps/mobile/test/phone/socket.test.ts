@@ -1,6 +1,6 @@
 import { HEARTBEAT_MS } from "@rollaway/contracts";
 import { chooseMember, signOut } from "../../store/account";
-import { api, flushPromises, launchApp, setAppState, sockets } from "./support/chatApp";
+import { api, COACH_ID, flushPromises, launchApp, PARENT_ID, setAppState, sockets } from "./support/chatApp";
 
 async function acceptLatestSocket() {
   const socket = sockets.at(-1);
@@ -26,7 +26,7 @@ test("the access token is sent in the first frame, not in the URL", async () => 
   await launchApp();
   const socket = await acceptLatestSocket();
   expect(socket.url).toBe("wss://rollaway.test/ws");
-  expect(socket.sentFrames).toEqual([{ type: "auth", accessToken: "access-token", memberId: "parent-id" }]);
+  expect(socket.sentFrames).toEqual([{ type: "auth", accessToken: "access-token", memberId: PARENT_ID }]);
 });
 
 test("an expired access token is refreshed for the next connection", async () => {
@@ -119,10 +119,10 @@ describe("app lifecycle", () => {
   test("switching membership replaces the socket with one for the new member", async () => {
     const { store } = await launchApp();
     await acceptLatestSocket();
-    await store.dispatch(chooseMember("coach-id"));
+    await store.dispatch(chooseMember(COACH_ID));
     await flushPromises();
     await acceptLatestSocket();
-    expect(listOpenSockets()).toMatchObject([{ sentFrames: [{ memberId: "coach-id" }] }]);
+    expect(listOpenSockets()).toMatchObject([{ sentFrames: [{ memberId: COACH_ID }] }]);
   });
 
   test("signing out closes the socket", async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { AppState } from "react-native";
 import { createCrashReporterStandIn } from "../../../../../dev/harness/stand-ins/crashes";
 import { createMemoryStorage } from "../../../../../dev/harness/stand-ins/storage";
@@ -23,14 +24,16 @@ jest.mock("expo-notifications", () => {
   return jest.requireActual("expo-notifications");
 });
 
+export const PARENT_ID = randomUUID();
+export const COACH_ID = randomUUID();
 export const PUSH_TOKEN = "ExponentPushToken[test]";
 
 const ACCOUNT = {
   id: "account-id",
   email: "pat@rollaway.test",
   members: [
-    { id: "parent-id", role: "parent", academyId: "academy-id" },
-    { id: "coach-id", role: "coach", academyId: "academy-id" },
+    { id: PARENT_ID, role: "parent", academyId: "academy-id" },
+    { id: COACH_ID, role: "coach", academyId: "academy-id" },
   ],
 };
 
@@ -43,6 +46,7 @@ export const api = {
   refresh: jest.fn(async () => ({ accessToken: "refreshed-token", refreshToken: "refresh-token" })),
   pull: jest.fn(),
   registerPush: jest.fn(async () => ({})),
+  readThread: jest.fn(async () => ({})),
   logout: jest.fn(async () => ({})),
 };
 
@@ -103,7 +107,15 @@ export async function launchApp() {
   const storage = createMemoryStorage();
   const sync = { send: (name, input) => api[name](input) };
   const auth = createAuthService(storageVault(storage), sync);
-  const core = { apiUrl: "https://rollaway.test", storage, sync, auth, network: expoNetwork, clock: systemClock };
+  const core = {
+    apiUrl: "https://rollaway.test",
+    storage,
+    sync,
+    auth,
+    network: expoNetwork,
+    clock: systemClock,
+    newId: randomUUID,
+  };
   const services = {
     ...core,
     ...createPhoneChat(core),

@@ -3,7 +3,7 @@ import { friendlyDay } from "../lib/dates";
 import { useCalendar } from "./useCalendar";
 
 /** `14:05` for today, otherwise the day. */
-export function useWhen(instant: string): string {
+export function useTimestampLabel(instant: string): string {
   const { timezone, today } = useCalendar();
   const day = dayOf(instant, timezone);
   return day === today ? timeOf(instant, timezone) : friendlyDay(day, today);
