@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { AppState } from "react-native";
 import { createCrashReporterStandIn } from "../../../../../dev/harness/stand-ins/crashes";
+import { createPrinterStandIn } from "../../../../../dev/harness/stand-ins/printer";
 import { createMemoryStorage } from "../../../../../dev/harness/stand-ins/storage";
 import { createAuthService } from "../../../services/auth/authService";
 import { storageVault } from "../../../services/auth/storageVault";
@@ -121,6 +122,7 @@ export async function launchApp() {
     ...createPhoneChat(core),
     files: { remove: async () => {} },
     crashes: createCrashReporterStandIn(),
+    printer: createPrinterStandIn(),
   };
   const store = createAppStore(services);
   runningStores.push(store);
