@@ -234,8 +234,8 @@ test.describe("skill detail", () => {
     await openSkillAsStaff(page);
     await page.context().setOffline(true);
     await button(page, "Set state").click();
-    await getRadio(sheet(page), "Learning").click();
     await inspect(page, "skill-set-state");
+    await getRadio(sheet(page), "Learning").click();
     await button(page, "Move down").click();
     await expect(group(page, "Journey")).toContainText(/Learning.*Set by hand by Cal Coach/);
 
