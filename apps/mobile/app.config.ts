@@ -3,7 +3,7 @@ import type { ExpoConfig } from "expo/config";
 const MICROPHONE = "Rollaway records the sound of your clips, and your spoken feedback on them.";
 const CAMERA = "Rollaway uses the camera to film athletes' tricks for coaching feedback.";
 
-const { API_URL, SENTRY_DSN, EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
+const { API_URL, SENTRY_DSN, SENTRY_AUTH_TOKEN, EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
 
 const config: ExpoConfig = {
   name: "Rollaway",
@@ -53,6 +53,8 @@ const config: ExpoConfig = {
     ],
     ["expo-video", { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     ["expo-notifications", { icon: "./assets/glyph.png", color: "#1F7A2B" }],
+    // Uploads source maps during native builds, which fail if the token is missing.
+    ...(SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
   ],
   extra: { apiUrl: API_URL, sentryDsn: SENTRY_DSN, pushProjectId: EXPO_PROJECT_ID },
 };
