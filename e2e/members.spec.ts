@@ -91,3 +91,40 @@ test("an admin erases a removed athlete", async ({ phone, world }) => {
   const readStorage = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await expect.poll(readStorage).not.toContain("Ava Stone");
 });
+
+test("an admin erases a removed parent who never joined", async ({ phone, world }) => {
+  const body = { role: "parent", displayName: "Ivy Invited", email: newEmail() };
+  const { item: parent } = await world.admin.call("createMember", { body });
+  await world.admin.call("removeMember", { params: parent });
+  const page = await phone(world.admin);
+  await page.goto(`/app/members/${parent.id}`);
+  await button(page, "Erase parent").click();
+  await button(sheet(page), "Erase for good").click();
+  await expect(heading(page, "Members")).toBeVisible();
+  expect(JSON.stringify(await world.admin.call("listMembers", {}))).not.toContain("Ivy");
+});
+
+test("an invalid athlete field doesn't block an invite once it is hidden", async ({ phone, world }) => {
+  const page = await phone(world.admin);
+  await page.goto("/app/add-member");
+  await field(page, "Birth year").fill("15");
+  await page.getByRole("radio", { name: "Coach" }).click();
+  await field(page, "Name").fill("Nia Newcoach");
+  await field(page, "E-mail").fill(newEmail());
+  await button(page, "Send invite").click();
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});
+
+test("leaving a parent with an unsaved unlink asks first, until it is saved", async ({ phone, world }) => {
+  const page = await phone(world.admin);
+  await page.goto(`/app/members/${world.parent.id}`);
+  await button(page, /Ava Stone/).click();
+  await button(page, "Back").click();
+  await button(sheet(page), "Keep editing").click();
+  await inspect(page, "member-parent");
+
+  await button(page, "Save children").click();
+  await expect(text(page, "Children saved")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});

@@ -157,16 +157,16 @@ test("a link opened while signed out opens after sign-in, with the tabs behind i
 });
 
 test("a link opened during a failing first sync opens once the sync succeeds", async ({ phone, world }) => {
-  const page = await phone(undefined, { serviceWorkers: "block" });
+  const page = await phone();
   const isPull = (url) => url.pathname === "/sync";
-  await page.route(isPull, (route) => route.abort());
+  await page.context().route(isPull, (route) => route.abort());
   await submitSignIn(page, world.coach);
   await expect(heading(page, "Dropping in")).toBeVisible();
   await page.goto("/app/athletes");
   await expect(heading(page, "Can't connect")).toBeVisible();
   await inspect(page, "first-sync-failed");
 
-  await page.unroute(isPull);
+  await page.context().unroute(isPull);
   await expect(button(page, /Ben Rivers/)).toBeVisible({ timeout: 60_000 });
 });
 

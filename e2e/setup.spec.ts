@@ -124,3 +124,9 @@ test("a used invite says so and leads to sign-in", async ({ phone, world }) => {
   await button(page, "I've already joined").click();
   await signIn(page, world.parent);
 });
+
+test("Enter in the sign-in e-mail field focuses the password field", async ({ phone }) => {
+  const page = await phone();
+  await field(page, "E-mail").press("Enter");
+  await expect(field(page, "Password")).toBeFocused();
+});

@@ -16,7 +16,7 @@ export interface FormStatus {
 }
 
 export type AppForm<Input extends FieldValues, Output> = FormStatus &
-  Pick<UseFormReturn<Input, unknown, Output>, "control" | "watch" | "setValue" | "getValues" | "reset">;
+  Pick<UseFormReturn<Input, unknown, Output>, "control" | "watch" | "setValue" | "getValues" | "reset" | "setFocus">;
 
 /** A form checked by the server's own schema. An `ApiError` thrown by `save` shows beneath the field that it names. */
 export function useAppForm<Input extends FieldValues, Output>(

@@ -43,7 +43,7 @@ export function GroupsField<Values extends FieldValues, Output>({
       )}
       <Input
         aria-label="New group"
-        placeholder="New group, such as Saturday Groms"
+        placeholder="New group, such as Groms"
         value={typed}
         onChangeText={(text) => change({ ticked, typed: text })}
       />

@@ -18,11 +18,11 @@ export function IdentityCard({ name, email, status, children }: IdentityCardProp
       <View className="flex-row items-center gap-4">
         <Avatar large name={name} />
         <View className="flex-1 gap-1">
-          <Heading variant="heading" numberOfLines={3}>
+          <Heading variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {name}
           </Heading>
           {email ? (
-            <Text selectable tone="secondary" numberOfLines={2}>
+            <Text selectable tone="secondary" numberOfLines={3}>
               {email}
             </Text>
           ) : null}

@@ -24,7 +24,7 @@ const ROLE_CHANGES = {
 
 const ATHLETE_ERASURE_DETAIL =
   "Their profile, coach notes, competition results, feedback, messages about them and clips of them alone are deleted for good. Their attempts stay in the academy's totals, with no name.";
-const ADULT_ERASURE_DETAIL = "They never joined. Their name, e-mail address and invite are deleted for good.";
+const ADULT_ERASURE_DETAIL = "They never joined. Their name and e-mail address are deleted for good.";
 
 function ChangeRoleButton({ member }: MemberProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -100,6 +100,9 @@ export function MemberActions({ member }: MemberProps): ReactElement {
   const isSelf = member.id === useMe().id;
   const isOnlyAdmin = useIsOnlyAdmin();
   const isCurrent = member.status !== "removed";
+  const isAthlete = member.role === "athlete";
+  // Revoking an adult's invite, in `InviteCard`, also removes them.
+  const isInvitedAdult = !isAthlete && member.invitedAt !== null;
   if (isSelf && isOnlyAdmin)
     return (
       <Banner
@@ -112,8 +115,8 @@ export function MemberActions({ member }: MemberProps): ReactElement {
     <>
       {isCurrent && isStaff(member.role) && member.hasLogin && <ChangeRoleButton member={member} />}
       {isSelf && <LeaveButton member={member} />}
-      {isCurrent && !isSelf && <RemoveButton member={member} />}
-      {canAdminErase(member) && <EraseButton member={member} />}
+      {isCurrent && !isSelf && !isInvitedAdult && <RemoveButton member={member} />}
+      {(isAthlete || !isCurrent) && canAdminErase(member) && <EraseButton member={member} />}
     </>
   );
 }

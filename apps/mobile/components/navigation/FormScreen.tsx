@@ -1,11 +1,9 @@
-import { usePreventRemove } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import type { FormStatus } from "../../hooks/useAppForm";
-import { useNav } from "../../hooks/useNav";
-import { useConfirm } from "../ui/Confirm";
 import { Banner } from "../ui/States";
 import { Submit } from "../ui/Submit";
 import { Screen, type ScreenFrameProps } from "./Screen";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 interface FormScreenProps extends Omit<ScreenFrameProps, "footer" | "hero"> {
   form: FormStatus;
@@ -16,17 +14,7 @@ interface FormScreenProps extends Omit<ScreenFrameProps, "footer" | "hero"> {
 
 /** A screen with a save button, which asks before it lets typed work go. */
 export function FormScreen({ form, action, ...screen }: FormScreenProps): ReactElement {
-  const navigation = useNav();
-  const confirm = useConfirm();
-  usePreventRemove(form.dirty, async ({ data }) => {
-    const question = {
-      title: "Discard your changes?",
-      detail: "What you entered here hasn't been saved.",
-      action: "Discard",
-      cancel: "Keep editing",
-    };
-    if (form.saving.current || (await confirm(question))) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(form);
   const footer = (
     <>
       {form.hasFieldErrors && (

@@ -17,7 +17,7 @@ export function Chip({ label, icon, chosen, className = "", ...press }: ChipProp
     <Press
       role={chosen === undefined ? "button" : "checkbox"}
       aria-checked={chosen}
-      className={`min-h-11 min-w-11 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full px-4 ${chosen ? "bg-accent" : "bg-divider"} ${className}`}
+      className={`min-h-11 min-w-11 max-w-68 flex-row items-center justify-center gap-1.5 rounded-full px-4 ${chosen ? "bg-accent" : "bg-divider"} ${className}`}
       {...press}
     >
       {icon && <Icon name={icon} tone={tone} size={16} />}

@@ -83,6 +83,7 @@ export function TextField<Values extends FieldValues, Output>({
       <View className="justify-center">
         <Input
           ref={field.ref}
+          hasError={fieldState.invalid}
           aria-label={label}
           value={field.value ?? ""}
           onChangeText={field.onChange}
@@ -124,6 +125,7 @@ export function NumberField<Values extends FieldValues, Output>({
     <Field {...frame} error={fieldState.error?.message}>
       <Input
         ref={field.ref}
+        hasError={fieldState.invalid}
         aria-label={frame.label}
         placeholder={placeholder}
         inputMode={decimal ? "decimal" : "numeric"}

@@ -13,16 +13,16 @@ const SheetInput =
 
 export const INPUT_TEXT = "min-h-13 rounded-field font-outfit text-[16px] text-ink web:outline-accent";
 
-export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+export type InputProps = TextInputProps & { ref?: Ref<TextInput>; hasError?: boolean };
 
-export function Input({ className = "bg-field px-4", ...props }: InputProps): ReactElement {
+export function Input({ className = "bg-field px-4", hasError, ...props }: InputProps): ReactElement {
   const palette = usePalette();
   const Component = useContext(InSheetContext) ? SheetInput : TextInput;
   return (
     <Component
       placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
-      className={`${INPUT_TEXT} ${className}`}
+      className={`${INPUT_TEXT} ${className} ${hasError ? "border-2 border-danger web:outline-danger" : ""}`}
       {...props}
     />
   );

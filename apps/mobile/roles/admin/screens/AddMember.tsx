@@ -26,6 +26,9 @@ const formSchema = z
       ...entered,
       email: entered.email?.trim() || null,
       athleteIds: entered.role === "parent" ? entered.athleteIds : [],
+      // The athlete fields are hidden for other roles, so a validation error in one would be invisible.
+      birthYear: entered.role === "athlete" ? entered.birthYear : null,
+      groups: entered.role === "athlete" ? entered.groups : [],
     }),
   )
   .pipe(newMemberSchema);

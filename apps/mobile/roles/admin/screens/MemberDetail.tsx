@@ -4,10 +4,10 @@ import { ChildrenCard } from "../../../components/members/ChildrenCard";
 import { IdentityCard } from "../../../components/members/IdentityCard";
 import { InviteCard } from "../../../components/members/InviteCard";
 import { MemberActions } from "../../../components/members/MemberActions";
+import { MemberRow } from "../../../components/members/MemberRow";
 import { MemberStatusPill } from "../../../components/members/MemberStatusPill";
 import { MissingScreen } from "../../../components/navigation/MissingScreen";
 import { Screen } from "../../../components/navigation/Screen";
-import { Avatar } from "../../../components/ui/Avatar";
 import { Section } from "../../../components/ui/Card";
 import { Row } from "../../../components/ui/Row";
 import { useMembers } from "../../../hooks/useMembers";
@@ -29,14 +29,8 @@ function AthleteLinks({ athlete }: { athlete: Member }): ReactElement {
         onPress={() => navigation.navigate("AthleteForm", { athleteId })}
       />
       <Section title="Parents">
-        {parents.map(({ id, displayName, email }) => (
-          <Row
-            key={id}
-            leading={<Avatar name={displayName} />}
-            title={displayName}
-            detail={email ?? undefined}
-            onPress={() => navigation.push("Member", { memberId: id })}
-          />
+        {parents.map((parent) => (
+          <MemberRow key={parent.id} member={parent} />
         ))}
         <Row
           icon="person-add-outline"

@@ -1,18 +1,14 @@
-import { isErased, isStaff, type Member, ROLE_LABELS, type Role } from "@rollaway/contracts";
+import { isErased, isStaff, type Member, type Role } from "@rollaway/contracts";
 import { type ReactElement, useMemo, useState } from "react";
-import { MemberStatusPill } from "../../../components/members/MemberStatusPill";
+import { MemberRow } from "../../../components/members/MemberRow";
 import { WaitingInvites } from "../../../components/members/WaitingInvites";
 import { ListScreen } from "../../../components/navigation/Screen";
-import { Avatar } from "../../../components/ui/Avatar";
 import { Button, IconButton } from "../../../components/ui/Button";
 import { ChipChoice, optionsFrom } from "../../../components/ui/Chip";
 import { SearchField } from "../../../components/ui/Input";
-import { Row } from "../../../components/ui/Row";
 import { EmptyState } from "../../../components/ui/States";
-import { useNames } from "../../../hooks/useNames";
 import { useNav } from "../../../hooks/useNav";
 import { useRows } from "../../../hooks/useRows";
-import { athleteDetail } from "../../../lib/members";
 import { dotted, matchesSearch, sortedByText } from "../../../lib/text";
 
 const FILTERS = optionsFrom({
@@ -32,7 +28,6 @@ function matchesFilter(member: Member, filter: Filter): boolean {
 
 export function Members(): ReactElement {
   const navigation = useNav();
-  const names = useNames();
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<Filter>("all");
   const members = useRows("members");
@@ -41,10 +36,6 @@ export function Members(): ReactElement {
     (member) => matchesFilter(member, filter) && matchesSearch(dotted(member.displayName, member.email), search),
   );
   const newMember = filter === "all" || filter === "removed" ? undefined : { role: filter };
-  const formatDetail = (member: Member): string =>
-    member.athleteIds.length > 0
-      ? `Parent of ${member.athleteIds.map(names.member).join(", ")}`
-      : dotted(ROLE_LABELS[member.role], athleteDetail(member));
 
   return (
     <ListScreen
@@ -58,15 +49,7 @@ export function Members(): ReactElement {
       }
       items={visibleMembers}
       keyOf={(member) => member.id}
-      renderItem={(member) => (
-        <Row
-          leading={<Avatar name={member.displayName} />}
-          title={member.displayName}
-          detail={formatDetail(member)}
-          trailing={<MemberStatusPill member={member} />}
-          onPress={() => navigation.navigate("Member", { memberId: member.id })}
-        />
-      )}
+      renderItem={(member) => <MemberRow member={member} />}
       empty={
         <EmptyState
           icon="search"

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import { DoNotFilmPill } from "../../../components/members/DoNotFilmPill";
 import { FirstAthletePrompt } from "../../../components/members/FirstAthletePrompt";
 import { ListScreen } from "../../../components/navigation/Screen";
@@ -62,9 +63,14 @@ export function Athletes(): ReactElement {
           leading={<Avatar name={athlete.displayName} />}
           title={athlete.displayName}
           detail={athleteDetail(athlete)}
-          trailing={athlete.doNotFilm ? <DoNotFilmPill /> : undefined}
           onPress={() => navigation.navigate("Athlete", { athleteId: athlete.id })}
-        />
+        >
+          {athlete.doNotFilm && (
+            <View className="flex-row pt-0.5">
+              <DoNotFilmPill />
+            </View>
+          )}
+        </Row>
       )}
       empty={<NoAthletes isFiltered={athletes.length > 0} />}
       footer={

@@ -13,6 +13,7 @@ import { useAppForm } from "../../../../hooks/useAppForm";
 import { useNav, useRestart } from "../../../../hooks/useNav";
 import { useRemote } from "../../../../hooks/useRemote";
 import { useAppDispatch } from "../../../../hooks/useStore";
+import { getNextKeyProps } from "../../../../lib/returnKey";
 import type { ScreenProps } from "../../../../lib/routes";
 import { dotted } from "../../../../lib/text";
 import { signIn } from "../../../../store/account";
@@ -34,6 +35,7 @@ function PasteLink(): ReactElement {
         label="Invite link"
         inputMode="url"
         autoCapitalize="none"
+        autoCorrect={false}
         onSubmitEditing={form.submit}
       />
       <Submit form={form} label="Continue" />
@@ -57,7 +59,13 @@ function Join({ token, invite }: { token: string; invite: InvitePreview }): Reac
         title={invite.academyName}
         detail={dotted(ROLE_LABELS[invite.role], invite.email)}
       />
-      <TextField control={form.control} name="displayName" label="Your name" kind="name" />
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        kind="name"
+        {...getNextKeyProps(() => form.setFocus("password"))}
+      />
       <TextField
         control={form.control}
         name="password"
@@ -85,6 +93,7 @@ function Join({ token, invite }: { token: string; invite: InvitePreview }): Reac
 
 export function AcceptInvite({ route }: ScreenProps<"AcceptInvite">): ReactElement {
   const token = route.params?.token;
+  const navigation = useNav();
   const restart = useRestart();
   const invite = useRemote("previewInvite", token ? { body: { token } } : null);
   return (
@@ -99,7 +108,7 @@ export function AcceptInvite({ route }: ScreenProps<"AcceptInvite">): ReactEleme
       ) : (
         <PasteLink />
       )}
-      <Button variant="ghost" label="I've already joined" onPress={restart} />
+      {(token || !navigation.canGoBack()) && <Button variant="ghost" label="I've already joined" onPress={restart} />}
       <PrivacyLink />
     </WelcomeScreen>
   );

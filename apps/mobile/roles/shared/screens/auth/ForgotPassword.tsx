@@ -27,7 +27,7 @@ function EnterCode({ email, onRestart }: { email: string; onRestart(): void }): 
           name="password"
           label="New password"
           kind="newPassword"
-          hint="This signs you out everywhere else."
+          hint="At least 8 characters. This signs you out everywhere else."
           onSubmitEditing={form.submit}
         />
         <Submit form={form} label="Set password" />

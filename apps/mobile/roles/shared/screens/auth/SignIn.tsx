@@ -8,6 +8,7 @@ import { Submit } from "../../../../components/ui/Submit";
 import { useAppForm } from "../../../../hooks/useAppForm";
 import { useNav } from "../../../../hooks/useNav";
 import { useAppDispatch, useAppSelector } from "../../../../hooks/useStore";
+import { getNextKeyProps } from "../../../../lib/returnKey";
 import { signIn } from "../../../../store/account";
 import { call } from "../../../../store/calls";
 
@@ -32,7 +33,13 @@ export function SignIn(): ReactElement {
       }
     >
       <Card>
-        <TextField control={form.control} name="email" label="E-mail" kind="email" />
+        <TextField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          {...getNextKeyProps(() => form.setFocus("password"))}
+        />
         <TextField
           control={form.control}
           name="password"

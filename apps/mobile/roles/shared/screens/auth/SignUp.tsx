@@ -7,6 +7,7 @@ import { TextField } from "../../../../components/ui/Field";
 import { Submit } from "../../../../components/ui/Submit";
 import { useAppForm } from "../../../../hooks/useAppForm";
 import { useAppDispatch } from "../../../../hooks/useStore";
+import { getNextKeyProps } from "../../../../lib/returnKey";
 import { signIn } from "../../../../store/account";
 import { call } from "../../../../store/calls";
 
@@ -21,8 +22,21 @@ export function SignUp(): ReactElement {
       lead="You'll name your academy next. Coaches and families join by invite."
     >
       <Card>
-        <TextField control={form.control} name="displayName" label="Your name" kind="name" autoComplete="name" />
-        <TextField control={form.control} name="email" label="E-mail" kind="email" />
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Your name"
+          kind="name"
+          autoComplete="name"
+          {...getNextKeyProps(() => form.setFocus("email"))}
+        />
+        <TextField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          {...getNextKeyProps(() => form.setFocus("password"))}
+        />
         <TextField
           control={form.control}
           name="password"

@@ -8,6 +8,7 @@ import { Banner } from "../../../../components/ui/States";
 import { useAppForm } from "../../../../hooks/useAppForm";
 import { useBack } from "../../../../hooks/useNav";
 import { useAppDispatch } from "../../../../hooks/useStore";
+import { getNextKeyProps } from "../../../../lib/returnKey";
 import { call } from "../../../../store/calls";
 
 export function ChangePassword(): ReactElement {
@@ -21,7 +22,13 @@ export function ChangePassword(): ReactElement {
   return (
     <FormScreen form={form} title="Change password" action="Save password">
       <Card>
-        <TextField control={form.control} name="currentPassword" label="Current password" kind="password" />
+        <TextField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          kind="password"
+          {...getNextKeyProps(() => form.setFocus("password"))}
+        />
         <TextField
           control={form.control}
           name="password"
