@@ -34,10 +34,13 @@ export async function removeFromRoster(write: Write, sessionId: string, athleteI
     athleteIds,
     "An athlete with attempts in a session can't be taken out of it.",
   );
-  await write.db
+  const removedRows = await write.db
     .delete(sessionAthletes)
-    .where(and(eq(sessionAthletes.sessionId, sessionId), isAnyId(sessionAthletes.athleteId, athleteIds)));
-  await resetFollowerScopes(write.db, athleteIds);
+    .where(and(eq(sessionAthletes.sessionId, sessionId), isAnyId(sessionAthletes.athleteId, athleteIds)))
+    .returning();
+  // `athleteIds` is unchecked input, and can name another academy's athletes.
+  const removedIds = removedRows.map((row) => row.athleteId);
+  await resetFollowerScopes(write.db, removedIds);
 }
 
 /** An attempt proves that the athlete was there, whatever the roster said. */
