@@ -60,16 +60,23 @@ export function enqueue<Name extends CallName>(name: Name, input: CallInput<Name
   };
 }
 
-/** Puts items from "Not saved" back in the queue, with those that depend on them. */
+/** `items`, the refused items that they depend on, and the dependents of both, in their original order. */
+function includeRelatedItems(items: readonly QueueItem[], notSaved: readonly QueueItem[]): QueueItem[] {
+  const itemIds = new Set(items.map((item) => item.id));
+  const isGiven = (item: QueueItem): boolean => itemIds.has(item.id);
+  const prerequisites = notSaved.filter((item) => !isGiven(item) && dependentsOf([item], notSaved).some(isGiven));
+  const roots = [...prerequisites, ...items];
+  return [...roots, ...dependentsOf(roots, notSaved)].sort((a, b) => a.place - b.place);
+}
+
+/** Moves `items` from "Not saved" to the end of the queue, with their prerequisites and dependents. */
 export function requeueItems(items: readonly QueueItem[]): Thunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const first = nextPlace(getState(), clock.now());
-    const retried = [...items, ...dependentsOf(items, getState().replica.notSaved)].map(
-      ({ refusal: _, ...item }, index) => ({
-        ...item,
-        place: first + index,
-      }),
-    );
+    const retried = includeRelatedItems(items, getState().replica.notSaved).map(({ refusal: _, ...item }, index) => ({
+      ...item,
+      place: first + index,
+    }));
     dispatch(itemsRetried(retried));
     await dispatch(storeItems(retried));
   };

@@ -106,7 +106,7 @@ export async function createAcademy(server, random) {
       if (response.status >= 500) assert.fail(`server error: ${describeRequest(request)} returned ${response.status}`);
       const cursor = /^{"cursor":"([^"]+)"/.exec(response.text)?.[1];
       if (cursor) academy.snapshotsByCursor.set(cursor, academy.snapshot);
-      if (request.method !== "GET") {
+      if (request.method !== "GET" && response.status !== 401) {
         const previousSnapshot = academy.snapshot;
         academy.snapshot = await readSnapshot();
         assertRenamesAppliedOnce(previousSnapshot, academy.snapshot);

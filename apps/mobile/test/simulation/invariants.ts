@@ -82,8 +82,8 @@ function assertRefusalsExpected({ injectedFaults }, { name, device }) {
       not_a_member: injectedFaults.has("removeMember"),
       server_fault: injectedFaults.has("failQueuedItem"),
       not_found: injectedFaults.size > 0,
-      // Edits and undos can conflict with another phone's.
-      conflict: !isTap && !isMessage,
+      // Edits and undos can conflict with another phone's. A tap gets this code only if its new session was refused.
+      conflict: isTap ? injectedFaults.has("removeMember") || injectedFaults.has("failQueuedItem") : !isMessage,
       // The simulated user also writes about athletes to whom the parent is not linked.
       refused: isMessage,
     };

@@ -1,3 +1,5 @@
+import { attemptGroup } from "@rollaway/contracts";
+import { closedReason } from "@rollaway/progress";
 import { attemptsIn } from "../../store/logging";
 import { isCall } from "../../store/queueItem";
 import { findRow, rowsOf } from "../../store/tables";
@@ -23,6 +25,13 @@ export function getWriteKeys(queueItems) {
 
 export function canReadMessage(snapshot, memberId, { coachId, parentId, athleteId }) {
   return memberId === coachId || (memberId === parentId && isParentLinked(snapshot, parentId, athleteId));
+}
+
+/** A pull counts a locked session's attempts without sending their rows, so the app cannot apply an undo to them. */
+function isLockedAndUncached({ tables, serverTime }, attempt) {
+  const session = findRow(tables, "sessions", attempt.sessionId);
+  const isLocked = session && closedReason(session, Date.parse(serverTime));
+  return isLocked && !findRow(tables, "attempts", attempt.id, attemptGroup(attempt));
 }
 
 interface RecordedWrite {
@@ -75,7 +84,7 @@ export function createModel() {
     },
 
     /** The undeleted attempts that `member` must see: those in `snapshot`, with the phone's own writes applied. */
-    getExpectedAttempts({ queue, notSaved, views }, member, snapshot) {
+    getExpectedAttempts({ queue, notSaved, caches, views }, member, snapshot) {
       if (member.role === "parent")
         return snapshot.attempts.filter((row) => !row.deleted && isParentLinked(snapshot, member.id, row.athleteId));
       const localAttempts = indexAttempts(queue);
@@ -84,6 +93,7 @@ export function createModel() {
       const attemptsById = new Map(snapshot.attempts.map((attempt) => [attempt.id, attempt]));
       for (const attempt of localAttempts.values()) {
         const existing = attemptsById.get(attempt.id);
+        if (snapshot.attempts.includes(existing) && isLockedAndUncached(caches[member.id], existing)) continue;
         const deletesExisting = attempt.deleted && existing?.sessionId === attempt.sessionId;
         if (!existing || deletesExisting) attemptsById.set(attempt.id, attempt);
       }

@@ -21,6 +21,17 @@ class StatementCachingClient extends pg.Client {
   }
 }
 
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+
+/** Expire like the real tokens, without the signature check that would cost each request a thread pool call. */
+const unsignedAccessTokens = {
+  issue: async (signInId, now) => `${signInId}.${now.getTime() + ACCESS_TOKEN_LIFETIME_MS}`,
+  async verify(token, now) {
+    const [signInId, expiresAt] = token.split(".");
+    return now.getTime() < Number(expiresAt) ? signInId : null;
+  },
+};
+
 /** The real API on its own database, called in process. Its clock reads `now`, which only the schedule advances. */
 export async function startSimulatedServer() {
   const surroundings = await prepareSurroundings();
@@ -33,7 +44,11 @@ export async function startSimulatedServer() {
   // `pool.end` resolves before the connections close, so dropping the database can still terminate one.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
-  const adapters = { ...(await createAdapters(settings)), clock: () => new Date(server.now) };
+  const adapters = {
+    ...(await createAdapters(settings)),
+    accessTokens: unsignedAccessTokens,
+    clock: () => new Date(server.now),
+  };
   const context = { ...adapters, settings, pool, db: databaseOn(pool) };
   await migrateDatabase(pool, adapters.log);
   const app = createApp(context);

@@ -14,6 +14,8 @@ const { positionals, values: options } = parseArgs({
 const [scheduleCount = 10_000, firstSeed = 1] = positionals.map(Number);
 const workerCount = Math.min(scheduleCount, Number(options.cores ?? availableParallelism()));
 const PROGRESS_INTERVAL = 500;
+// A larger young generation reduces garbage collection, since nearly all objects live for one request.
+const WORKER_NODE_OPTIONS = [...process.execArgv, "--max-semi-space-size=64"];
 
 const pendingSeeds = Array.from({ length: scheduleCount }, (_, index) => firstSeed + index);
 const eventCounts = {};
@@ -42,7 +44,7 @@ function recordResult({ seed, trace, violation, crash }) {
 
 /** Resolves to the worker's exit code. */
 async function runWorker() {
-  const worker = fork(join(import.meta.dirname, "soakWorker.ts"));
+  const worker = fork(join(import.meta.dirname, "soakWorker.ts"), { execArgv: WORKER_NODE_OPTIONS });
   worker.on("message", ({ result }) => {
     if (result) recordResult(result);
     worker.send({ seed: pendingSeeds.shift() });
