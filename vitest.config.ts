@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ["{apps,packages}/**/*.test.ts"],
     exclude: ["**/node_modules/**", "apps/mobile/test/phone/**"],
-    globalSetup: "dev/harness/check-setup.ts",
+    globalSetup: ["dev/harness/check-setup.ts", "dev/harness/shared-s3.ts"],
     // Each file has a server with its own connections, and PostgreSQL allows 100 in all by default.
     maxWorkers: 4,
     testTimeout: 60_000,

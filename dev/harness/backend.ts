@@ -11,7 +11,7 @@ import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from "../database";
 import { type Inbox, startInbox } from "../inbox";
 import { createPushStandIn, type PushStandIn } from "../push-stand-in";
 import { startBalancer } from "./balancer";
-import { startS3 } from "./s3";
+import { acquireS3 } from "./s3";
 
 /** What a server needs around it: a database, an SMTP server and a media folder, all its own. */
 export interface Surroundings {
@@ -76,8 +76,8 @@ export async function startBackend(
   instances = INSTANCES,
 ): Promise<TestBackend> {
   const surroundings = await prepareSurroundings();
-  const s3 = instances > 1 && environment.S3_URL === undefined ? await startS3() : undefined;
-  const shared = { ...surroundings.environment, S3_URL: (await s3?.newBucket()) ?? "", DATABASE_POOL_SIZE: "10" };
+  const s3 = instances > 1 && environment.S3_URL === undefined ? await acquireS3() : undefined;
+  const shared = { ...surroundings.environment, S3_URL: (await s3?.createBucket()) ?? "", DATABASE_POOL_SIZE: "10" };
   const logs: string[] = [];
   let offsetMs = 0;
   const standIns = {

@@ -95,7 +95,7 @@ describe.skipIf(!hasS3)("the S3 store", () => {
   let S3_URL = "";
   testStoreContract(async () => {
     s3 = await startS3();
-    S3_URL = await s3.newBucket();
+    S3_URL = await s3.createBucket();
     return createMediaStore({ MEDIA_DIR, S3_URL });
   });
   afterAll(() => s3.stop());
