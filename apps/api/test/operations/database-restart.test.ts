@@ -20,11 +20,9 @@ let socket = null;
 
 /** What a client sees of a shutdown: SQLSTATE 57P01 on each open connection, then ECONNREFUSED. */
 async function simulateDatabaseShutdown() {
-  await deployment.queryRows(`select pg_terminate_backend(pid) from (
-    select pid from pg_stat_activity
-    where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()
-      and query not like '%lock table%'
-  ) as server_connections`);
+  // The test's own lock stays, so that the blocked queries cannot finish first.
+  await deployment.queryRows(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and usename = current_user and application_name <> 'rollaway-test'`);
   databaseProxy.stop();
 }
 

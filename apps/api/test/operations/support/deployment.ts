@@ -25,8 +25,8 @@ export async function createDeployment() {
   const cleanups = [surroundings.clear];
 
   async function connectToDatabase() {
-    const client = new pg.Client(environment.DATABASE_URL);
-    // Tests terminate connections on purpose.
+    const client = new pg.Client({ connectionString: environment.DATABASE_URL, application_name: "rollaway-test" });
+    // Dropping the database terminates a connection that a failed test left open.
     client.on("error", () => {});
     await client.connect();
     return client;
