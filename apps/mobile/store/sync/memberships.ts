@@ -22,12 +22,13 @@ export function refreshAccount(signal?: AbortSignal): Thunk<Promise<Account>> {
     const acknowledgedIds = Object.keys(getState().replica.acknowledged);
     dispatch(accountRefreshed(account));
     const { replica } = getState();
-    await rememberAccount(storage, { account, memberId: getState().account.memberId });
-    await removeItems(
-      storage,
-      account.id,
-      acknowledgedIds.filter((id) => !replica.acknowledged[id]),
-    );
+    const dequeuedIds = acknowledgedIds.filter((id) => !replica.acknowledged[id]);
+    try {
+      await rememberAccount(storage, { account, memberId: getState().account.memberId });
+    } finally {
+      // Also when storage is full: after a restart these items would be resent, refused, and listed as not saved.
+      await removeItems(storage, account.id, dequeuedIds);
+    }
     return account;
   };
 }
