@@ -7,7 +7,7 @@ let clipPath = null;
 const getClipPath = () => (clipPath ??= makeClip({ seconds: 0.2 }));
 const getAvaTags = (world) => ({ tags: [{ athleteId: world.athlete.id, skillId: world.skill.id }] });
 const createQueuedVideo = async (world) =>
-  (await world.coach.call("createVideo", { body: { ...ofAva(world), sizeBytes: 3 } })).item;
+  (await world.coach.call("createVideo", { body: { ...getAvaTags(world), sizeBytes: 3 } })).item;
 
 const readyClips = new WeakMap();
 function getReadyVideo(world) {
@@ -38,7 +38,7 @@ export default {
   getVideoFrames: { allowed: OWN_FAMILY, input: buildReadyVideoInput },
   playVideo: { allowed: OWN_FAMILY, input: buildSignedLinkInput("playback.mp4") },
   getVideoThumbnail: { allowed: OWN_FAMILY, input: buildSignedLinkInput("thumbnail.jpg") },
-  createVideo: { allowed: STAFF, input: (world) => ({ body: { ...ofAva(world), sizeBytes: 3 } }) },
+  createVideo: { allowed: STAFF, input: (world) => ({ body: { ...getAvaTags(world), sizeBytes: 3 } }) },
   putVideoPart: {
     allowed: ["coach"],
     input: async (world) => ({ params: { id: (await createQueuedVideo(world)).id, n: 1 } }),
