@@ -43,7 +43,7 @@ export function SyncPointEditor({ footage, initialMs, onSave, onCancel }: SyncPo
     >
       <Transport playback={playback} />
       <Text variant="caption" tone="secondary" className="text-center">
-        Go to the frame of the pop. It is remembered, for families too.
+        Go to the frame of the pop. It is saved for everyone.
       </Text>
     </PlayerScreen>
   );

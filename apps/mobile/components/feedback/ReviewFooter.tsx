@@ -57,7 +57,7 @@ function RecordButton({ draft, recorder, compact, fillsRow }: ReviewFooterProps 
       icon="mic"
       variant="soft"
       size="main"
-      className={fillsRow ? "flex-1" : ""}
+      className={fillsRow ? "grow" : ""}
       onPress={startRecording}
     />
   );
@@ -94,7 +94,7 @@ function SendButton({ video, draft, compact }: ReviewFooterProps & { draft: Feed
       {compact ? (
         <IconButton label="Send feedback" icon="send" variant="solid" onPress={() => setSheetOpen(true)} />
       ) : (
-        <Button label="Send feedback" size="main" className="flex-1" onPress={() => setSheetOpen(true)} />
+        <Button label="Send feedback" size="main" className="grow" onPress={() => setSheetOpen(true)} />
       )}
       {isSheetOpen && (
         <SendSheet video={video} remaining={remainingCount} onSend={sendFeedback} onClose={() => setSheetOpen(false)} />
@@ -113,7 +113,7 @@ function SkipButton({ video }: { video: Video }): ReactElement {
     openNextClip();
   }
 
-  return <Button label="No feedback needed" variant="plain" size="small" className="flex-1" onPress={skipClip} />;
+  return <Button label="No feedback needed" variant="plain" size="small" className="grow" onPress={skipClip} />;
 }
 
 function PendingSendBanner({ video, draftId }: { video: Video; draftId: string }): ReactElement {
@@ -136,7 +136,7 @@ export function ReviewFooter(props: ReviewFooterProps): ReactElement {
   const canSend = draft !== undefined && isUnderWay(draft);
   const canSkip = !canSend && !compact && !hasSentFeedback && !video.noFeedbackNeeded;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <RecordButton {...props} fillsRow={!canSend && !canSkip} />
       {canSend && <SendButton {...props} draft={draft} />}
       {canSkip && <SkipButton video={video} />}

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useMemo } from "react";
 import { View } from "react-native";
 import { unique } from "../../lib/lists";
-import type { Playback, Speed } from "../../lib/playback/playback";
+import type { Playback, PlaybackState, Speed } from "../../lib/playback/playback";
 import { formatMoment, frameAt } from "../../lib/playback/timeline";
 import { IconButton } from "../ui/Button";
 import { Chip } from "../ui/Chip";
@@ -19,6 +19,13 @@ const SPEEDS: Record<Speed, { label: string; next: Speed }> = {
 const NO_MARKERS: readonly number[] = [];
 /** A touch within this fraction of the track's width from a marker snaps to it. */
 const MARKER_SNAP_DISTANCE = 0.025;
+/** The thumb's position is rounded to this many steps, so that most ticks don't re-render the scrubber. */
+const PROGRESS_STEP_COUNT = 300;
+
+function selectProgress({ positionMs, timeline }: PlaybackState): number {
+  const progress = Math.min(1, positionMs / timeline.durationMs);
+  return Math.round(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+}
 
 interface TransportProps {
   playback: Playback;
@@ -26,7 +33,8 @@ interface TransportProps {
 }
 
 function Scrubber({ playback, markersMs = NO_MARKERS }: TransportProps): ReactElement {
-  const positionMs = usePlaybackState(playback, (state) => state.positionMs);
+  const progress = usePlaybackState(playback, selectProgress);
+  const timestamp = usePlaybackState(playback, (state) => formatMoment(state.positionMs));
   const durationMs = usePlaybackState(playback, (state) => state.timeline.durationMs);
   const handleChange = useCallback(
     (fraction: number, isFirstTouch: boolean) => {
@@ -53,8 +61,8 @@ function Scrubber({ playback, markersMs = NO_MARKERS }: TransportProps): ReactEl
   return (
     <Slider
       label="Position"
-      value={Math.min(1, positionMs / durationMs)}
-      valueText={`${formatMoment(positionMs)} of ${formatMoment(durationMs)}`}
+      value={progress}
+      valueText={`${timestamp} of ${formatMoment(durationMs)}`}
       onChange={handleChange}
       onStep={(direction) => playback.stepFrames(direction)}
     >
