@@ -1,5 +1,5 @@
 import { join, logIn, signUp } from "../dev/harness/person";
-import { button, field, heading, sheet, signIn, text } from "./support/app";
+import { button, field, heading, sheet, signIn, submitSignIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
 
@@ -21,12 +21,6 @@ async function saveName(page, name) {
   await button(page, "Edit profile").click();
   await field(page, "Your name").fill(name);
   await button(page, "Save profile").click();
-}
-
-async function submitSignIn(page, { email, password }) {
-  await field(page, "E-mail").fill(email);
-  await field(page, "Password").fill(password);
-  await button(page, "Sign in").click();
 }
 
 test("a coach changes their name", async ({ phone, world }) => {

@@ -8,10 +8,14 @@ export const heading = (scope, name) => scope.getByRole("heading", { name });
 export const sheet = (page, name?) => page.getByRole("dialog", { name });
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
-export async function signIn(page, { email, password }) {
+export async function submitSignIn(page, { email, password }) {
   await field(page, "E-mail").fill(email);
   await field(page, "Password").fill(password);
   await button(page, "Sign in").click();
+}
+
+export async function signIn(page, person) {
+  await submitSignIn(page, person);
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible({ timeout: 60_000 });
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { endpoints } from "@rollaway/contracts";
-import { unzip } from "../../../../../dev/harness/sheets";
+import { extractZip } from "../../../../../dev/harness/sheets";
 
 // Each exported function resolves to entries of `{ source, text }`, for `findSources`.
 
@@ -55,6 +55,6 @@ export async function collectWriteResponses(person, { ids, coachId }) {
 
 export async function collectExportFiles(person) {
   const { url } = (await person.call("createExportLink", { body: { contents: "everything" } })).item;
-  const files = await unzip(await buffer((await fetch(url)).body));
+  const files = await extractZip(await buffer((await fetch(url)).body));
   return Object.entries(files).map(([name, bytes]) => ({ source: `export ${name}`, text: name + bytes }));
 }
