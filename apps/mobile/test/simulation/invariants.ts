@@ -53,12 +53,10 @@ export function assertStateInvariants({ academy }, { name, model, wasSignInRevok
 /** Must hold whenever the phone's storage has no pending calls. */
 export function assertFailedSavesReported({ name, device, model }) {
   const { replica, syncStatus } = device.getState();
-  const keysShownAsSaved = getWriteKeys(
-    replica.queue.filter(({ id }) => !replica.acknowledged[id] && !syncStatus.unstoredIds.includes(id)),
-  );
+  const keysShownAsSaved = getWriteKeys(replica.queue.filter(({ id }) => !syncStatus.unstoredIds.includes(id)));
   for (const key of keysShownAsSaved) {
     const writes = model.writes.filter((write) => write.key === key);
-    const isUnsaved = writes.length > 0 && writes.every((write) => !write.isSaved && !write.precedesRestore);
+    const isUnsaved = writes.length > 0 && writes.every((write) => !write.isSaved && !write.wasAcknowledged);
     assert.ok(!isUnsaved, `failed save not reported: ${name}, ${key}`);
   }
 }

@@ -42,6 +42,7 @@ interface RecordedWrite {
   isSaved?: boolean;
   /** It has been in "Not saved". */
   wasRefused?: boolean;
+  wasAcknowledged?: boolean;
   precedesRestore?: boolean;
   /** It may be lost: the app was killed before the save ended, the user discarded it, or a restore rolled it back. */
   isExempt?: boolean;
@@ -72,8 +73,12 @@ export function createModel() {
     recordAttempt: (attempt) => writes.push({ key: getAttemptKey(attempt), attempt }),
     recordMessage: (message) => writes.push({ key: getMessageKey(message), message }),
     markSaved: (queueItem) => setFlag("isSaved", getWriteKeys([queueItem])),
-    markRefused: (queueItems) => setFlag("wasRefused", getWriteKeys(queueItems)),
     markDiscarded: (queueItems) => setFlag("isExempt", getWriteKeys(queueItems)),
+
+    recordResponses({ queue, acknowledged, notSaved }) {
+      setFlag("wasAcknowledged", getWriteKeys(queue.filter((item) => acknowledged[item.id])));
+      setFlag("wasRefused", getWriteKeys(notSaved));
+    },
 
     /** After a restore, a phone must resend only its queue and the attempts that are still in its cache. */
     exemptRolledBackWrites({ queue, notSaved, caches }) {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { setImmediate as flushMicrotasks } from "node:timers/promises";
 import { createAcademy } from "./academy";
 import { CLOCK_SKEWS_MS, FAULT_WEIGHTS, faults } from "./faults";
-import { assertFinalInvariants, assertStateInvariants } from "./invariants";
+import { assertFailedSavesReported, assertFinalInvariants, assertStateInvariants } from "./invariants";
 import { describeRequest, NETWORK_FAULT_NAMES } from "./network";
 import { createPhone } from "./phone";
 import { createRandom } from "./random";
@@ -47,9 +47,10 @@ async function finishStep(simulation, { name }, event) {
   await flushMicrotasks();
   for (const phone of simulation.phones) {
     for (const state of phone.uncheckedStates.splice(0)) {
-      phone.model.markRefused(state.replica.notSaved);
+      phone.model.recordResponses(state.replica);
       assertStateInvariants(simulation, phone, state);
     }
+    if (phone.device && !phone.storage.hasPendingCalls()) assertFailedSavesReported(phone);
   }
 }
 
