@@ -14,7 +14,7 @@ import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { useDeleteSkill } from "./useDeleteSkill";
 
-function thresholdOf({ masteryLandings, masteryWindow }: Skill): string {
+function formatThreshold({ masteryLandings, masteryWindow }: Skill): string {
   return `Mastered at ${masteryLandings} of ${masteryWindow}`;
 }
 
@@ -26,7 +26,7 @@ export function SkillList({ level }: { level: LevelNode }): ReactElement {
           <Text variant="row">{skill.name}</Text>
           {skill.description ? <Text tone="secondary">{skill.description}</Text> : null}
           <Text variant="caption" tone="muted">
-            {thresholdOf(skill)}
+            {formatThreshold(skill)}
           </Text>
         </View>
       ))}
@@ -39,30 +39,30 @@ export function SkillEditor({ level }: { level: LevelNode }): ReactElement {
   const navigation = useNav();
   const deleteSkill = useDeleteSkill();
   const order = level.skills.map((skill) => skill.id);
-  const reorder = (ids: string[]): void =>
+  const reorderSkills = (ids: string[]): void =>
     void dispatch(enqueue("orderSkills", { params: { id: level.id }, body: { ids } }));
-  const edit = (skill: Skill): void => navigation.navigate("SkillForm", { skillId: skill.id });
+  const editSkill = (skill: Skill): void => navigation.navigate("SkillForm", { skillId: skill.id });
   return (
     <View className="gap-2">
       <Reorderable
         items={level.skills}
-        onReorder={reorder}
+        onReorder={reorderSkills}
         renderItem={(skill, handle, index) => (
           <View role="group" aria-label={skill.name} className="-mx-3 flex-row items-center rounded-tile bg-card">
             {handle}
-            <Press onPress={() => edit(skill)} className="min-h-14 flex-1 justify-center">
-              <Text variant="row" numberOfLines={1}>
+            <Press onPress={() => editSkill(skill)} className="min-h-14 flex-1 justify-center py-2">
+              <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
                 {skill.name}
               </Text>
               <Text variant="caption" tone="secondary" numberOfLines={1}>
-                {thresholdOf(skill)}
+                {formatThreshold(skill)}
               </Text>
             </Press>
             <Menu
               title={skill.name}
               items={[
-                { title: "Edit", icon: "create-outline", onPress: () => edit(skill) },
-                ...moveItems(index, order.length, (to) => reorder(moved(order, index, to))),
+                { title: "Edit", icon: "create-outline", onPress: () => editSkill(skill) },
+                ...moveItems(index, order.length, (to) => reorderSkills(moved(order, index, to))),
                 { title: "Delete", icon: "trash-outline", tone: "danger", onPress: () => deleteSkill(skill) },
               ]}
             />

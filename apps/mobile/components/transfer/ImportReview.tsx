@@ -2,7 +2,7 @@ import { IMPORT_OUTCOMES, type ImportKind, type ImportNoun, type ImportOutcome }
 import { type ReactElement, useState } from "react";
 import type { ImportDraft, ImportFlow } from "../../hooks/useImport";
 import { countOutcome, getImportStatus, KIND_LABELS } from "../../lib/imports";
-import { formatNumber } from "../../lib/text";
+import { dotted, formatNumber } from "../../lib/text";
 import type { SoftTone } from "../../theme/tones";
 import { ListScreen } from "../navigation/Screen";
 import { Button, IconButton } from "../ui/Button";
@@ -59,21 +59,10 @@ export function ImportReview({ kind, draft, flow }: ImportReviewProps): ReactEle
       items={lines}
       keyOf={(line) => line.key}
       renderItem={({ row, noun, outcome, title, detail }) => (
-        <Row
-          icon={ICONS[noun]}
-          tone={OUTCOMES[outcome].tone}
-          title={title}
-          trailing={
-            <Text variant="small" tone="muted">
-              Row {row}
-            </Text>
-          }
-        >
-          {detail ? (
-            <Text variant="caption" tone="secondary">
-              {detail}
-            </Text>
-          ) : null}
+        <Row icon={ICONS[noun]} tone={OUTCOMES[outcome].tone} title={title}>
+          <Text variant="caption" tone="secondary">
+            {dotted(`Row ${row}`, detail)}
+          </Text>
         </Row>
       )}
       empty={isPending && !preview && <Skeleton shapes={["row", "card", "row"]} />}

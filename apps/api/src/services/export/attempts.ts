@@ -58,7 +58,8 @@ async function* generateAttemptsCsv(
     const { discipline, level, skill } = skills.get(skillId) ?? {};
     const prefix = formatCells(days.get(sessionId), getMemberName(athleteId), discipline, level, skill);
     const suffix = formatCells(getMemberName(loggedBy), athleteId, sessionId);
-    return `${prefix},${outcomes.split("\n").join(`,${suffix}\r\n${prefix},`)},${suffix}\r\n`;
+    const lines = outcomes.split("\n").map((outcome) => `${prefix},${outcome},${suffix}\r\n`);
+    return lines.join("");
   };
   yield formatCsvHeader(HEADERS);
   for (const sessionIds of splitIntoBatches([...days.keys()], SESSIONS_PER_BATCH)) {

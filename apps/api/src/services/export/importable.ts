@@ -77,7 +77,7 @@ function exportStates(scope: ExportScope): AsyncGenerator<ZipEntry> {
 async function* exportResults(scope: ExportScope): AsyncGenerator<ZipEntry> {
   const competitions = await listCompetitions(scope);
   const [disciplines, athletes] = [indexById(await listDisciplines(scope)), indexById(scope.athletes)];
-  const batches = async function* () {
+  const readBatches = async function* () {
     for (const competition of competitions) {
       const entries = (await entriesOf(scope, competition.id)).filter(({ athleteId }) => athletes.has(athleteId));
       yield padIfEmpty(entries).map((entry) => ({
@@ -88,7 +88,7 @@ async function* exportResults(scope: ExportScope): AsyncGenerator<ZipEntry> {
     }
   };
   const headers = IMPORT_FIELDS.results;
-  yield* buildImportableFiles("results", batches(), {
+  yield* buildImportableFiles("results", readBatches(), {
     [headers.competition]: (row) => row.name,
     [headers.date]: (row) => row.date,
     [headers.discipline]: (row) => disciplines.get(row.disciplineId)?.name,

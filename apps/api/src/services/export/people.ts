@@ -27,7 +27,7 @@ export async function* exportAcademy(scope: ExportScope): AsyncGenerator<ZipEntr
 
 export function buildMessagesFile(scope: ExportScope): ZipEntry {
   const { getMemberName } = scope;
-  const batches = async function* () {
+  const readBatches = async function* () {
     const threads = indexById(await listThreads(scope));
     const inOrder = readFeed(scope, messageFeeds.messages, messages.id, messages.threadId, messages.position);
     const withThreads = flatMapBatches(inOrder, (message) => {
@@ -36,7 +36,7 @@ export function buildMessagesFile(scope: ExportScope): ZipEntry {
     });
     for await (const rows of withThreads) yield rows.sort((a, b) => a.threadId.localeCompare(b.threadId));
   };
-  return buildCsvFile("messages", batches(), {
+  return buildCsvFile("messages", readBatches(), {
     Athlete: (row) => getMemberName(row.thread.athleteId),
     Coach: (row) => getMemberName(row.thread.coachId),
     From: (row) => getMemberName(row.senderId),

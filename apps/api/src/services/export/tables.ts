@@ -14,11 +14,11 @@ function formatRows<Row>(rows: Row[], columns: Columns<Row>): string {
 }
 
 export function buildCsvFile<Row>(name: string, batches: Batches<Row>, columns: Columns<NoInfer<Row>>): ZipEntry {
-  async function* content(): AsyncGenerator<string> {
+  async function* generateContent(): AsyncGenerator<string> {
     yield formatCsvHeader(Object.keys(columns));
     for await (const rows of batches) if (rows.length > 0) yield formatRows(rows, columns);
   }
-  return { name: `${name}.csv`, content: content() };
+  return { name: `${name}.csv`, content: generateContent() };
 }
 
 /** Splits a table into files that are each within `MAX_IMPORT_ROWS` and `MAX_IMPORT_BYTES`. */
