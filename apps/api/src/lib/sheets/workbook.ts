@@ -1,6 +1,7 @@
+import { once } from "node:events";
 import { buffer, text } from "node:stream/consumers";
+import { Worker } from "node:worker_threads";
 import { ApiError } from "@rollaway/contracts";
-import readSheets from "read-excel-file/universal";
 import { fromBufferPromise } from "yauzl";
 import { iterateInTimeSlices } from "../time-slices";
 import { createZipStream, type ZipEntry } from "../zip";
@@ -69,19 +70,30 @@ function formatCellValue(value: unknown): string {
   return String(value ?? "");
 }
 
+interface Worksheet {
+  name: string;
+  rows: { row: number; values: unknown[] }[];
+}
+
+/** read-excel-file parses synchronously, which on the main thread would delay every other request. */
+async function readSheetsInWorker(bytes: Buffer): Promise<Worksheet[]> {
+  const worker = new Worker(new URL("./workbook-worker.js", import.meta.url), { workerData: bytes, execArgv: [] });
+  // `once` rejects if the worker emits "error". The worker exits by itself after its one message.
+  const [sheets] = await once(worker, "message");
+  return sheets;
+}
+
 export async function parseWorkbook(bytes: Buffer): Promise<Grid[]> {
   const sheets = await buffer(createZipStream(readEntriesWithinLimits(bytes)))
-    .then((repacked) => readSheets(new Blob([repacked])))
+    .then(readSheetsInWorker)
     .catch((error: unknown) => {
       if (error instanceof ApiError) throw error;
       throw new ApiError("bad_input", "This file is damaged, or isn't an XLSX workbook. Save it again as XLSX or CSV.");
     });
   const grids: Grid[] = [];
-  for (const { sheet, data } of sheets) {
-    const grid: Grid = { name: sheet, rows: [] };
-    for await (const [index, values] of iterateInTimeSlices(data.entries())) {
-      if (values.some((value) => value !== null)) appendRow(grid, index + 1, values.map(formatCellValue));
-    }
+  for (const { name, rows } of sheets) {
+    const grid: Grid = { name, rows: [] };
+    for await (const { row, values } of iterateInTimeSlices(rows)) appendRow(grid, row, values.map(formatCellValue));
     grids.push(grid);
   }
   return grids;
