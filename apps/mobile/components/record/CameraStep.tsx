@@ -4,13 +4,14 @@ import { ActivityIndicator, View } from "react-native";
 import { useServices } from "../../hooks/useServices";
 import { clockTime } from "../../lib/clips";
 import type { Recorder } from "../../services/media/mediaServices";
+import { useLeaveConfirmation } from "../navigation/useLeaveConfirmation";
 import { PlayerScreen } from "../player/PlayerScreen";
 import { Icon, type IconName } from "../ui/Icon";
 import { Press, type PressProps } from "../ui/Press";
 import { Text } from "../ui/Text";
+import { DISCARD_CONFIRMATION } from "./discardConfirmation";
 import { NoCamera } from "./NoCamera";
 import { useCameraAccess } from "./useCameraAccess";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
 import { useRecording } from "./useRecording";
 
 interface CameraStepProps {
@@ -47,7 +48,7 @@ export function CameraStep({ busy, onRecorded, onPick, children }: CameraStepPro
   const [recorder, setRecorder] = useState<Recorder>();
   const [facing, setFacing] = useState<"back" | "front">("back");
   const { isRecording, elapsedSeconds, toggleRecording } = useRecording(recorder, onRecorded);
-  useDiscardConfirmation(isRecording);
+  useLeaveConfirmation(isRecording, DISCARD_CONFIRMATION);
   if (access && access !== "granted")
     return <NoCamera access={access} busy={busy} onRetry={requestAccess} onPick={onPick} />;
 

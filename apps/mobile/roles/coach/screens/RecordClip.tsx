@@ -2,11 +2,12 @@ import type { Member } from "@rollaway/contracts";
 import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import Toast from "react-native-toast-message";
+import { useLeaveConfirmation } from "../../../components/navigation/useLeaveConfirmation";
 import { PlayerScreen } from "../../../components/player/PlayerScreen";
 import { CameraStep } from "../../../components/record/CameraStep";
 import { ClipPreview } from "../../../components/record/ClipPreview";
+import { DISCARD_CONFIRMATION } from "../../../components/record/discardConfirmation";
 import { TrimStep } from "../../../components/record/TrimStep";
-import { DISCARD_CONFIRMATION, useDiscardConfirmation } from "../../../components/record/useDiscardConfirmation";
 import { useTagging } from "../../../components/record/useTagging";
 import { Button, IconButton } from "../../../components/ui/Button";
 import { useConfirm } from "../../../components/ui/Confirm";
@@ -41,7 +42,7 @@ export function RecordClip({ route }: ScreenProps<"Record">): ReactElement {
   const hasAthletes = tagging.athleteIds.length > 0;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useDiscardConfirmation(clip !== undefined && !isSaved);
+  useLeaveConfirmation(clip !== undefined && !isSaved, DISCARD_CONFIRMATION);
   // Navigating from an effect lets the confirmation above be disabled first.
   const goBack = useEffectEvent(useBack());
   useEffect(() => {
