@@ -128,6 +128,10 @@ describe("the converted files", () => {
     expect(packets.map(({ flags }) => flags[0]).join("")).toMatch(/^(K_{0,14})+$/);
   });
 
+  test("the playback copy has no B-frames, so that a seek reaches every frame", async () => {
+    expect((await probeStreams(clip.playback))[0].has_b_frames).toBe(0);
+  });
+
   test("the playback copy has its index before its media data", async () => {
     const file = await readFile(clip.playback);
     expect(file.indexOf("moov")).toBeLessThan(file.indexOf("mdat"));

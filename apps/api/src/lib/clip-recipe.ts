@@ -57,6 +57,8 @@ export function clipRecipe(picture: Picture, soundCodec: string | undefined, fol
     ["-filter_complex", filters(picture)],
 
     ["-map", "[playback]", "-c:v", "libx264", "-preset", "veryfast", "-crf", "23", "-g", String(KEYFRAME_EVERY)],
+    // With B-frames at a variable rate, decode and presentation times diverge, and Chromium's seeks skip frames.
+    ["-bf", "0"],
     ["-fps_mode", "passthrough", "-enc_time_base:v", picture.timeBase, "-x264-params", `fps=${meanRate}`],
     [...sound("aac", "-ac", "2", "-ar", "48000"), ...EVERY_COPY, ...INDEX_FIRST, join(folder, PLAYBACK_FILE)],
 
