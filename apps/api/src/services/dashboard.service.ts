@@ -71,14 +71,19 @@ async function readActivity({ db, actor }: Scope, filter: Filter): Promise<Activ
   return found(rows, "dashboard");
 }
 
-/** Counts the athlete-skill pairs whose current state is mastered and was set within `filter`, excluding imports. */
+/** Counts the athlete-skill pairs whose latest state change is to mastered and matches `filter`, excluding imports. */
 async function countMastered({ db, actor }: Scope, filter: Filter): Promise<number> {
+  // Bounding `later` by academy and `rangeStart` lets PostgreSQL use a hash anti-join instead of a lookup per row.
+  const rangeStart = instantAt(filter.from, "00:00", filter.timezone);
   const { rows } = await db.execute<{ count: number }>(sql`
-    select count(*)::int from skill_statuses as status join state_changes as change using (academy_id, athlete_id, skill_id)
-    where academy_id = ${actor.academyId} and ${isSkillInDiscipline(filter)}
-      and status.state = 'mastered' and ${isInRange(sql`status.updated_at`, filter)}
-      and change."to" = 'mastered' and ${isInRange(sql`change.at`, filter)}
-      and change.at = status.updated_at and change.source <> 'imported'`);
+    select count(*)::int from state_changes as change
+    where academy_id = ${actor.academyId} and ${isSkillInDiscipline(filter)} and ${isInRange(sql`at`, filter)}
+      and "to" = 'mastered' and source <> 'imported'
+      and not exists (
+        select from state_changes as later
+        where later.academy_id = ${actor.academyId} and later.at >= ${rangeStart}
+          and later.athlete_id = change.athlete_id and later.skill_id = change.skill_id and later.at > change.at
+      )`);
   return found(rows, "dashboard").count;
 }
 
