@@ -1,13 +1,12 @@
 import { type Academy, daySchema } from "@rollaway/contracts";
 import { shiftDay } from "@rollaway/progress";
 import type { ReactElement } from "react";
-import { type Control, useFieldArray, useFormState, useWatch } from "react-hook-form";
+import { type Control, useFieldArray, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useCalendar } from "../../hooks/useCalendar";
 import { Button, IconButton } from "../ui/Button";
 import { Card, Section } from "../ui/Card";
 import { MomentField, TextField } from "../ui/Field";
-import { Banner } from "../ui/States";
 import { Text } from "../ui/Text";
 
 const DEFAULT_TERM_DAYS = 12 * 7;
@@ -18,8 +17,6 @@ export function TermFields({ control }: { control: Control<Settings, unknown, Se
   const { today } = useCalendar();
   const { fields, append, remove } = useFieldArray({ control, name: "terms" });
   const terms = useWatch({ control, name: "terms" });
-  const error = useFormState({ control, name: "terms" }).errors.terms;
-  const errorMessage = error?.root?.message ?? error?.message;
 
   function addTerm(): void {
     const endDays = terms.map((term) => term.to).filter((day) => daySchema.safeParse(day).success);
@@ -63,7 +60,6 @@ export function TermFields({ control }: { control: Control<Settings, unknown, Se
           </View>
         </Card>
       ))}
-      {errorMessage ? <Banner icon="alert-circle-outline" tone="danger" title={errorMessage} /> : null}
       <Button variant="plain" icon="add" label="Add a term" onPress={addTerm} />
     </Section>
   );

@@ -24,10 +24,12 @@ export const termSchema = z
   .object({ name: nameText("Term name", 40), from: daySchema, to: daySchema })
   .refine((term) => term.from <= term.to, { path: ["to"], message: "A term can't end before it starts." });
 
-function areApart(terms: Term[]): boolean {
-  return terms.every((term, index) =>
-    terms.slice(index + 1).every((other) => term.to < other.from || other.to < term.from),
-  );
+/** Adds an issue on `from` of each term that overlaps one with a lower index. */
+function checkTermOverlaps(terms: Term[], context: z.RefinementCtx): void {
+  for (const [index, term] of terms.entries()) {
+    const hasOverlap = terms.slice(0, index).some((other) => term.from <= other.to && other.from <= term.to);
+    if (hasOverlap) context.addIssue({ code: "custom", path: [index, "from"], message: "Terms can't overlap." });
+  }
 }
 
 export const newAcademySchema = z.object({
@@ -37,7 +39,7 @@ export const newAcademySchema = z.object({
 });
 
 export const academySettingsSchema = newAcademySchema.omit({ id: true }).extend({
-  terms: z.array(termSchema).max(200, { abort: true }).refine(areApart, "Terms can't overlap."),
+  terms: z.array(termSchema).max(200, { abort: true }).superRefine(checkTermOverlaps),
 });
 
 const academySchema = z.object({
