@@ -29,6 +29,13 @@ export function formatDayRange({ from, to }: DayRange): string {
   return `${isSameYear ? formatDay(from, "d MMM") : formatDay(from)} – ${formatDay(to)}`;
 }
 
+/** Labels only the days of `week` that lie inside `period`, since the others are not counted. */
+export function formatWeek(week: DayRange, period: DayRange, today: Day): string {
+  const from = isWithin(week.from, period) ? week.from : period.from;
+  const to = isWithin(week.to, period) ? week.to : period.to;
+  return from === week.from && isWithin(today, { from, to }) ? "This week so far" : formatDayRange({ from, to });
+}
+
 /**
  * Defaults `from` to the start of the term containing `to` or `today`, and `to` to the end of the term containing the
  * later of `from` and `today`. `name` is empty unless the range is exactly a term or a calendar quarter.

@@ -4,6 +4,7 @@ import {
   computeWeeklyMean,
   formatDayRange,
   formatPlacing,
+  formatWeek,
   getMedianPlacing,
   getStatesOnDay,
   listNewlyMastered,
@@ -52,6 +53,15 @@ test.each([
   [{ from: "2027-07-01" }, { name: "Q3 2027", from: "2027-07-01", to: "2027-09-30" }],
 ])("the query %o completes to the period %o", (query, expected) => {
   expect(completePeriod(query, "2027-02-01", TERMS)).toEqual(expected);
+});
+
+test.each([
+  ["2026-12-28", "2027-01-03", "1 Jan – 3 Jan 2027"],
+  ["2027-01-04", "2027-01-10", "4 Jan – 10 Jan 2027"],
+  ["2027-01-11", "2027-01-17", "This week so far"],
+  ["2027-03-29", "2027-04-04", "29 Mar – 31 Mar 2027"],
+])("the week from %s to %s is labelled %s within Q1 2027", (from, to, expected) => {
+  expect(formatWeek({ from, to }, { from: "2027-01-01", to: "2027-03-31" }, "2027-01-13")).toBe(expected);
 });
 
 describe("listPastTerms", () => {

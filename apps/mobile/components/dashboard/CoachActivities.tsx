@@ -17,11 +17,11 @@ function CoachActivityRow({ name, activity }: { name: string; activity: CoachAct
       </Text>
       <View className="flex-row flex-wrap gap-x-1">
         {Object.entries(figures).map(([label, value]) => (
-          <View key={label} className="min-w-14 flex-1">
-            <Text variant="section" tone={value > 0 ? "accent" : "secondary"} numberOfLines={1} adjustsFontSizeToFit>
+          <View key={label} className="min-w-14 grow">
+            <Text variant="section" tone={value > 0 ? "accent" : "secondary"}>
               {formatNumber(value)}
             </Text>
-            <Text variant="small" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="small" tone="secondary">
               {label}
             </Text>
           </View>

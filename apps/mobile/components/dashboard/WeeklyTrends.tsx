@@ -1,5 +1,13 @@
 import type { Dashboard } from "@rollaway/contracts";
-import { type Day, formatCounts, formatDay, getLastElapsedDay, landingRate, periodsOf } from "@rollaway/progress";
+import {
+  type Day,
+  formatCounts,
+  formatDay,
+  formatWeek,
+  getLastElapsedDay,
+  landingRate,
+  periodsOf,
+} from "@rollaway/progress";
 import { type ReactElement, useMemo } from "react";
 import { useCalendar } from "../../hooks/useCalendar";
 import { formatNumber, nounFor } from "../../lib/text";
@@ -17,10 +25,10 @@ function fillMissingWeeks({ weeks, period }: Dashboard, today: Day): Week[] {
   if (!first || !last) return [];
   const to = last.week > today ? last.week : getLastElapsedDay(period, today);
   const countsByWeek = new Map(weeks.map((counts) => [counts.week, counts]));
-  return periodsOf({ from: first.week, to }, "week").map(({ from: week }) => ({
-    ...(countsByWeek.get(week) ?? { week, sessions: 0, attempts: 0, landings: 0 }),
-    tick: formatDay(week, "d MMM"),
-    label: `Week of ${formatDay(week)}`,
+  return periodsOf({ from: first.week, to }, "week").map((week) => ({
+    ...(countsByWeek.get(week.from) ?? { week: week.from, sessions: 0, attempts: 0, landings: 0 }),
+    tick: formatDay(week.from, "d MMM"),
+    label: formatWeek(week, period, today),
   }));
 }
 

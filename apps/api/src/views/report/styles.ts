@@ -9,7 +9,7 @@ article + article { break-before: page; }
 ul { list-style: none; }
 li, tr { break-inside: avoid; }
 small, .legend, footer { font-size: .86em; font-weight: 400; color: var(--secondary); }
-section, .empty { margin-top: 1.3em; }
+section, .empty { margin-top: 1.1em; }
 h2 { font-size: 1.3em; margin-bottom: .35em; break-after: avoid; }
 h2 small { margin-left: .5em; font-size: .66em; }
 .label { font-size: .8em; font-weight: 700; letter-spacing: .06em; text-transform: uppercase; }
@@ -20,13 +20,13 @@ h2 small { margin-left: .5em; font-size: .66em; }
 .empty { padding: 2.5em; border-radius: 16px; background: var(--field); color: var(--secondary); text-align: center; }
 
 header { display: flex; align-items: center; border-radius: 24px; overflow: hidden; background: #0c0a09; color: #e8f2ea; }
-header div { flex: 1; padding: 1.4em 0 1.4em 2em; }
+header div { flex: 1; padding: 1em 0 1em 2em; }
 header .label, header svg { color: #9ef700; }
-header svg { width: 25%; }
+header svg { width: 22%; }
 h1 { font-size: 2.8em; line-height: 1.1; margin: .08em 0; }
 
 .summary { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; margin-top: 8px; }
-.summary div { display: flex; flex-direction: column-reverse; padding: .7em 1.3em .9em; border-radius: 16px; background: var(--field); }
+.summary div { display: flex; flex-direction: column-reverse; justify-content: flex-end; padding: .6em 1.1em .7em; border-radius: 16px; background: var(--field); }
 dd { font-size: 2.1em; font-weight: 700; line-height: 1.2; color: var(--accent); }
 dt { color: var(--secondary); }
 
@@ -40,6 +40,7 @@ th, td { padding: .3em .9em .3em 0; text-align: left; }
 tr > :last-child { padding-right: 0; text-align: right; }
 tbody tr, .rows li { border-top: 1px solid var(--soft); }
 tr > .no-trend { text-align: left; }
+th small { display: inline-block; }
 .rate { white-space: nowrap; }
 .rate b { display: inline-block; min-width: 2.5em; }
 .plot-cell { width: 15%; padding-right: 1.4em; }
@@ -65,7 +66,7 @@ tr > .no-trend { text-align: left; }
 .notes { padding: .45em 1.3em; border-radius: 16px; background: var(--field); box-decoration-break: clone; }
 .notes li { padding: .35em 0; border-color: var(--track); }
 .notes li:first-child { border-top: 0; }
-footer { display: flex; justify-content: space-between; gap: 1em; margin-top: 1.4em; break-before: avoid; }
+footer { display: flex; justify-content: space-between; gap: 1em; margin-top: 1em; break-before: avoid; }
 footer b { flex: none; color: var(--accent); }
 
 @media screen {
@@ -75,10 +76,13 @@ footer b { flex: none; color: var(--accent); }
 @media screen and (max-width: 700px) {
   article { padding: 12px 12px 20px; }
   section, footer { padding: 0 8px; }
-  header div { padding-left: 1.3em; }
+  header div { padding: 1.3em; }
+  header svg { display: none; }
+  header h1 + p { font-size: .9em; }
   h1 { font-size: 2em; }
   dd { font-size: 1.8em; }
-  .summary, .levels { grid-template-columns: 1fr 1fr; }
+  .summary { grid-template-columns: 1fr 1fr; }
+  .levels { grid-template-columns: 1fr; }
   .columns, .notes li { display: block; }
   thead { position: absolute; clip-path: inset(50%); }
   tr { display: grid; grid-template-columns: 4.6em 1fr 4.6em 4.6em; align-items: center; padding: .4em 0; }
