@@ -46,7 +46,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
       }}
     >
       <Text variant="small" tone={isUnread ? "accent" : "muted"}>
-        {createdLabel}
+        {dotted("Received", createdLabel)}
       </Text>
     </Row>
   );
