@@ -29,21 +29,11 @@ async function capturePrintedPage(page) {
   return page.evaluate(() => window.printedPage);
 }
 
-/** Reloads the preview without its sandbox, which blocks the script that axe injects. */
-function removePreviewSandbox(page) {
-  return page.locator("iframe").evaluate((frame) => {
-    frame.removeAttribute("sandbox");
-    frame.srcdoc += " ";
-    return new Promise((resolve) => frame.addEventListener("load", resolve));
-  });
-}
-
 test("one tap on a parent's Progress tab opens the current term's report", async ({ phone, world }) => {
   const page = await openParentReport(phone, world);
   await expect(getPreview(page).getByRole("row", { name: "Bunny hop" })).toContainText(
     /Mastered.*30% 3 of 10.*80% 8 of 10.*\+50 pts/s,
   );
-  await removePreviewSandbox(page);
   await inspect(page, "term-report");
 });
 

@@ -4,7 +4,7 @@ import { expect } from "@playwright/test";
 
 const CONTROLS = "button, input, textarea, a, [role=tab], [role=checkbox], [role=radio], [role=switch], [role=slider]";
 
-function smallControls(page) {
+function listSmallControls(page) {
   return page.locator(CONTROLS).evaluateAll((controls) =>
     controls
       .filter(
@@ -15,25 +15,37 @@ function smallControls(page) {
   );
 }
 
-async function seriousViolations(axe) {
+async function listSeriousViolations(axe) {
   const { violations } = await axe.setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)} ${node.any[0]?.message ?? ""}`));
 }
 
-/** Holds the screen to the accessibility floor in both themes. With SCREENSHOTS set to a folder, it saves pictures too. */
+/** Reloads each iframe without its sandbox, which blocks the script that axe injects. */
+async function removeFrameSandboxes(page) {
+  for (const iframe of await page.locator("iframe[sandbox]").elementHandles()) {
+    await iframe.evaluate((frame) => {
+      frame.removeAttribute("sandbox");
+      frame.srcdoc += " ";
+      return new Promise((resolve) => frame.addEventListener("load", resolve));
+    });
+  }
+}
+
+/** Checks control sizes, and runs axe in both themes. With SCREENSHOTS set to a directory, it also saves screenshots. */
 export async function inspect(page, name) {
-  const folder = process.env.SCREENSHOTS;
-  // Sheets and toasts finish sliding.
+  const directory = process.env.SCREENSHOTS;
+  // Waits for sheet and toast animations.
   await page.waitForTimeout(400);
-  expect.soft(await smallControls(page), `controls under 44 points on ${name}`).toEqual([]);
+  await removeFrameSandboxes(page);
+  expect.soft(await listSmallControls(page), `controls under 44 points on ${name}`).toEqual([]);
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator("html")).toContainClass(colorScheme);
     const axe =
       colorScheme === "dark" ? new AxeBuilder({ page }).withRules("color-contrast") : new AxeBuilder({ page });
-    expect.soft(await seriousViolations(axe), `axe on ${name}, ${colorScheme}`).toEqual([]);
-    if (folder) await page.screenshot({ path: join(folder, `${name}.${colorScheme}.png`) });
+    expect.soft(await listSeriousViolations(axe), `axe on ${name}, ${colorScheme}`).toEqual([]);
+    if (directory) await page.screenshot({ path: join(directory, `${name}.${colorScheme}.png`) });
   }
 }
