@@ -10,14 +10,6 @@ import { expoNetwork } from "../../services/device/expoNetwork";
 import { phoneStorage } from "../../services/device/phoneStorage";
 
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
 
 test("storage reads back what was written, by prefix, and takes empty lists", async () => {
   await phoneStorage.write([

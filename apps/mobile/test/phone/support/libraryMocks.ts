@@ -9,3 +9,12 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
   require("react-native").NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
