@@ -485,7 +485,7 @@ CREATE INDEX "attempts_athlete_id_skill_id_at_arrival_index" ON "attempts" USING
 CREATE INDEX "tallies_academy_id_version_index" ON "tallies" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "tallies_athlete_id_skill_id_day_index" ON "tallies" USING btree ("athlete_id","skill_id","day");--> statement-breakpoint
 CREATE INDEX "tallies_academy_id_day_index" ON "tallies" USING btree ("academy_id","day");--> statement-breakpoint
-CREATE INDEX "tallies_skill_id_index" ON "tallies" USING btree ("skill_id");--> statement-breakpoint
+CREATE INDEX "tallies_skill_id_day_index" ON "tallies" USING btree ("skill_id","day");--> statement-breakpoint
 CREATE INDEX "competition_entries_academy_id_version_index" ON "competition_entries" USING btree ("academy_id","version");--> statement-breakpoint
 CREATE INDEX "competition_entries_athlete_id_index" ON "competition_entries" USING btree ("athlete_id");--> statement-breakpoint
 CREATE INDEX "competitions_academy_id_version_index" ON "competitions" USING btree ("academy_id","version");--> statement-breakpoint

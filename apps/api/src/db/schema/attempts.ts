@@ -34,7 +34,7 @@ export const tallies = pgTable(
     syncIndex(table),
     index().on(table.athleteId, table.skillId, table.day),
     index().on(table.academyId, table.day),
-    index().on(table.skillId),
+    index().on(table.skillId, table.day),
     check("tallies_counts", sql`${table.landings} between 0 and ${table.attempts}`),
   ],
 );
