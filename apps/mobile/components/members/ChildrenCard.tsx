@@ -6,7 +6,7 @@ import { useAppForm } from "../../hooks/useAppForm";
 import { useNames } from "../../hooks/useNames";
 import { useAppDispatch } from "../../hooks/useStore";
 import { writeNow } from "../../store/calls";
-import { useDiscardConfirmation } from "../navigation/useDiscardConfirmation";
+import { useUnsavedFormConfirmation } from "../navigation/useUnsavedFormConfirmation";
 import { Card } from "../ui/Card";
 import { PickedField } from "../ui/PickedField";
 import { Submit } from "../ui/Submit";
@@ -30,7 +30,7 @@ export function ChildrenCard({ parent }: { parent: Member }): ReactElement {
     await dispatch(writeNow("updateMember", { params: { id: parent.id }, body }));
     Toast.show({ type: "success", text1: "Children saved" });
   });
-  useDiscardConfirmation(form);
+  useUnsavedFormConfirmation(form);
   return (
     <Card>
       <PickedField control={form.control} nameOf={names.member} {...CHILDREN_FIELD} />

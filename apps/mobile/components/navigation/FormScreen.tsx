@@ -3,7 +3,7 @@ import type { FormStatus } from "../../hooks/useAppForm";
 import { Banner } from "../ui/States";
 import { Submit } from "../ui/Submit";
 import { Screen, type ScreenFrameProps } from "./Screen";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
+import { useUnsavedFormConfirmation } from "./useUnsavedFormConfirmation";
 
 interface FormScreenProps extends Omit<ScreenFrameProps, "footer" | "hero"> {
   form: FormStatus;
@@ -14,7 +14,7 @@ interface FormScreenProps extends Omit<ScreenFrameProps, "footer" | "hero"> {
 
 /** A screen with a save button, which asks before it lets typed work go. */
 export function FormScreen({ form, action, ...screen }: FormScreenProps): ReactElement {
-  useDiscardConfirmation(form);
+  useUnsavedFormConfirmation(form);
   const footer = (
     <>
       {form.hasFieldErrors && (
