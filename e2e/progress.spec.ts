@@ -307,16 +307,16 @@ test.describe("the planner's ideas", () => {
     await whenInstalled(page);
     await page.context().setOffline(true);
     const ideas = await openIdeas(page, ["Ava Stone"]);
-    await expect(ideas).toContainText("Bunny hopClose to mastery7 of the last 10; 8 needed");
-    await expect(ideas).toContainText("ManualStalled3 of 10, then 6 of 20");
-    await expect(ideas).toContainText("Track standNot practised lately2 of 4, 120 days ago");
-    await expect(ideas).toContainText("FakieNext in the level0 of 4 skills mastered");
+    await expect(ideas).toContainText(/Bunny hop\WClose to mastery7 of the last 10; 8 needed/);
+    await expect(ideas).toContainText(/Manual\WStalled3 of 10, then 6 of 20/);
+    await expect(ideas).toContainText(/Track stand\WNot practised lately2 of 4, 120 days ago/);
+    await expect(ideas).toContainText(/Fakie\WNext in the level0 of 4 skills mastered/);
   });
 
   test("say how many of a group each holds for", async ({ phone, world }) => {
     const page = await phone(world.coach);
     const ideas = await openIdeas(page, ["Ava Stone", "Ben Rivers"]);
-    await expect(ideas).toContainText("ManualStalled · 1 of 2 athletesAva Stone: 3 of 10, then 6 of 20");
+    await expect(ideas).toContainText(/Manual\WStalled · 1 of 2 athletesAva Stone: 3 of 10, then 6 of 20/);
   });
 
   test("go into the plan with one tap each", async ({ phone, world }) => {
