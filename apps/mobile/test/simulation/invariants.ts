@@ -50,8 +50,7 @@ export function assertStateInvariants({ academy }, { name, model, wasSignInRevok
   }
 }
 
-/** Must hold whenever the phone's storage has no pending calls. */
-export function assertFailedSavesReported({ name, device, model }) {
+function assertFailedSavesReported({ name, device, model }) {
   const { replica, syncStatus } = device.getState();
   const keysShownAsSaved = getWriteKeys(replica.queue.filter(({ id }) => !syncStatus.unstoredIds.includes(id)));
   for (const key of keysShownAsSaved) {
@@ -59,6 +58,20 @@ export function assertFailedSavesReported({ name, device, model }) {
     const isUnsaved = writes.length > 0 && writes.every((write) => !write.isSaved && !write.wasAcknowledged);
     assert.ok(!isUnsaved, `failed save not reported: ${name}, ${key}`);
   }
+}
+
+/** After a restart, an older cache would lack the taps that have left the queue since it was written. */
+function assertStoredCacheCurrent({ name, device, storage }) {
+  for (const [memberId, { cursor }] of Object.entries(device.getState().replica.caches)) {
+    const manifest = storage.entries.get(`${cachePrefix(memberId)}manifest`);
+    assert.ok(!manifest || manifest.includes(cursor), `stale cache in storage: ${name}, member ${memberId}`);
+  }
+}
+
+/** Must hold whenever the phone's storage has no pending calls. */
+export function assertStorageInvariants(phone) {
+  assertFailedSavesReported(phone);
+  assertStoredCacheCurrent(phone);
 }
 
 function assertQueueDrained(_simulation, { name, device, storage }) {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { setImmediate as flushMicrotasks } from "node:timers/promises";
 import { createAcademy } from "./academy";
 import { CLOCK_SKEWS_MS, FAULT_WEIGHTS, faults } from "./faults";
-import { assertFailedSavesReported, assertFinalInvariants, assertStateInvariants } from "./invariants";
+import { assertFinalInvariants, assertStateInvariants, assertStorageInvariants } from "./invariants";
 import { describeRequest, NETWORK_FAULT_NAMES } from "./network";
 import { createPhone } from "./phone";
 import { createRandom } from "./random";
@@ -50,7 +50,7 @@ async function finishStep(simulation, { name }, event) {
       phone.model.recordResponses(state.replica);
       assertStateInvariants(simulation, phone, state);
     }
-    if (phone.device && !phone.storage.hasPendingCalls()) assertFailedSavesReported(phone);
+    if (phone.device && !phone.storage.hasPendingCalls()) assertStorageInvariants(phone);
   }
 }
 

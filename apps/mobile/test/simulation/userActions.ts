@@ -20,7 +20,13 @@ export function createSessionBody({ academy, random, server }) {
   };
 }
 
-const SESSION_ACTION_WEIGHTS = { logAttempt: 12, undoAttempt: 5, renameSession: 2, endSession: 1, setSkillState: 0.5 };
+const SESSION_ACTION_WEIGHTS = {
+  logAttempt: 12,
+  undoAttempt: 5,
+  renameSessionTwice: 1.5,
+  endSession: 1,
+  setSkillState: 0.5,
+};
 
 /** Each returns the id of the attempt or queue item that it made. */
 const sessionActions = {
@@ -45,8 +51,11 @@ const sessionActions = {
     return attempt.id;
   },
 
-  renameSession({ random }, { device }, session) {
-    return device.dispatch(enqueue("updateSession", { params: session, body: { title: random.nextId() } }));
+  /** A late duplicate of the first rename must not overwrite the second. */
+  renameSessionTwice({ random }, { device }, session) {
+    const renameSession = () => enqueue("updateSession", { params: session, body: { title: random.nextId() } });
+    device.dispatch(renameSession());
+    return device.dispatch(renameSession());
   },
 
   endSession(_simulation, { device }, session) {
