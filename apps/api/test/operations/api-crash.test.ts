@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { makeClip, whenConverted } from "../../../../dev/harness/clips";
 import { createWorld } from "../../../../dev/harness/world";
 import { scratchRoot } from "../../src/lib/scratch";
-import { MIB, padded } from "../support/clips";
+import { MIB, padClip } from "../support/clips";
 import { countStoredAttempts, tapLanded } from "./support/attempts";
 import { createDeployment } from "./support/deployment";
 import { waitUntil } from "./support/wait";
@@ -74,7 +74,7 @@ describe("when the API is killed in the middle of an upload's second part", () =
   }
 
   beforeAll(async () => {
-    file = await readFile(await padded(await makeClip({ seconds: 0.2 }), 3 * MIB));
+    file = await readFile(await padClip(await makeClip({ seconds: 0.2 }), 3 * MIB));
     video = (await world.coach.call("createVideo", { body: { tags: [], sizeBytes: file.length } })).item;
     await putPart(1);
     sendHalfOfPart(2);

@@ -6,7 +6,7 @@ import { logIn } from "../../../../dev/harness/person";
 import { hasS3 } from "../../../../dev/harness/s3";
 import { openSocket } from "../../../../dev/harness/socket";
 import { createWorld } from "../../../../dev/harness/world";
-import { MIB, padded } from "../support/clips";
+import { MIB, padClip } from "../support/clips";
 
 let server = null;
 let world = null;
@@ -29,7 +29,7 @@ test("a message that is sent to one instance reaches a socket on the other", asy
 });
 
 test("an upload whose parts go to different instances is converted", async () => {
-  const file = await readFile(await padded(await makeClip({ seconds: 0.2 }), 3 * MIB));
+  const file = await readFile(await padClip(await makeClip({ seconds: 0.2 }), 3 * MIB));
   const { item: video } = await world.coach.call("createVideo", { body: { tags: [], sizeBytes: file.length } });
   for (const [index, url] of server.instanceUrls.entries()) {
     const coach = await logIn(url, world.coach);
