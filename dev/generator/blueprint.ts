@@ -1,4 +1,4 @@
-export interface Login {
+interface Login {
   name: string;
   email: string;
 }

@@ -6,7 +6,7 @@ type Groups = Record<string, Group>;
 
 /** The unit that is copied on a change and stored under one key. One read from storage is parsed when first needed. */
 export type Shard = { groups: Groups } | { json: string };
-export type Table = Record<number, Shard>;
+type Table = Record<number, Shard>;
 
 /** A member's rows. Never changed in place: `TablesDraft` makes the next version and shares the rest. */
 export type Tables = Partial<Record<CollectionName, Table>>;

@@ -20,7 +20,7 @@ export const DEFAULT_THRESHOLD: Threshold = { masteryLandings: 8, masteryWindow:
 const CONSISTENT_THRESHOLD: Threshold = { masteryLandings: 5, masteryWindow: 10 };
 
 /** The window that a state is judged on: the skill's own for mastered, and 5 of 10 below it. */
-export function thresholdFor(state: MasteryState, skill: Threshold): Threshold {
+function thresholdFor(state: MasteryState, skill: Threshold): Threshold {
   return state === "mastered" ? skill : CONSISTENT_THRESHOLD;
 }
 

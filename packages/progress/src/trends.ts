@@ -6,7 +6,7 @@ import { type Counts, type DatedCounts, pointDifference, pool, poolWithin, rolli
 export const RECENT_DAYS = 30;
 
 /** Fewer attempts than this say too little about a rate to compare it with another. */
-export const MIN_COMPARED_ATTEMPTS = 10;
+const MIN_COMPARED_ATTEMPTS = 10;
 
 export interface SkillCounts extends DatedCounts {
   skillId: string;
@@ -54,7 +54,7 @@ export function isClearRise({ before, after, difference }: BeforeAndAfter): bool
 }
 
 /** Each skill with enough attempts in the range to compare, the largest rise first. */
-export function skillTrends(tallies: readonly SkillCounts[], range: DayRange): SkillTrend[] {
+function skillTrends(tallies: readonly SkillCounts[], range: DayRange): SkillTrend[] {
   const within = tallies.filter((tally) => isWithin(tally.day, range));
   return [...groupBy(within, (tally) => tally.skillId)]
     .flatMap(([skillId, parts]) => {

@@ -34,7 +34,7 @@ function hasTag(condition: SQL | undefined): SQL {
 }
 
 /** Staff see all of the academy's clips. A family sees the ready ones that its own athletes are tagged in. */
-export function visibleVideo(actor: Actor): SQL | undefined {
+function visibleVideo(actor: Actor): SQL | undefined {
   const inAcademy = eq(videos.academyId, actor.academyId);
   if (isStaff(actor.role)) return inAcademy;
   return and(inAcademy, eq(videos.status, "ready"), hasTag(visibleAthlete(actor, videoTags.athleteId)));

@@ -5,7 +5,7 @@ import { usePalette } from "../../theme/palette";
 import { ChartFrame, type Drawing, type Reading } from "./ChartFrame";
 import { LABEL_WIDTH, PLOT, thinned, type ValueAxisProps, valueAxis } from "./scales";
 
-export interface Bar extends Reading {
+interface Bar extends Reading {
   /** A short form of the label for the axis, such as "4 Jan". */
   tick?: string;
   /** What the value is a part of, drawn as a paler bar behind it. */

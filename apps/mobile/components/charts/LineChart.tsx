@@ -15,7 +15,7 @@ export interface LinePoint extends Omit<Reading, "label"> {
   label?: string;
 }
 
-export interface Series {
+interface Series {
   name: string;
   /** Oldest first. */
   points: readonly LinePoint[];

@@ -11,7 +11,7 @@ import { Text } from "./Text";
 
 const SEARCH_FROM = 8;
 
-export interface PickerOption {
+interface PickerOption {
   id: string;
   title: string;
   detail?: string;

@@ -8,7 +8,7 @@ export interface DeviceFile {
   read(start: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
 }
 
-export interface DraftFile {
+interface DraftFile {
   write(bytes: Uint8Array<ArrayBuffer>, position: number): Promise<void>;
   /** Gives the finished temporary file's uri. */
   close(): Promise<string>;

@@ -2,7 +2,7 @@ import type { CallName } from "@rollaway/contracts";
 import type { QueueItem } from "../queueItem";
 import type { TablesDraft } from "../tables";
 
-export interface Origin extends Pick<QueueItem, "memberId" | "madeAt" | "place"> {
+interface Origin extends Pick<QueueItem, "memberId" | "madeAt" | "place"> {
   /** The id of the row that the call creates. */
   id: string;
 }

@@ -5,7 +5,7 @@ import { isCall } from "../../store/queueItem";
 import { findRow, rowsOf } from "../../store/tables";
 import { isParentLinked } from "./academy";
 
-export const getAttemptKey = ({ id, deleted }) => `${deleted ? "undo" : "tap"} ${id}`;
+const getAttemptKey = ({ id, deleted }) => `${deleted ? "undo" : "tap"} ${id}`;
 export const getTapKey = ({ id }) => getAttemptKey({ id, deleted: false });
 export const getUndoKey = ({ id }) => getAttemptKey({ id, deleted: true });
 export const getMessageKey = ({ id }) => `message ${id}`;

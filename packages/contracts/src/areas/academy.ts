@@ -20,7 +20,7 @@ const timezoneSchema = z
   .max(64)
   .refine(isTimezone, "Choose a time zone like Europe/London.");
 
-export const termSchema = z
+const termSchema = z
   .object({ name: nameText("Term name", 40), from: daySchema, to: daySchema })
   .refine((term) => term.from <= term.to, { path: ["to"], message: "A term can't end before it starts." });
 

@@ -8,7 +8,7 @@ export const passwordSchema = z
   .min(1, "Enter your password.")
   .max(200, "A password can be at most 200 characters.");
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string("Choose a password.")
   .min(8, "Use at least 8 characters.")
   .max(200, "A password can be at most 200 characters.");
@@ -36,7 +36,7 @@ export const resetPasswordSchema = z.object({
 
 export const changePasswordSchema = z.object({ currentPassword: passwordSchema, password: newPasswordSchema });
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
 const membershipSchema = z.object({

@@ -9,7 +9,7 @@ export const CHANGE_SOURCES = ["suggested", "manual", "imported"] as const;
 
 const stateSchema = z.enum(MASTERY_STATES);
 
-export const skillStatusSchema = z.object({
+const skillStatusSchema = z.object({
   athleteId: z.string(),
   skillId: z.string(),
   state: stateSchema,

@@ -7,7 +7,7 @@ import { ROLES, STAFF } from "../roles";
 
 const MAX_ROSTER = 1000;
 
-export const blockSchema = z.object({
+const blockSchema = z.object({
   skillIds: idList(50).min(1, "Choose at least one skill."),
   targetAttempts: wholeNumber("Target attempts", 1, 200),
   notes: optionalText("Notes", 2000).default(""),

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { buffer, text } from "node:stream/consumers";
 import { Worker } from "node:worker_threads";
 import { ApiError } from "@rollaway/contracts";
+import pLimit from "p-limit";
 import { fromBufferPromise } from "yauzl";
 import { iterateInTimeSlices } from "../time-slices";
 import { createZipStream, type ZipEntry } from "../zip";
@@ -11,6 +12,10 @@ import { appendRow, type Grid } from "./grid";
 const MAX_UNPACKED_MB = 30;
 const MAX_ZIP_ENTRIES = 2000;
 const MAX_CELLS = 10_000_000;
+/** Each thread holds a whole parsed workbook in memory. */
+const MAX_WORKER_THREADS = 2;
+
+const limitWorkerThreads = pLimit(MAX_WORKER_THREADS);
 
 export function isZip(bytes: Buffer): boolean {
   return bytes.toString("latin1", 0, 4) === "PK\x03\x04";
@@ -78,14 +83,15 @@ interface Worksheet {
 /** read-excel-file parses synchronously, which on the main thread would delay every other request. */
 async function readSheetsInWorker(bytes: Buffer): Promise<Worksheet[]> {
   const worker = new Worker(new URL("./workbook-worker.js", import.meta.url), { workerData: bytes, execArgv: [] });
-  // `once` rejects if the worker emits "error". The worker exits by itself after its one message.
+  // `once` rejects if the worker emits "error".
   const [sheets] = await once(worker, "message");
+  await worker.terminate();
   return sheets;
 }
 
 export async function parseWorkbook(bytes: Buffer): Promise<Grid[]> {
   const sheets = await buffer(createZipStream(readEntriesWithinLimits(bytes)))
-    .then(readSheetsInWorker)
+    .then((checkedBytes) => limitWorkerThreads(() => readSheetsInWorker(checkedBytes)))
     .catch((error: unknown) => {
       if (error instanceof ApiError) throw error;
       throw new ApiError("bad_input", "This file is damaged, or isn't an XLSX workbook. Save it again as XLSX or CSV.");
