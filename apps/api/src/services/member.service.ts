@@ -9,6 +9,7 @@ import { wasErased } from "./erased-id.service";
 import { NO_INVITE, sendInvite } from "./invite.service";
 import { findCurrentMember } from "./member-read.service";
 import { requireAnotherAdmin, requireFreeAddress, requireNoSelfLink } from "./member-rules.service";
+import { removeFromUpcomingSessions } from "./roster.service";
 
 async function linkChildren(write: Write, parentId: string, athleteIds: string[]): Promise<void> {
   const { db } = write;
@@ -60,7 +61,9 @@ export async function updateMember(write: Write, id: string, changes: MemberChan
 }
 
 export async function removeMember(write: Write, id: string): Promise<void> {
-  await requireAnotherAdmin(write, await findCurrentMember(write, id));
+  const member = await findCurrentMember(write, id);
+  await requireAnotherAdmin(write, member);
+  if (member.role === "athlete") await removeFromUpcomingSessions(write, id);
   await write.db
     .update(members)
     .set({ ...write.stamp, ...NO_INVITE, status: "removed" })

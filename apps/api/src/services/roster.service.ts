@@ -2,9 +2,9 @@ import { ApiError } from "@rollaway/contracts";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { isAnyId } from "../db/client";
 import { tallies } from "../db/schema/attempts";
-import { sessionAthletes } from "../db/schema/sessions";
+import { sessionAthletes, sessions } from "../db/schema/sessions";
 import type { Write } from "../lib/context";
-import { requireAthletes, resetFollowerScopes } from "./access.service";
+import { requireAthletes, resetFollowerScopes, sessionIncludes } from "./access.service";
 
 export async function addToRoster({ db, stamp }: Write, sessionId: string, athleteIds: string[]): Promise<void> {
   if (athleteIds.length === 0) return;
@@ -41,6 +41,21 @@ export async function removeFromRoster(write: Write, sessionId: string, athleteI
   // `athleteIds` is unchecked input, and can name another academy's athletes.
   const removedIds = removedRows.map((row) => row.athleteId);
   await resetFollowerScopes(write.db, removedIds);
+}
+
+/** Removes `athleteId` from planned sessions that start after `now`, which would otherwise count as attended. */
+export async function removeFromUpcomingSessions({ db, stamp, now }: Write, athleteId: string): Promise<void> {
+  const upcomingSessions = await db
+    .update(sessions)
+    .set(stamp)
+    .where(and(sessionIncludes([athleteId]), eq(sessions.state, "planned"), gt(sessions.startsAt, now)))
+    .returning({ id: sessions.id });
+  if (upcomingSessions.length === 0) return;
+  const sessionIds = upcomingSessions.map((session) => session.id);
+  await db
+    .delete(sessionAthletes)
+    .where(and(eq(sessionAthletes.athleteId, athleteId), isAnyId(sessionAthletes.sessionId, sessionIds)));
+  await resetFollowerScopes(db, [athleteId]);
 }
 
 /** An attempt proves that the athlete was there, whatever the roster said. */

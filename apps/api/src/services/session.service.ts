@@ -16,7 +16,8 @@ import { skills } from "../db/schema/curriculum";
 import { sessionAthletes, sessionBlocks, sessions } from "../db/schema/sessions";
 import type { AcademyWrite, Write } from "../lib/context";
 import { found } from "../lib/found";
-import { findCurrentMember } from "./member-read.service";
+import { omitErasedIds } from "./erased-id.service";
+import { findCurrentMember, getMember } from "./member-read.service";
 import { notifyFamilies } from "./notice.service";
 import { addToRoster, removeFromRoster, requireNoAttempts } from "./roster.service";
 import { getSession } from "./session-read.service";
@@ -56,15 +57,27 @@ async function replaceBlocks({ db, stamp }: Write, sessionId: string, blocks: Bl
     await db.insert(sessionBlocks).values(blocks.map((block, order) => ({ ...block, sessionId, order })));
 }
 
+/** Returns `coachId`, or the actor's id if `coachId` is undefined or belongs to a removed member. */
+async function resolveCoachId(write: Write, coachId = write.actor.id): Promise<string> {
+  if (coachId === write.actor.id) return coachId;
+  if ((await getMember(write, coachId)).status === "removed") return write.actor.id;
+  await requireCoach(write, coachId);
+  return coachId;
+}
+
+/**
+ * Tolerates a coach who was removed and athletes who were erased while `input` was queued on a device.
+ * Refusing the session would also refuse every attempt that was logged in it.
+ */
 export async function createSession(write: Write, input: NewSession): Promise<string> {
-  const { id = randomUUID(), coachId = write.actor.id, athleteIds, blocks, ...fields } = input;
-  if (coachId !== write.actor.id) await requireCoach(write, coachId);
+  const { id = randomUUID(), athleteIds, blocks, ...fields } = input;
+  const coachId = await resolveCoachId(write, fields.coachId);
   const startsAt = new Date(fields.startsAt).toISOString();
   await write.db
     .insert(sessions)
     .values({ ...write.stamp, ...fields, id, coachId, startsAt, day: dayOf(startsAt, write.timezone) });
   await replaceBlocks(write, id, blocks);
-  await addToRoster(write, id, athleteIds);
+  await addToRoster(write, id, await omitErasedIds(write.db, athleteIds));
   return id;
 }
 
@@ -74,7 +87,7 @@ export async function updateSession(write: Write, id: string, changes: SessionCh
   if (fields.coachId) await requireCoach(write, fields.coachId);
   if (blocks) await replaceBlocks(write, id, blocks);
   await removeFromRoster(write, id, removeAthleteIds);
-  await addToRoster(write, id, addAthleteIds);
+  await addToRoster(write, id, await omitErasedIds(write.db, addAthleteIds));
   await saveSession(write, id, { ...fields, startsAt: startsAt && new Date(startsAt).toISOString() });
   if (startsAt) await redateSessions(write, id);
 }
