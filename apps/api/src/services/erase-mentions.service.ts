@@ -1,5 +1,5 @@
 import { isStaff } from "@rollaway/contracts";
-import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, ne, not, or, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { type Database, isAnyId } from "../db/client";
 import { competitionEntries } from "../db/schema/competitions";
@@ -19,20 +19,27 @@ interface Redaction {
   memberId: string;
   /** The athletes whose sessions, competitions, threads and clips are searched. */
   athleteIds: string[];
-  /** A PostgreSQL regular expression for the member's full name and e-mail address. */
+  /** A PostgreSQL regular expression for the member's full name or e-mail address. */
   pattern: string;
+  /** Other athletes whose name matches `pattern`. Their own notes and threads are not redacted. */
+  namesakeIds: string[];
 }
 
 function escapeRegExp(text: string): string {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
 }
 
-/** A one-word `displayName` is not matched, because it may be an ordinary word such as "Ollie". */
-function buildMentionPattern({ displayName, email }: MemberRow): string | undefined {
-  const mentions: string[] = [];
-  if (displayName.includes(" ")) mentions.push(displayName);
-  if (email) mentions.push(email);
-  return mentions.length > 0 ? `(?<!\\w)(${mentions.map(escapeRegExp).join("|")})(?!\\w)` : undefined;
+function buildMentionPattern(mention: string): string {
+  return `(?<!\\w)${escapeRegExp(mention)}(?!\\w)`;
+}
+
+async function listNamesakeIds(db: Database, { id, academyId, displayName }: MemberRow): Promise<string[]> {
+  const hasSameName = sql`lower(${members.displayName}) = lower(${displayName})`;
+  const namesakes = await db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(eq(members.academyId, academyId), eq(members.role, "athlete"), ne(members.id, id), hasSameName));
+  return namesakes.map((namesake) => namesake.id);
 }
 
 async function listVisibleAthleteIds(db: Database, { id, role, academyId }: MemberRow): Promise<string[]> {
@@ -54,7 +61,7 @@ function replaceMentions(column: AnyPgColumn, pattern: string): SQL {
   return sql`regexp_replace(${column}, ${pattern}, ${REDACTION}, 'gi')`;
 }
 
-async function redactSessions({ db, memberId, athleteIds, pattern }: Redaction): Promise<void> {
+async function redactSessions({ db, memberId, athleteIds, pattern, namesakeIds }: Redaction): Promise<void> {
   const isRelated = or(eq(sessions.coachId, memberId), sessionIncludes(athleteIds));
   const sessionIds = db.select({ id: sessions.id }).from(sessions).where(isRelated);
   for (const field of ["title", "location", "note"] as const) {
@@ -70,28 +77,41 @@ async function redactSessions({ db, memberId, athleteIds, pattern }: Redaction):
   await db
     .update(sessionAthletes)
     .set({ coachNote: replaceMentions(sessionAthletes.coachNote, pattern) })
-    .where(and(inArray(sessionAthletes.sessionId, sessionIds), hasMention(sessionAthletes.coachNote, pattern)));
+    .where(
+      and(
+        inArray(sessionAthletes.sessionId, sessionIds),
+        not(isAnyId(sessionAthletes.athleteId, namesakeIds)),
+        hasMention(sessionAthletes.coachNote, pattern),
+      ),
+    );
 }
 
-async function redactCompetitionEntries({ db, athleteIds, pattern }: Redaction): Promise<void> {
+async function redactCompetitionEntries({ db, athleteIds, pattern, namesakeIds }: Redaction): Promise<void> {
   const { competitionId, athleteId, notes } = competitionEntries;
   const competitionIds = db.select({ competitionId }).from(competitionEntries).where(isAnyId(athleteId, athleteIds));
   await db
     .update(competitionEntries)
     .set({ notes: replaceMentions(notes, pattern) })
-    .where(and(inArray(competitionId, competitionIds), hasMention(notes, pattern)));
+    .where(
+      and(inArray(competitionId, competitionIds), not(isAnyId(athleteId, namesakeIds)), hasMention(notes, pattern)),
+    );
 }
 
 /** Includes the threads about an athlete's siblings. */
-async function redactMessages({ db, memberId, athleteIds, pattern }: Redaction): Promise<void> {
+async function redactMessages({ db, memberId, athleteIds, pattern, namesakeIds }: Redaction): Promise<void> {
   const parentIds = db
     .select({ id: parentLinks.parentId })
     .from(parentLinks)
     .where(isAnyId(parentLinks.athleteId, athleteIds));
+  const isRelated = or(
+    eq(threads.coachId, memberId),
+    eq(threads.parentId, memberId),
+    inArray(threads.parentId, parentIds),
+  );
   const threadIds = db
     .select({ id: threads.id })
     .from(threads)
-    .where(or(eq(threads.coachId, memberId), eq(threads.parentId, memberId), inArray(threads.parentId, parentIds)));
+    .where(and(isRelated, not(isAnyId(threads.athleteId, namesakeIds))));
   await db
     .update(messages)
     .set({ body: replaceMentions(messages.body, pattern) })
@@ -107,16 +127,24 @@ async function redactConcerns({ db, memberId, athleteIds, pattern }: Redaction):
     .where(and(isRelated, hasMention(concerns.note, pattern)));
 }
 
+async function applyRedaction(redaction: Redaction): Promise<void> {
+  await redactSessions(redaction);
+  await redactCompetitionEntries(redaction);
+  await redactMessages(redaction);
+  await redactConcerns(redaction);
+}
+
 /**
  * Replaces the full name and e-mail address of `member` in free text that others wrote. Only rows related to the athletes
  * visible to `member` are searched: members choose their own `displayName`, so a wider search could redact any phrase.
  */
 export async function redactMentions(db: Database, member: MemberRow): Promise<void> {
-  const pattern = buildMentionPattern(member);
-  if (!pattern) return;
-  const redaction = { db, pattern, memberId: member.id, athleteIds: await listVisibleAthleteIds(db, member) };
-  await redactSessions(redaction);
-  await redactCompetitionEntries(redaction);
-  await redactMessages(redaction);
-  await redactConcerns(redaction);
+  const { id, displayName, email } = member;
+  const scope = { db, memberId: id, athleteIds: await listVisibleAthleteIds(db, member) };
+  if (email) await applyRedaction({ ...scope, pattern: buildMentionPattern(email), namesakeIds: [] });
+  // A one-word `displayName` is not matched, because it may be an ordinary word such as "Ollie".
+  if (displayName.includes(" ")) {
+    const namesakeIds = await listNamesakeIds(db, member);
+    await applyRedaction({ ...scope, pattern: buildMentionPattern(displayName), namesakeIds });
+  }
 }

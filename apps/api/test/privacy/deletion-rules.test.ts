@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import { foundAcademy, inviteToken, join, logIn, newEmail, signUp } from "../../../../dev/harness/person";
+import { createCompetition } from "../../../../dev/harness/program";
 import { openSocket } from "../../../../dev/harness/socket";
 import { createWorld } from "../../../../dev/harness/world";
 import { serverForFile } from "../support/server";
@@ -168,6 +169,25 @@ describe("redacting mentions", () => {
     const session = await world.plan({ note: "Eli Ston, Eli Stone", athleteIds: [athlete.id, world.athlete.id] });
     await eraseMember(athlete);
     expect((await getSession(session)).note).toBe("[…], Eli Stone");
+  });
+
+  test("skips the coach note of another athlete with the same name", async () => {
+    const athlete = await addMember("athlete", { displayName: "Sam Lee" });
+    const namesake = await addMember("athlete", { displayName: "Sam Lee" });
+    const session = await world.plan({ athleteIds: [athlete.id, namesake.id] });
+    const body = { coachNote: "Sam Lee rolled away clean" };
+    await world.coach.call("updateRosterEntry", { params: { id: session.id, athleteId: namesake.id }, body });
+    await eraseMember(athlete);
+    expect((await getSession(session)).roster).toMatchObject([body]);
+  });
+
+  test("redacts only the e-mail address in the competition notes of a child with the parent's name", async () => {
+    const child = await addMember("athlete", { displayName: "Kim Lee" });
+    const parent = await addJoinedMember("parent", { displayName: "Kim Lee", athleteIds: [child.id] });
+    await createCompetition(world, {}, { [child.id]: { notes: `Kim Lee won. Tell ${parent.email}` } });
+    await deleteAccount(parent);
+    const { items } = await world.coach.call("listAthleteCompetitions", { params: child });
+    expect(items).toMatchObject([{ notes: "Kim Lee won. Tell […]" }]);
   });
 
   test("removes a first name from a one-to-one session", async () => {
