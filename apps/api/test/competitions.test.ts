@@ -29,6 +29,11 @@ function createTie() {
   return createCompetition(world, {}, { [world.athlete.id]: { placing: 3 }, [world.otherAthleteId]: { placing: 3 } });
 }
 
+test("a saved entry is returned with its id", async () => {
+  const competition = await createCompetition(world);
+  expect((await saveEntry(competition, {})).item.id).toBe(`${competition.id}:${world.athlete.id}`);
+});
+
 test("an athlete's history is sorted newest first", async () => {
   const { item: athlete } = await world.admin.call("createMember", { body: { role: "athlete", displayName: "Mia" } });
   for (const date of ["2024-04-13", "2024-07-01", "2024-01-20"])

@@ -31,6 +31,31 @@ describe("idempotency keys", () => {
     expect((await rename(world.admin, "First", "key-2")).item.title).toBe("First");
   });
 
+  function importStance(name, stance, idempotencyKey) {
+    const input = { params: { kind: "roster" }, query: { commit: "true" } };
+    return world.admin.call("importSheet", input, {
+      bytes: Buffer.from(`Athlete,Stance\n${name},${stance}`),
+      idempotencyKey,
+    });
+  }
+
+  async function getStance(athleteId) {
+    return (await world.admin.call("listMembers", {})).items.find(({ id }) => id === athleteId).stance;
+  }
+
+  test("a late repeat of an import doesn't undo a later edit", async () => {
+    await importStance("Ava Stone", "goofy", "import-key-1");
+    await world.admin.call("updateMember", { params: { id: world.athlete.id }, body: { stance: "regular" } });
+    await importStance("Ava Stone", "goofy", "import-key-1");
+    expect(await getStance(world.athlete.id)).toBe("regular");
+  });
+
+  test("a different file with the same key is imported", async () => {
+    await importStance("Ben Rivers", "goofy", "import-key-2");
+    await importStance("Ben Rivers", "regular", "import-key-2");
+    expect(await getStance(world.otherAthleteId)).toBe("regular");
+  });
+
   test("creating an academy can be repeated too", async () => {
     const founder = await signUp(server.url, "Founder");
     const create = () =>
@@ -40,6 +65,14 @@ describe("idempotency keys", () => {
 });
 
 describe("errors", () => {
+  test.each([
+    [{}, "A value for “attempts” is required."],
+    [{ attempts: "many" }, "The value for “attempts” isn't valid."],
+    [[], "Something in that isn't right."],
+  ])("the body %j, whose schema defines no message, gets a readable one", async (body, message) => {
+    await expect(world.coach.call("logAttempts", { body })).rejects.toMatchObject({ status: 400, message });
+  });
+
   test.each([
     ["an unknown route", "/nowhere", "{}", 404],
     ["broken JSON", "/skills", "{", 400],
@@ -65,6 +98,13 @@ test("each request logs one line with its id and route, and nothing personal", a
   const lines = server.logs.filter((line) => line.includes(response.headers.get("X-Request-Id")));
   expect(lines.map((line) => JSON.parse(line))).toMatchObject([{ method: "GET", route: "/sessions/:id", status: 401 }]);
   expect(server.logs.join()).not.toMatch(/Ava|Stone|@rollaway\.test/);
+});
+
+test("the OpenAPI document describes the WebSocket's frames", async () => {
+  const { components } = await (await fetch(`${server.url}/openapi.json`)).json();
+  const listTypes = (name) => components.schemas[name].oneOf.map((frame) => frame.properties.type.const);
+  expect(listTypes("ClientFrame")).toContain("message.send");
+  expect(listTypes("ServerFrame")).toEqual(expect.arrayContaining(["message.new", "message.read"]));
 });
 
 test("a missing or weak setting is named", () => {

@@ -61,3 +61,17 @@ export function invalidInput(error: z.ZodError): ApiError {
     .map((issue) => ({ path: issue.path.join("."), message: issue.message }));
   return new ApiError("bad_input", issues[0]?.message, issues);
 }
+
+/** The message for an issue whose schema defines none. Zod's own defaults are not written for users. */
+function describeIssue({ path = [], input }: z.core.$ZodRawIssue): string {
+  const field = path.filter((key) => typeof key === "string").at(-1);
+  if (!field) return ERRORS.bad_input[1];
+  return input === undefined ? `A value for “${field}” is required.` : `The value for “${field}” isn't valid.`;
+}
+
+/** Returns `value` as parsed by `schema`, or throws a `bad_input` error. */
+export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value, { error: describeIssue });
+  if (!result.success) throw invalidInput(result.error);
+  return result.data;
+}

@@ -34,7 +34,10 @@ export function competitionRoutes({ on, write }: Router): void {
   write(
     "saveEntry",
     (tx, { params, body }) => saveEntry(tx, { ...body, competitionId: params.id, athleteId: params.athleteId }),
-    (scope, { params }) => getEntry(scope, params.id, params.athleteId),
+    async (scope, { params: { id, athleteId } }) => ({
+      id: `${id}:${athleteId}`,
+      ...(await getEntry(scope, id, athleteId)),
+    }),
   );
   write("deleteEntry", (tx, { params }) => deleteEntry(tx, params.id, params.athleteId));
   on("listAthleteCompetitions", async (scope, { params }) => ({

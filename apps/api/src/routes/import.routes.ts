@@ -6,9 +6,10 @@ import { readBytes } from "./request";
 import type { Router } from "./router";
 
 export function importRoutes({ on, write }: Router): void {
-  on("importSheet", async (scope, { params, query, http }) => ({
-    item: await importSheet(scope, params.kind, await readBytes(http, MAX_IMPORT_BYTES), query),
-  }));
+  on("importSheet", async (scope, { params, query, http, keyHash }) => {
+    const bytes = await readBytes(http, MAX_IMPORT_BYTES);
+    return { item: await importSheet(scope, params.kind, bytes, query, keyHash(scope.actor.id, bytes)) };
+  });
   on("getImportTemplate", async (_context, { params: { kind }, http }) =>
     http.body(
       buildImportTemplate(kind),

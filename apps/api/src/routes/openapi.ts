@@ -1,9 +1,27 @@
 import type { OpenAPIHono, RouteConfig } from "@hono/zod-openapi";
-import { type Endpoint, errorReplySchema } from "@rollaway/contracts";
+import {
+  clientFrameSchema,
+  type Endpoint,
+  errorReplySchema,
+  SOCKET_PATH,
+  serverFrameSchema,
+} from "@rollaway/contracts";
 import { z } from "zod";
 import type { HttpEnv } from "./request";
 
 const BINARY = { schema: { type: "string", format: "binary" } } as const;
+
+const FRAME_SCHEMAS = { ClientFrame: clientFrameSchema, ServerFrame: serverFrameSchema };
+
+const INFO = {
+  title: "Rollaway API",
+  version: "0.1.0",
+  description: [
+    `Chat also runs over a WebSocket at \`${SOCKET_PATH}\`.`,
+    "Sign in with the `Authorization` and `X-Member-Id` headers, or with an `auth` frame.",
+    "Each frame is JSON: see the `ClientFrame` and `ServerFrame` schemas.",
+  ].join(" "),
+};
 
 function headersOf({ access, method, path }: Endpoint): z.ZodObject {
   const isRepeatable = method !== "GET" && !path.startsWith("/auth/");
@@ -42,9 +60,13 @@ export function describeEndpoint(name: string, endpoint: Endpoint): RouteConfig 
 
 export function serveOpenApi(app: OpenAPIHono<HttpEnv>): void {
   app.openAPIRegistry.registerComponent("securitySchemes", "bearer", { type: "http", scheme: "bearer" });
+  for (const [name, schema] of Object.entries(FRAME_SCHEMAS)) {
+    const jsonSchema: object = z.toJSONSchema(schema, { io: "input" });
+    app.openAPIRegistry.registerComponent("schemas", name, jsonSchema);
+  }
   let document: object | undefined;
   app.get("/openapi.json", (c) => {
-    document ??= app.getOpenAPI31Document({ openapi: "3.1.0", info: { title: "Rollaway API", version: "0.1.0" } });
+    document ??= app.getOpenAPI31Document({ openapi: "3.1.0", info: INFO });
     return c.json(document);
   });
 }

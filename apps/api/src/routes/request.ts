@@ -1,8 +1,7 @@
 import type { HttpBindings } from "@hono/node-server";
-import { ApiError, type Endpoint, invalidInput } from "@rollaway/contracts";
+import { ApiError, type Endpoint, parseInput } from "@rollaway/contracts";
 import type { Context as HonoContext } from "hono";
 import getRawBody, { type RawBodyError } from "raw-body";
-import type { z } from "zod";
 
 export type HttpEnv = { Bindings: HttpBindings };
 export type Http = HonoContext<HttpEnv>;
@@ -39,16 +38,11 @@ async function readJson(http: Http): Promise<unknown> {
   }
 }
 
-function check(schema: z.ZodType, value: unknown): unknown {
-  const result = schema.safeParse(value);
-  if (!result.success) throw invalidInput(result.error);
-  return result.data;
-}
-
 export async function readInput(http: Http, { params, query, body }: Endpoint): Promise<Record<string, unknown>> {
   return {
-    params: params && check(params, http.req.param()),
-    query: query && check(query, Object.fromEntries(Object.entries(http.req.query()).filter(([, value]) => value))),
-    body: body && check(body, await readJson(http)),
+    params: params && parseInput(params, http.req.param()),
+    query:
+      query && parseInput(query, Object.fromEntries(Object.entries(http.req.query()).filter(([, value]) => value))),
+    body: body && parseInput(body, await readJson(http)),
   };
 }

@@ -26,8 +26,8 @@ type Standing<Name extends CallName> =
 type Call<Name extends CallName> = ParsedInput<(typeof endpoints)[Name]> & {
   http: Http;
   address: string;
-  /** The request's idempotency key, bound to its sender and its content. */
-  keyHash(senderId: string): string | undefined;
+  /** The request's idempotency key, bound to its sender and its content. An upload passes its body as `bytes`. */
+  keyHash(senderId: string, bytes?: Buffer): string | undefined;
 };
 
 /** Binds handlers to the endpoints of `@rollaway/contracts`, which state each path, schema, status and role. */
@@ -69,7 +69,8 @@ export function createRouter(app: OpenAPIHono<HttpEnv>, context: Context): Route
       const standing = await admit(context, http, endpoint);
       const input = await readInput(http, endpoint);
       const key = http.req.header("Idempotency-Key");
-      const keyHash = (senderId: string) => key && keyedHash(AUTH_SECRET, senderId, key, name, input);
+      const keyHash = (senderId: string, bytes?: Buffer) =>
+        key && keyedHash(AUTH_SECRET, senderId, key, name, input, bytes?.toString("base64"));
       const call = { ...input, http, address: clientAddress(http, TRUSTED_PROXIES), keyHash };
       const reply = await handle(standing as Standing<typeof name>, call as Call<typeof name>);
       return typeof endpoint.reply === "string" ? (reply as Response) : sendJson(http, reply, endpoint.status);

@@ -8,7 +8,7 @@ import { resultsImporter } from "./import/results";
 import { rosterImporter } from "./import/roster";
 import { parseSheet } from "./import/sheet";
 import { statesImporter } from "./import/states";
-import { writeAcademy } from "./write.service";
+import { once, writeAcademy } from "./write.service";
 
 const IMPORTERS: { [Kind in ImportKind]: Importer<Kind> } = {
   roster: rosterImporter,
@@ -17,12 +17,13 @@ const IMPORTERS: { [Kind in ImportKind]: Importer<Kind> } = {
   results: resultsImporter,
 };
 
-/** Idempotent without a key: on a repeat, every row matches a saved record and is unchanged. */
+/** Rows are matched to saved records, so a repeat adds nothing. With `keyHash`, it also keeps edits made in between. */
 export async function importSheet(
   scope: Scope,
   kind: ImportKind,
   bytes: Buffer,
   { commit, columns, ...answers }: ImportOptions & { commit: boolean },
+  keyHash?: string,
 ): Promise<ImportPreview> {
   const importer = IMPORTERS[kind];
   const preview = new PreviewBuilder(answers);
@@ -31,8 +32,10 @@ export async function importSheet(
   if (commit) {
     await writeAcademy(scope, scope.actor.academyId, async (write) => {
       const saveChanges = await planChanges(write);
-      preview.requireCommittable();
-      await saveChanges(write);
+      await once(write, keyHash, async () => {
+        preview.requireCommittable();
+        await saveChanges(write);
+      });
     });
   } else {
     await planChanges(scope);

@@ -1,4 +1,4 @@
-import { ApiError, type ClientFrame, clientFrameSchema, invalidInput, MAX_BATCH } from "@rollaway/contracts";
+import { ApiError, type ClientFrame, clientFrameSchema, MAX_BATCH, parseInput } from "@rollaway/contracts";
 import type { WebSocket } from "ws";
 import type { Actor, Context, Scope } from "../lib/context";
 import { toApiError } from "../middlewares/errors";
@@ -22,9 +22,7 @@ function parseFrame(text: string): ClientFrame {
   } catch {
     throw new ApiError("bad_input", "That frame isn't valid JSON.");
   }
-  const frame = clientFrameSchema.safeParse(json);
-  if (!frame.success) throw invalidInput(frame.error);
-  return frame.data;
+  return parseInput(clientFrameSchema, json);
 }
 
 async function act(scope: Scope, peer: Peer, frame: Exclude<ClientFrame, AuthFrame>): Promise<void> {

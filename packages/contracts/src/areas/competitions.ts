@@ -139,7 +139,7 @@ export const competitionEndpoints = {
     access: STAFF,
     params: byEntry,
     body: entryFieldsSchema,
-    reply: itemOf(entrySchema),
+    reply: itemOf(entrySchema.extend({ id: z.string().describe("`competitionId:athleteId`") })),
   },
   deleteEntry: {
     method: "DELETE",
