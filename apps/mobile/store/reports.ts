@@ -1,5 +1,6 @@
 import type { DayRange } from "@rollaway/progress";
 import type { Services } from "../services";
+import { Unreachable } from "../services/sync/syncService";
 import type { AppStore, BackgroundTask, Thunk } from ".";
 import { call, syncNow } from "./calls";
 
@@ -15,7 +16,10 @@ export function fetchReport(subject: ReportSubject, { from, to }: DayRange): Thu
         ? call("getGroupReport", { query: { from, to, group: subject.group } })
         : call("getAthleteReport", { params: { id: subject.athleteId }, query: { from, to } }),
     );
-    return printer.embedFonts(await response.text());
+    const html = await response.text();
+    // On Android, expo/fetch resolves with the partial body when the connection drops.
+    if (!html.includes("</html>")) throw new Unreachable();
+    return printer.embedFonts(html);
   };
 }
 
