@@ -63,6 +63,7 @@ function UndoButton(tile: Tile): ReactElement {
   return (
     <Press
       aria-label={last ? `Undo ${names.skill(last.skillId)}, ${outcome}` : "Undo"}
+      accessibilityHint={names.member(tile.athleteId)}
       disabled={!last}
       onPress={() => last && undo(last)}
       className="mr-1 h-16 w-20 items-center justify-center rounded-field border border-track px-1"
@@ -84,10 +85,12 @@ function UndoButton(tile: Tile): ReactElement {
   );
 }
 
-function TapButton({ landed, ...tile }: Tile & { landed: boolean }): ReactElement {
+function TapButton({ landed, athleteName, ...tile }: Tile & { landed: boolean; athleteName: string }): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <Press
+      // VoiceOver and TalkBack don't read the label of the enclosing group.
+      accessibilityHint={athleteName}
       // The two feel different, so a coach can tell them apart without looking down.
       haptic={landed ? "heavy" : "light"}
       onPress={() => dispatch(logAttempt({ ...tile, landed }))}
@@ -142,8 +145,8 @@ export const LoggerRow = memo(function LoggerRow({
       ) : (
         <View className="flex-row gap-2">
           <UndoButton {...tile} />
-          <TapButton {...tile} landed={false} />
-          <TapButton {...tile} landed />
+          <TapButton {...tile} athleteName={name} landed={false} />
+          <TapButton {...tile} athleteName={name} landed />
         </View>
       )}
     </View>

@@ -66,6 +66,7 @@ export function ChipChoice<Value>({ label, options, value, onChange, scrolls }: 
       {scrolls ? (
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           className="-mx-5"
           contentContainerClassName="gap-2 px-5"

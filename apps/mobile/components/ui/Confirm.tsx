@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useState } from "react";
 import { Button } from "./Button";
+import { DialogBackground, DialogStackProvider } from "./DialogStack";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
@@ -29,18 +30,20 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   };
   return (
     <ConfirmContext value={confirm}>
-      <BottomSheetModalProvider>
-        {children}
-        {open && (
-          <Sheet title={open.title} onClose={() => answer(false)}>
-            <Text variant="lead" tone="secondary" className="pb-2">
-              {open.detail}
-            </Text>
-            <Button label={open.action} variant={open.harmless ? "solid" : "danger"} onPress={() => answer(true)} />
-            <Button label={open.cancel ?? "Cancel"} variant="ghost" onPress={() => answer(false)} />
-          </Sheet>
-        )}
-      </BottomSheetModalProvider>
+      <DialogStackProvider>
+        <BottomSheetModalProvider>
+          <DialogBackground>{children}</DialogBackground>
+          {open && (
+            <Sheet title={open.title} onClose={() => answer(false)}>
+              <Text variant="lead" tone="secondary" className="pb-2">
+                {open.detail}
+              </Text>
+              <Button label={open.action} variant={open.harmless ? "solid" : "danger"} onPress={() => answer(true)} />
+              <Button label={open.cancel ?? "Cancel"} variant="ghost" onPress={() => answer(false)} />
+            </Sheet>
+          )}
+        </BottomSheetModalProvider>
+      </DialogStackProvider>
     </ConfirmContext>
   );
 }

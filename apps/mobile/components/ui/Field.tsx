@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { parseTypedNumber } from "../../lib/text";
 import { IconButton } from "./Button";
 import { ChipChoice, type Option } from "./Chip";
@@ -29,6 +30,7 @@ export function Field({
   className = "",
   children,
 }: FrameProps & { error?: string; children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="label" tone="secondary">

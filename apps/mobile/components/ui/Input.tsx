@@ -22,6 +22,8 @@ export function Input({ className = "bg-field px-4", hasError, ...props }: Input
     <Component
       placeholderTextColor={palette.muted}
       cursorColor={palette.accent}
+      // iOS takes the caret's colour from `selectionColor`. Android would paint an opaque highlight with it.
+      selectionColor={Platform.OS === "ios" ? palette.accent : undefined}
       className={`${INPUT_TEXT} ${className} ${hasError ? "border-2 border-danger web:outline-danger" : ""}`}
       {...props}
     />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { Remote } from "../../hooks/useRemote";
 import { describeFailure } from "../../lib/failure";
 import { SOFT_GROUNDS, type SoftTone } from "../../theme/tones";
@@ -71,7 +72,9 @@ export function ErrorState(props: FailureProps): ReactElement {
 }
 
 export function ErrorBanner(props: FailureProps): ReactElement | null {
-  return props.error === undefined ? null : <Banner {...failureState(props)} />;
+  const state = props.error === undefined ? undefined : failureState(props);
+  useAnnouncement(state?.title);
+  return state ? <Banner {...state} /> : null;
 }
 
 const SKELETON_SHAPES = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastShowParams } from "react-native-toast-message";
 import type { SoftTone } from "../../theme/tones";
 import type { IconName } from "./Icon";
 import { Banner } from "./States";
@@ -20,12 +20,16 @@ const LOOKS: ToastConfig = {
   error: toastLook("alert-circle", "danger"),
 };
 
+function announceToast({ text1, text2 }: ToastShowParams): void {
+  AccessibilityInfo.announceForAccessibility([text1, text2].filter(Boolean).join(". "));
+}
+
 /** Taps go through a toast, so one never swallows a tap meant for the screen. */
 export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View className="pointer-events-none absolute inset-0 overflow-hidden">
-      <Toast config={LOOKS} topOffset={top + 4} swipeable={false} />
+      <Toast config={LOOKS} topOffset={top + 4} swipeable={false} onShow={announceToast} />
     </View>
   );
 }
