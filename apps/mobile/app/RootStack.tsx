@@ -16,7 +16,14 @@ export function RootStack(): ReactElement {
     (name) => canOpenRoute(audience, name) || (isExpired && canOpenRoute("expired", name)),
   );
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: useReducedMotion() ? "none" : "default" }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: useReducedMotion() ? "none" : "default",
+        // From iOS 26 a rightward swipe anywhere goes back by default, which cancels a sliding tap and conflicts with charts and sliders.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       {/* A new key drops every open screen, so nothing that one membership saw stays up for the next. */}
       <Stack.Group navigationKey={`${audience} ${memberId}`}>
         {routeNames.map((name) => (

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useId } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 import { usePalette } from "../../theme/palette";
 
@@ -7,9 +8,12 @@ import { usePalette } from "../../theme/palette";
 export const RampArt = memo(function RampArt(): ReactElement {
   const { accent } = usePalette();
   const id = useId();
+  // The drawing starts below the status bar, and only the glow extends under it.
+  const { top } = useSafeAreaInsets();
+  const height = 220 + top;
   return (
-    <View aria-hidden className="pointer-events-none absolute top-0 right-0 -z-10 h-[220px] w-[400px]">
-      <Svg width={400} height={220} viewBox="0 0 400 220">
+    <View aria-hidden className="pointer-events-none absolute top-0 right-0 -z-10 w-[400px]" style={{ height }}>
+      <Svg width={400} height={height} viewBox={`0 ${-top} 400 ${height}`}>
         <Defs>
           <RadialGradient
             id={`${id}glow`}
@@ -29,7 +33,7 @@ export const RampArt = memo(function RampArt(): ReactElement {
             <Stop offset={1} stopColor={accent} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width={400} height={220} fill={`url(#${id}glow)`} />
+        <Rect y={-top} width={400} height={height} fill={`url(#${id}glow)`} />
         <G fill="none" stroke={`url(#${id}fade)`} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
           <Path d="M400 76h-30c0 42-32 70-80 70H170" />
           <Path d="M400 88h-19c-5 41-42 69-91 69H220M400 100h-10c-10 41-50 68-100 68h-20" strokeOpacity={0.4} />

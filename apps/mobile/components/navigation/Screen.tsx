@@ -9,7 +9,7 @@ import { useAppDispatch } from "../../hooks/useStore";
 import { syncNow } from "../../store/calls";
 import { usePalette } from "../../theme/palette";
 import { Hero, type HeroProps } from "./Hero";
-import { PageFade } from "./PageFade";
+import { PageFade, StatusBarFade } from "./PageFade";
 import { RampArt } from "./RampArt";
 import { TAB_BAR_CLEARANCE } from "./TabBar";
 import { TopBar, type TopBarProps } from "./TopBar";
@@ -35,7 +35,8 @@ export function useScreenTitle(title: string): void {
 
 function usePullToSync(): ReactElement<RefreshControlProps> | undefined {
   const dispatch = useAppDispatch();
-  const { accent } = usePalette();
+  const { accent, card } = usePalette();
+  const { top } = useSafeAreaInsets();
   const [isSyncing, setSyncing] = useState(false);
   const sync = async (): Promise<void> => {
     setSyncing(true);
@@ -43,7 +44,14 @@ function usePullToSync(): ReactElement<RefreshControlProps> | undefined {
     setSyncing(false);
   };
   return Platform.OS === "web" ? undefined : (
-    <RefreshControl refreshing={isSyncing} onRefresh={sync} tintColor={accent} />
+    <RefreshControl
+      refreshing={isSyncing}
+      onRefresh={sync}
+      tintColor={accent}
+      colors={[accent]}
+      progressBackgroundColor={card}
+      progressViewOffset={top}
+    />
   );
 }
 
@@ -88,6 +96,7 @@ function Frame({
         </View>
       )}
       {children({ clearance: bottom + footerHeight + 8, footerHeight, top, refreshControl: hero && pullToSync })}
+      {hero && <StatusBarFade />}
       {isFloating && <PageFade height={bottom + footerHeight + 16} />}
       {footer ? (
         <View pointerEvents="box-none" className="absolute inset-x-0" style={{ bottom }}>
@@ -161,6 +170,8 @@ export function ListScreen<Item>({
           onEndReached={onEndReached}
           refreshControl={refreshControl}
           maintainVisibleContentPosition={{ disabled: true }}
+          // The keyboard covers the last rows. react-native-web would blur the search field on any scroll event.
+          keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: clearance }}
         />

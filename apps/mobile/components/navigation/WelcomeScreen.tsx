@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useNav } from "../../hooks/useNav";
 import { IconButton } from "../ui/Button";
 import { Heading, Text } from "../ui/Text";
+import { StatusBarFade } from "./PageFade";
 import { RampArt } from "./RampArt";
 import { useScreenTitle } from "./Screen";
 import { Wordmark } from "./Wordmark";
@@ -46,6 +47,7 @@ export function WelcomeScreen({
           {children}
         </View>
       </KeyboardAwareScrollView>
+      <StatusBarFade />
     </View>
   );
 }

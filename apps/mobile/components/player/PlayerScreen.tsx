@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useBack, useNav } from "../../hooks/useNav";
+import { useBack } from "../../hooks/useNav";
 import { useScreenTitle } from "../navigation/Screen";
 import { TopBar, type TopBarProps } from "../navigation/TopBar";
 import { IconButton } from "../ui/Button";
@@ -28,7 +28,6 @@ export function useIsLandscape(): boolean {
 
 /** The control panel is beneath the stage in portrait, and beside it in landscape. */
 export function PlayerScreen({ stage, children, footer, fullScreen, ...bar }: PlayerScreenProps): ReactElement {
-  const navigation = useNav();
   const goBack = useBack();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -39,8 +38,6 @@ export function PlayerScreen({ stage, children, footer, fullScreen, ...bar }: Pl
   const topMargin = { marginTop: top + EDGE_MARGIN };
 
   useScreenTitle(bar.title);
-  // From iOS 26 a rightward swipe anywhere goes back by default, which conflicts with sliders.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const topBar = (
     <View className="px-5">

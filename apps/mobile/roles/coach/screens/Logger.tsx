@@ -2,6 +2,7 @@ import type { Session } from "@rollaway/contracts";
 import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useState } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SkillPicker } from "../../../components/curriculum/SkillPicker";
 import { LoggerRow } from "../../../components/logger/LoggerRow";
 import { StageBar } from "../../../components/logger/StageBar";
@@ -27,6 +28,7 @@ function LiveLogger({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNav();
   const names = useNames();
+  const insets = useSafeAreaInsets();
   const stages = useStages(session);
   const [adding, setAdding] = useState<"athlete" | "skill">();
   const { stage, skillId } = stages;
@@ -34,7 +36,7 @@ function LiveLogger({ session }: { session: Session }): ReactElement {
   const closePicker = (): void => setAdding(undefined);
 
   return (
-    <View role="main" className="flex-1 bg-page">
+    <View role="main" className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       <View className={`${COLUMN} px-3`}>
         <TopBar
           title={skillId ? names.skill(skillId) : "Logger"}
