@@ -25,7 +25,7 @@ function printAddresses(): void {
   Rollaway is running. Ctrl-C stops it.
 
     Browser   http://localhost:${APP_PORT}
-    Phone     ${lan ? `exp://${lan.address}:${APP_PORT} in Expo Go, on the same network` : "needs this machine to be on a network"}
+    Phone     ${lan ? `exp://${lan.address}:${APP_PORT} in Expo Go, on the same network (clips: see docs/phones.md)` : "needs this machine to be on a network"}
     API       http://localhost:${API_PORT}/openapi.json
     Inbox     http://localhost:${INBOX_PORT}
 
@@ -45,7 +45,7 @@ await explainSetupErrors(async () => {
       DATABASE_URL: DEV_DATABASE_URL,
       HOST: "0.0.0.0",
       PORT: String(API_PORT),
-      PUBLIC_URL: `http://localhost:${API_PORT}`,
+      PUBLIC_URL: process.env.PUBLIC_URL ?? `http://localhost:${API_PORT}`,
       APP_URL: `http://localhost:${APP_PORT}`,
       AUTH_SECRET: "a-secret-for-development-only-0123456789",
       SMTP_URL: inbox.smtpUrl,
