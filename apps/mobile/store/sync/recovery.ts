@@ -2,7 +2,7 @@ import { type Attempt, isStaff, MAX_BATCH } from "@rollaway/contracts";
 import type { Thunk } from "..";
 import { call } from "../calls";
 import { nextPlace, requeueItems } from "../queue";
-import { QUEUE_FORMAT, type QueueItem } from "../queueItem";
+import { QUEUE_FORMAT, type QueueItem, type RefusedItem } from "../queueItem";
 import { acknowledgementsVoided, type Cache } from "../replicaReducer";
 import { findRow, type Tables } from "../tables";
 import {
@@ -36,13 +36,30 @@ function itemOf(attempt: Attempt, memberId: string, place: number): QueueItem {
   return { format: QUEUE_FORMAT, id: attempt.id, place, memberId, name: "logAttempts", input, madeAt: attempt.at };
 }
 
+/** Resolves to the refused items. A batch that gets a 500 is bisected, so one item can't block the recovery. */
+function sendWithBisection(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
+  return async (dispatch) => {
+    try {
+      return await dispatch(send(run, signal));
+    } catch (error) {
+      if (!isRefusal(error) || error.code !== "server_fault") throw error;
+      await dispatch(call("deepHealth", {}, { signal }));
+      if (run.length === 1) return [{ ...run[0], refusal: { code: error.code, message: error.message } }];
+      const middle = Math.ceil(run.length / 2);
+      const firstHalf = await dispatch(sendWithBisection(run.slice(0, middle) as Run, signal));
+      const secondHalf = await dispatch(sendWithBisection(run.slice(middle) as Run, signal));
+      return [...firstHalf, ...secondHalf];
+    }
+  };
+}
+
 const resendAttempts: Step = (comparison, signal) => async (dispatch, getState, tools) => {
   const { queue, notSaved } = getState().replica;
   const listedIds = new Set([...queue, ...notSaved].map((item) => item.id));
   const first = nextPlace(getState(), tools.clock.now());
   const items = lostAttempts(comparison).map((attempt, index) => itemOf(attempt, comparison.memberId, first + index));
   while (items.length > 0) {
-    const refused = await dispatch(send(items.splice(0, MAX_BATCH) as Run, signal));
+    const refused = await dispatch(sendWithBisection(items.splice(0, MAX_BATCH) as Run, signal));
     await dispatch(park(refused.filter((item) => !listedIds.has(item.id))));
   }
 };
