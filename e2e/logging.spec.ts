@@ -264,3 +264,12 @@ test("an ended sign-in pauses the queue, and logging goes on until the coach is 
   await signIn(page, world.coach);
   await expect.poll(() => serverResult(world, session)).toEqual({ attempts: 2, landings: 1 });
 });
+
+test("the logger skips a planned skill that was deleted", async ({ phone, world }) => {
+  await world.plan();
+  await world.admin.call("deleteSkill", { params: world.skill });
+  const page = await phone(world.coach);
+  await button(page, "Start logging").click();
+  await expect(heading(page, world.otherSkill.name)).toBeVisible();
+  await expect(page.getByText("Deleted skill").filter({ visible: true })).toHaveCount(0);
+});

@@ -1,4 +1,5 @@
 import {
+  type Block,
   daySchema,
   type NewSession,
   newSessionSchema,
@@ -58,15 +59,21 @@ export function planOf(
   };
 }
 
+/** Keeps the skills for which `isKept` is true, and the blocks that still have one. */
+export function filterBlockSkills(blocks: Block[], isKept: (skillId: string) => boolean): Block[] {
+  return blocks
+    .map((block) => ({ ...block, skillIds: block.skillIds.filter(isKept) }))
+    .filter((block) => block.skillIds.length > 0);
+}
+
 /** The same plan on the next such weekday, without the athletes and skills that have gone since. */
 export function planAgain(plan: Plan, today: Day, isCurrent: (id: string) => boolean): Plan {
   const weeksOn = Math.max(1, Math.ceil(daysBetween(plan.day, today) / 7));
-  const blocks = plan.blocks.map((block) => ({ ...block, skillIds: block.skillIds.filter(isCurrent) }));
   return {
     ...plan,
     day: shiftDay(plan.day, weeksOn * 7),
     athleteIds: plan.athleteIds.filter(isCurrent),
-    blocks: blocks.filter((block) => block.skillIds.length > 0),
+    blocks: filterBlockSkills(plan.blocks, isCurrent),
   };
 }
 

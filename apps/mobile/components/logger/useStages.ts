@@ -1,8 +1,10 @@
 import { byTapOrder, type Session } from "@rollaway/contracts";
 import { useState } from "react";
 import { shallowEqual, useStore } from "react-redux";
+import { useRows } from "../../hooks/useRows";
 import { useAppSelector } from "../../hooks/useStore";
 import { unique } from "../../lib/lists";
+import { filterBlockSkills } from "../../lib/sessionPlan";
 import type { RootState } from "../../store";
 import { lastAttempt, sessionTallies } from "../../store/queries";
 import { selectTables } from "../../store/selectors";
@@ -45,9 +47,11 @@ export function useStages(session: Session): Stages {
     shallowEqual,
   );
 
-  const stages: Stage[] = session.blocks.map((block, index) => ({
+  const skills = useRows("skills");
+  const blocks = filterBlockSkills(session.blocks, (skillId) => skills.some((skill) => skill.id === skillId));
+  const stages: Stage[] = blocks.map((block, index) => ({
     ...block,
-    title: `Block ${index + 1} of ${session.blocks.length}`,
+    title: `Block ${index + 1} of ${blocks.length}`,
   }));
   const extraIds = unique([...addedIds, ...loggedIds]).filter(isUnplanned);
   if (extraIds.length > 0) stages.push({ title: "Extra skills", skillIds: extraIds });

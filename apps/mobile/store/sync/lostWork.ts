@@ -9,6 +9,7 @@ import {
   type RowOf,
   type Session,
 } from "@rollaway/contracts";
+import { filterBlockSkills } from "../../lib/sessionPlan";
 import { findRow, rowsOf, type Tables } from "../tables";
 
 // What a restore from a backup took from the server, found by setting a phone's cache beside a fresh one.
@@ -50,9 +51,7 @@ function replan({ coachId, blocks, roster, ...session }: Session, restored: Tabl
     ...session,
     coachId: findRow(restored, "members", coachId)?.status === "active" ? coachId : undefined,
     athleteIds: roster.map((entry) => entry.athleteId).filter((id) => findRow(restored, "members", id)),
-    blocks: blocks
-      .map((block) => ({ ...block, skillIds: block.skillIds.filter(isSkill) }))
-      .filter((block) => block.skillIds.length > 0),
+    blocks: filterBlockSkills(blocks, isSkill),
   };
   return ["createSession", { body }];
 }
