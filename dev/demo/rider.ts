@@ -15,6 +15,7 @@ const SPEED = WIDTH / SECONDS;
 const GROUND = 270;
 const RAMP = { foot: 168, lip: 288, height: 46 };
 const LANDING = 416;
+const EDGE_MARGIN = 64;
 
 const INK: Colour = [28, 32, 38];
 const JEANS: Colour = [44, 62, 104];
@@ -46,8 +47,16 @@ function drawPark(): Buffer {
   return park;
 }
 
-function poseAt(time: number, skill: number): { origin: Point; tilt: number; crouch: number; flail: number } {
-  const x = time * SPEED;
+/** Moves at `SPEED`, easing from and to rest at `EDGE_MARGIN`, so that every frame contains the whole rider. */
+function getRiderX(time: number): number {
+  const linearX = time * SPEED;
+  const getEasingOffset = (edgeDistance: number): number =>
+    Math.max(0, 2 * EDGE_MARGIN - edgeDistance) ** 2 / (4 * EDGE_MARGIN);
+  return linearX + getEasingOffset(linearX) - getEasingOffset(WIDTH - linearX);
+}
+
+function getPose(time: number, skill: number): { origin: Point; tilt: number; crouch: number; flail: number } {
+  const x = getRiderX(time);
   const air = (x - RAMP.lip) / (LANDING - RAMP.lip);
   const around = (moment: number, spread: number): number => Math.exp(-(((time - moment) / spread) ** 2));
   const crouch = (0.3 + 0.7 * skill) * (around(1.45, 0.25) + around(2.2, 0.18)) + 0.8 * around(2.75, 0.15);
@@ -92,7 +101,7 @@ function* frames(ride: Ride): Generator<Buffer> {
   const park = drawPark();
   for (let index = 0; index < FPS * SECONDS; index++) {
     const frame = Buffer.from(park);
-    const { origin, tilt, crouch, flail } = poseAt(index / FPS, ride.skill);
+    const { origin, tilt, crouch, flail } = getPose(index / FPS, ride.skill);
     // Points are measured forwards and up from the wheels. The body stays more upright than what it rides.
     const place = ([ahead, up]: Point): Point => [
       origin[0] + ahead * Math.cos(tilt) + Math.min(up, 30) * Math.sin(tilt),
