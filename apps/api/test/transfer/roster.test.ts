@@ -97,7 +97,7 @@ test("one bad row saves nothing, and every problem names its row and cause", asy
   expect([status, issues.map(({ message }) => message)]).toEqual([
     400,
     [
-      "Row 4: Birth year is “twelve”. Birth year must be a whole number from 1900 to 2200.",
+      "Row 4: Birth year is “twelve”. Birth year must be a year like 2015.",
       "Row 5: Athlete is empty.",
       "Row 6: Parent e-mail is “cy@”. Enter an e-mail address like name@example.com.",
     ],

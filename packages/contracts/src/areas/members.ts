@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { collectionById } from "../collection";
 import { byId, type Endpoints, emptySchema, itemOf, listOf } from "../endpoint";
-import { emailSchema, idList, idSchema, nameKey, nameText, wholeNumber } from "../fields";
+import { emailSchema, idList, idSchema, nameKey, nameText } from "../fields";
 import { ADMINS, ROLES } from "../roles";
 
 export const MEMBER_STATUSES = ["invited", "active", "removed"] as const;
@@ -11,13 +11,16 @@ export type Stance = (typeof STANCES)[number];
 export const STANCE_LABELS: Record<Stance, string> = { regular: "Regular", goofy: "Goofy", "n/a": "No stance" };
 
 const MAX_CHILDREN = 50;
+const BIRTH_YEAR_MESSAGE = "Birth year must be a year like 2015.";
 
 function withoutRepeats(names: string[]): string[] {
   return [...new Map(names.map((name) => [nameKey(name), name])).values()];
 }
 
 export const athleteProfileSchema = z.object({
-  birthYear: wholeNumber("Birth year", 1900, 2200)
+  birthYear: z
+    .int(BIRTH_YEAR_MESSAGE)
+    .min(1900, BIRTH_YEAR_MESSAGE)
     .refine((year) => year <= new Date().getFullYear(), "Birth year can't be in the future.")
     .nullable(),
   stance: z.enum(STANCES, "Stance is regular, goofy or n/a."),
