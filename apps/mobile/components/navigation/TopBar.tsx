@@ -16,17 +16,11 @@ export interface TopBarProps {
 export function TopBar({ title, subtitle, actions }: TopBarProps): ReactElement {
   const goBack = useBack();
   const { top } = useSafeAreaInsets();
-  const isShort = !subtitle && title.length <= 14;
   return (
     <View className="flex-row items-center gap-2 pb-3" style={{ paddingTop: top + 12 }}>
       <IconButton label="Back" icon="chevron-back" onPress={goBack} />
       <View className="flex-1 pl-1">
-        <Heading
-          level={1}
-          variant={isShort ? "title" : "heading"}
-          numberOfLines={subtitle ? 1 : 2}
-          maxFontSizeMultiplier={1.3}
-        >
+        <Heading level={1} variant="heading" numberOfLines={subtitle ? 1 : 2} maxFontSizeMultiplier={1.3}>
           {title}
         </Heading>
         {subtitle ? (

@@ -6,7 +6,7 @@ import { TEXT_TONES } from "../../theme/tones";
 const text = tv({
   variants: {
     variant: {
-      hero: "font-outfit-bold text-[38px] leading-[42px]",
+      hero: "font-outfit-bold text-[38px] leading-[46px]",
       title: "font-outfit-extrabold text-[28px] leading-[34px]",
       stat: "font-outfit-bold text-[28px] tabular-nums leading-[34px]",
       heading: "font-outfit-bold text-[22px] leading-[28px]",
