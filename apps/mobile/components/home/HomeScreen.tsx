@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from "react";
 import { useMe } from "../../hooks/useMe";
 import { useNames } from "../../hooks/useNames";
 import { useRows } from "../../hooks/useRows";
-import { UnreadMessages } from "../messages/UnreadMessages";
 import type { HeroProps } from "../navigation/Hero";
 import { Screen } from "../navigation/Screen";
 
@@ -16,7 +15,6 @@ export function HomeScreen({
   const [firstName] = useNames().member(useMe().id).split(" ");
   return (
     <Screen title={`Hi, ${firstName}`} hero={{ lead: academy?.name ?? "", pills }} wide={wide}>
-      <UnreadMessages />
       {children}
     </Screen>
   );

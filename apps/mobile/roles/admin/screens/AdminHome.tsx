@@ -5,6 +5,7 @@ import { AwaitingFeedback } from "../../../components/feedback/AwaitingFeedback"
 import { CoachingDay } from "../../../components/home/CoachingDay";
 import { HomeScreen } from "../../../components/home/HomeScreen";
 import { useSetupStep } from "../../../components/home/useSetupStep";
+import { UnreadMessages } from "../../../components/messages/UnreadMessages";
 import { isUpcoming } from "../../../components/sessions/SessionList";
 import { Section } from "../../../components/ui/Card";
 import { useCalendar } from "../../../hooks/useCalendar";
@@ -51,6 +52,7 @@ export function AdminHome(): ReactElement {
   const setupStep = useSetupStep();
   return (
     <HomeScreen wide={!setupStep}>
+      <UnreadMessages />
       {setupStep ?? <HomeSections />}
       {setupStep && <AwaitingFeedback />}
     </HomeScreen>

@@ -4,6 +4,7 @@ import { AwaitingFeedback } from "../../../components/feedback/AwaitingFeedback"
 import { CoachingDay } from "../../../components/home/CoachingDay";
 import { HomeScreen } from "../../../components/home/HomeScreen";
 import { useSetupStep } from "../../../components/home/useSetupStep";
+import { UnreadMessages } from "../../../components/messages/UnreadMessages";
 import type { HeroProps } from "../../../components/navigation/Hero";
 import { useCalendar } from "../../../hooks/useCalendar";
 import { useMe } from "../../../hooks/useMe";
@@ -29,6 +30,7 @@ export function CoachHome(): ReactElement {
   const setupStep = useSetupStep();
   return (
     <HomeScreen pills={useWeekPills()}>
+      <UnreadMessages />
       {setupStep ?? <CoachingDay />}
       {setupStep && <AwaitingFeedback />}
     </HomeScreen>

@@ -2,6 +2,7 @@ import type { Session } from "@rollaway/contracts";
 import { type ReactElement, useMemo } from "react";
 import { RecentFeedback } from "../../../components/feedback/RecentFeedback";
 import { HomeScreen } from "../../../components/home/HomeScreen";
+import { UnreadMessages } from "../../../components/messages/UnreadMessages";
 import { ChildSwitch } from "../../../components/progress/ChildSwitch";
 import { Improving } from "../../../components/progress/Improving";
 import { Milestones } from "../../../components/progress/Milestones";
@@ -57,6 +58,7 @@ function News({ athleteId }: { athleteId: string }): ReactElement {
       ) : (
         <EmptyState icon="hourglass-outline" title="No results yet" detail="They show here after the first session." />
       )}
+      <UnreadMessages />
       <NextSessions />
       {latest && <LatestResult session={latest} athleteId={athleteId} />}
       <RecentFeedback />
