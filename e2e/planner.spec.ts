@@ -1,3 +1,4 @@
+import { foundAcademy } from "../dev/harness/person";
 import { button, chooseFromMenu, field, group, sheet, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
@@ -94,4 +95,19 @@ test("a session locks after 7 days, and an old one opens from the server", async
   await inspect(page, "session-locked");
   await button(page, `Options for ${session.title}`).click();
   await expect(button(sheet(page), /Edit|Duplicate/)).toHaveText([/Duplicate/]);
+});
+
+test("saving scrolls to a picker's error that is off the screen", async ({ phone, world }) => {
+  const page = await phone(world.coach);
+  await button(page, "Plan a session").click();
+  await field(page, "Title").fill("Groms");
+  await button(page, "Save session").click();
+  await expect(text(page, "Choose at least one skill.")).toBeInViewport();
+});
+
+test("the planner asks for a first skill when the academy has none", async ({ backend, phone }) => {
+  const page = await phone(await foundAcademy(backend.url));
+  await page.goto("/app/plan");
+  await expect(button(page, "Add a skill")).toBeVisible();
+  await expect(button(page, "Save session")).toBeHidden();
 });

@@ -17,7 +17,7 @@ export function TimezoneField<Values extends FieldValues, Output>({
   const [isPicking, setPicking] = useState(false);
   const zones = useRemote("listTimezones", {}).data?.items ?? [];
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field {...frame} ref={field.ref} error={fieldState.error?.message}>
       <SelectButton label={frame.label} value={zoneName(field.value)} onPress={() => setPicking(true)} />
       {isPicking && (
         <PickerSheet

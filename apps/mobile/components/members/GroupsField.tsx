@@ -42,6 +42,7 @@ export function GroupsField<Values extends FieldValues, Output>({
         </ChipWrap>
       )}
       <Input
+        ref={field.ref}
         aria-label="New group"
         placeholder="New group, such as Groms"
         value={typed}

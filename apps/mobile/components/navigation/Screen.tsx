@@ -1,18 +1,25 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useNav } from "../../hooks/useNav";
 import { useAppDispatch } from "../../hooks/useStore";
 import { syncNow } from "../../store/calls";
 import { usePalette } from "../../theme/palette";
+import { ScrollIntoViewContext } from "../ui/ScrollIntoViewContext";
 import { Hero, type HeroProps } from "./Hero";
 import { PageFade, StatusBarFade } from "./PageFade";
 import { RampArt } from "./RampArt";
 import { TAB_BAR_CLEARANCE } from "./TabBar";
 import { TopBar, type TopBarProps } from "./TopBar";
+
+const SCROLL_MARGIN = 16;
 
 export interface ScreenFrameProps extends TopBarProps {
   /** Makes it a tab's screen: a hero scrolls with the content, in place of the bar with Back. */
@@ -115,17 +122,30 @@ function Frame({
 }
 
 export function Screen({ children, ...frame }: ScreenFrameProps & { children: ReactNode }): ReactElement {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollIntoView(target: View): void {
+    if (!contentRef.current) return;
+    target.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - SCROLL_MARGIN) }),
+    );
+  }
+
   return (
     <Frame {...frame}>
       {({ clearance, footerHeight, refreshControl, top }) => (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           bottomOffset={footerHeight + 40}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={{ paddingBottom: clearance }}
         >
-          {top(children)}
+          <View ref={contentRef} collapsable={false}>
+            <ScrollIntoViewContext value={scrollIntoView}>{top(children)}</ScrollIntoViewContext>
+          </View>
         </KeyboardAwareScrollView>
       )}
     </Frame>

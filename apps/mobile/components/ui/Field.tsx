@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, type Ref, useContext, useImperativeHandle, useRef, useState } from "react";
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 import { View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -9,6 +9,7 @@ import { Icon } from "./Icon";
 import { Input, type InputProps } from "./Input";
 import { MomentInput } from "./MomentInput";
 import { Press } from "./Press";
+import { ScrollIntoViewContext } from "./ScrollIntoViewContext";
 import { Text } from "./Text";
 
 interface FrameProps {
@@ -22,17 +23,25 @@ export interface FieldProps<Values extends FieldValues, Output> extends FramePro
   name: Path<Values>;
 }
 
+interface FieldLayoutProps extends FrameProps {
+  error?: string;
+  /** The controller's `field.ref`, where there is no text input to take it. Its `focus` scrolls the field into view. */
+  ref?: Ref<{ focus(): void }>;
+  children: ReactNode;
+}
+
 /** A label above, and a hint or the error beneath. */
-export function Field({
-  label,
-  hint,
-  error,
-  className = "",
-  children,
-}: FrameProps & { error?: string; children: ReactNode }): ReactElement {
+export function Field({ label, hint, error, className = "", ref, children }: FieldLayoutProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (viewRef.current) scrollIntoView?.(viewRef.current);
+    },
+  }));
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={viewRef} collapsable={false} className={`gap-1.5 ${className}`}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>
@@ -150,7 +159,7 @@ export function MomentField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & { mode: "date" | "time" }): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field {...frame} ref={field.ref} error={fieldState.error?.message}>
       <MomentInput label={frame.label} mode={mode} value={field.value} onChange={field.onChange} />
     </Field>
   );
@@ -164,7 +173,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & { options: readonly Option<unknown>[] }): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field {...frame} ref={field.ref} error={fieldState.error?.message}>
       <ChipChoice label={frame.label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   );

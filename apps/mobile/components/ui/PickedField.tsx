@@ -26,7 +26,7 @@ export function PickedField<Values extends FieldValues, Output>({
   const [isPicking, setPicking] = useState(false);
   const ids: string[] = field.value ?? [];
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field {...frame} ref={field.ref} error={fieldState.error?.message}>
       <ChipWrap>
         {ids.map((id) => (
           <Chip

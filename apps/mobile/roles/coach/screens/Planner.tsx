@@ -1,6 +1,7 @@
 import { fieldError, type Session } from "@rollaway/contracts";
 import { timeOf } from "@rollaway/progress";
 import type { ReactElement } from "react";
+import { useSetupStep } from "../../../components/home/useSetupStep";
 import { Screen } from "../../../components/navigation/Screen";
 import { PlanForm } from "../../../components/sessions/PlanForm";
 import { Loaded } from "../../../components/ui/States";
@@ -75,8 +76,11 @@ export function Planner({ route }: ScreenProps<"Planner">): ReactElement {
   const me = useMe();
   const { clock } = useServices();
   const { today, timezone } = useCalendar();
+  const hasSkills = useRows("skills").length > 0;
+  const setupStep = useSetupStep();
   const { sessionId, copyOf } = route.params ?? {};
   if (sessionId) return <OpenSession sessionId={sessionId} screen={EditedPlan} />;
+  if (!hasSkills) return <Screen title="Plan a session">{setupStep}</Screen>;
   return copyOf ? (
     <CopiedPlan sessionId={copyOf} />
   ) : (

@@ -78,6 +78,7 @@ export function NewThread({ route: { params } }: ScreenProps<"NewThread">): Reac
             icon="people-outline"
             title="Nobody to write to yet"
             detail="Messages go between a coach and an athlete's parent. An admin links parents to athletes under Members."
+            action={me.isAdmin ? { label: "Open Members", onPress: () => navigation.navigate("Members") } : undefined}
           />
         )
       }

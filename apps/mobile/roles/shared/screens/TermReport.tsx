@@ -9,6 +9,7 @@ import { ChipWrap } from "../../../components/ui/Chip";
 import { EmptyState, Loaded } from "../../../components/ui/States";
 import { useAction } from "../../../hooks/useAction";
 import { useLoad } from "../../../hooks/useLoad";
+import { useMe } from "../../../hooks/useMe";
 import { useAthletes } from "../../../hooks/useMembers";
 import { useNames } from "../../../hooks/useNames";
 import { useNav } from "../../../hooks/useNav";
@@ -62,17 +63,21 @@ function ReportViewer({ subject, period }: { subject: ReportSubject; period: Ter
 }
 
 export function TermReport({ route: { params } }: ScreenProps<"TermReport">): ReactElement {
+  const navigation = useNav();
+  const { isAdmin } = useMe();
   const [firstAthlete] = useAthletes();
   const period = usePeriod(params);
   const athleteId = params?.athleteId ?? firstAthlete?.id;
   if (params?.group) return <ReportViewer subject={{ group: params.group }} period={period} />;
   if (athleteId) return <ReportViewer subject={{ athleteId }} period={period} />;
+  const addAthlete = { label: "Add an athlete", onPress: () => navigation.navigate("AddMember", { role: "athlete" }) };
   return (
     <Screen title="Term report">
       <EmptyState
         icon="document-text-outline"
         title="No athletes yet"
         detail="Each athlete gets a report of their skills, attendance and results, ready to print."
+        action={isAdmin ? addAthlete : undefined}
       />
     </Screen>
   );
