@@ -39,9 +39,11 @@ export function ResultCard({ result, children }: { result: SessionResult; childr
         title={name}
         detail={summaryOf(result)}
         trailing={
-          <Text variant="stat" maxFontSizeMultiplier={1.2}>
-            {formatRate(result)}
-          </Text>
+          result.attempts > 0 && (
+            <Text variant="stat" maxFontSizeMultiplier={1.2}>
+              {formatRate(result)}
+            </Text>
+          )
         }
       />
       {result.skills.length > 0 && (

@@ -77,6 +77,14 @@ export function ErrorBanner(props: FailureProps): ReactElement | null {
   return state ? <Banner {...state} /> : null;
 }
 
+const SKELETON_TILE = (
+  <View className="h-36 flex-1 gap-3 rounded-card bg-card p-5">
+    <View className="size-11 rounded-full bg-divider" />
+    <View className="h-5 w-1/3 rounded-full bg-divider" />
+    <View className="h-3 w-3/4 rounded-full bg-divider" />
+  </View>
+);
+
 const SKELETON_SHAPES = {
   row: (
     <View className="flex-row items-center gap-3 rounded-row bg-card px-4 py-3">
@@ -95,8 +103,8 @@ const SKELETON_SHAPES = {
   ),
   tiles: (
     <View className="flex-row gap-3">
-      <View className="h-36 flex-1 rounded-card bg-card" />
-      <View className="h-36 flex-1 rounded-card bg-card" />
+      {SKELETON_TILE}
+      {SKELETON_TILE}
     </View>
   ),
 };
