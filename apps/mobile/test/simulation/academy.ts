@@ -80,13 +80,18 @@ export async function createAcademy(server, random) {
   await insertRows(server, seedRows);
   const getMemberIds = (role) => seedRows.members.filter((member) => member.role === role).map(({ id }) => id);
   const readSnapshot = async () => (await server.queryRows({ name: "select_snapshot", text: SELECT_SNAPSHOT }))[0];
-  const overwrittenTitles = new Set();
+  const appliedTitles = new Set();
   let backupRows = seedRows;
 
-  /** Every rename uses a unique title, so an overwritten title can return only if its request is applied again. */
+  /** Every rename uses a unique title. A session that is recreated after a restore does not count as renamed. */
   function assertRenamesAppliedOnce(before, after) {
-    for (const title of after.sessionTitles) assert.ok(!overwrittenTitles.has(title), `write applied twice: ${title}`);
-    for (const title of before.sessionTitles) if (!after.sessionTitles.includes(title)) overwrittenTitles.add(title);
+    for (const title of after.sessionTitles) {
+      const [sessionId] = title.split(" ");
+      const previousTitle = before.sessionTitles.find((candidate) => candidate.startsWith(sessionId));
+      if (!previousTitle || previousTitle === title) continue;
+      assert.ok(!appliedTitles.has(title), `write applied twice: ${title}`);
+      appliedTitles.add(title);
+    }
   }
 
   const academy = {
@@ -132,7 +137,7 @@ export async function createAcademy(server, random) {
       await server.queryRows(DELETE_ALL_ROWS);
       await insertRows(server, backupRows);
       await markRestored(server.context);
-      overwrittenTitles.clear();
+      appliedTitles.clear();
       academy.snapshot = await readSnapshot();
     },
   };

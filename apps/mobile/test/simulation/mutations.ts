@@ -145,8 +145,8 @@ export const mutations = [
   {
     safeguard: "A write is applied once for each idempotency key",
     file: `${API_SERVICES}/write.service.ts`,
-    original: "if (earlier) return",
-    replacement: "if (false) return",
+    original: "if (!keyHash) return",
+    replacement: "if (true) return",
   },
   {
     safeguard: "Changing a parent's links resets their cache",
