@@ -73,7 +73,7 @@ export function createRouter(app: OpenAPIHono<HttpEnv>, context: Context): Route
         key && keyedHash(AUTH_SECRET, senderId, key, name, input, bytes?.toString("base64"));
       const call = { ...input, http, address: clientAddress(http, TRUSTED_PROXIES), keyHash };
       const reply = await handle(standing as Standing<typeof name>, call as Call<typeof name>);
-      return typeof endpoint.reply === "string" ? (reply as Response) : sendJson(http, reply, endpoint.status);
+      return typeof endpoint.reply === "string" ? (reply as Response) : sendJson(http, reply, endpoint);
     });
   };
 
