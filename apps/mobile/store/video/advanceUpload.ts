@@ -1,5 +1,6 @@
 import { ApiError, type VideoDetail } from "@rollaway/contracts";
 import type { DeviceFile } from "../../services/media/mediaServices";
+import type { SendOptions } from "../../services/sync/syncService";
 import type { Thunk } from "..";
 import { call } from "../calls";
 import { amendUpload } from "./uploadStorage";
@@ -19,12 +20,17 @@ function sendMissingParts(
 ): Thunk<Promise<void>> {
   return async (dispatch) => {
     const timeoutMs = Math.ceil(partSize / MIN_BYTES_PER_MS);
-    // Parts are sent sequentially, so an interruption resends at most one.
-    for (let n = 1, start = 0; start < file.size; n++, start += partSize) {
-      if (receivedParts.includes(n)) continue;
-      dispatch(uploadChanged({ id, stage: "uploading", sentBytes: start }));
-      const bytes = await file.read(start, start + partSize);
-      await dispatch(call("putVideoPart", { params: { id, n } }, { memberId, signal, bytes, timeoutMs }));
+    const partNumbers = Array.from({ length: Math.ceil(file.size / partSize) }, (_, index) => index + 1);
+    const missingParts = partNumbers.filter((n) => !receivedParts.includes(n));
+    const readPart = async (n: number | undefined): Promise<SendOptions["bytes"]> =>
+      n === undefined ? undefined : file.read((n - 1) * partSize, n * partSize);
+
+    // Parts are sent sequentially, so an interruption resends at most one. The next part is read meanwhile.
+    let bytes = await readPart(missingParts[0]);
+    for (const [index, n] of missingParts.entries()) {
+      dispatch(uploadChanged({ id, stage: "uploading", sentBytes: (n - 1) * partSize }));
+      const request = dispatch(call("putVideoPart", { params: { id, n } }, { memberId, signal, bytes, timeoutMs }));
+      [bytes] = await Promise.all([readPart(missingParts[index + 1]), request]);
     }
     dispatch(uploadChanged({ id, sentBytes: file.size }));
   };
