@@ -1,7 +1,6 @@
-import { type Counts, pool } from "@rollaway/progress";
+import { type Counts, groupBy, pool } from "@rollaway/progress";
 import Papa from "papaparse";
 import { getMatchKey } from "../apps/api/src/services/import/identity";
-import { groupBy } from "../apps/mobile/lib/lists";
 import { logAttempt } from "../apps/mobile/store/logging";
 import { enqueue } from "../apps/mobile/store/queue";
 import { rowsOf } from "../apps/mobile/store/tables";

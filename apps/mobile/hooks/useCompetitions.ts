@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Competition, CompetitionEntry, CompetitionResult } from "@rollaway/contracts";
+import { groupBy } from "@rollaway/progress";
 import { comparePlacings, sortNewestFirst } from "../lib/competitions";
-import { groupBy } from "../lib/lists";
 import type { RootState } from "../store";
 import { selectTables } from "../store/selectors";
 import { findRow, rowsOf } from "../store/tables";

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { type Member, nameKey } from "@rollaway/contracts";
-import { groupBy } from "../lib/lists";
+import { groupBy } from "@rollaway/progress";
 import { sortedByText } from "../lib/text";
 import type { RootState } from "../store";
 import { selectTables } from "../store/selectors";

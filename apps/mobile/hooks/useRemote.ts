@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { CallInput, CallName, CallReply } from "@rollaway/contracts";
 import { useEffect, useReducer, useState } from "react";
 import { isDenial, keptReply, readAndKeep } from "../store/replies";
-import { selectCache } from "../store/selectors";
+import { selectCache, selectIsOffline } from "../store/selectors";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 export interface Remote<Reply> {
@@ -18,9 +18,7 @@ export function useRemote<Name extends CallName>(name: Name, input: CallInput<Na
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const request = JSON.stringify(input);
-  const freshness = useAppSelector(
-    (state) => isFocused && `${selectCache(state)?.cursor} ${state.syncStatus.connection === "offline"}`,
-  );
+  const freshness = useAppSelector((state) => isFocused && `${selectCache(state)?.cursor} ${selectIsOffline(state)}`);
   const [tries, retry] = useReducer((count: number) => count + 1, 0);
   const [result, setResult] = useState<{ request: string; data?: CallReply<Name>; error?: unknown }>();
 

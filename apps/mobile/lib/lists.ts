@@ -11,13 +11,3 @@ export function moved<Item>(items: readonly Item[], from: number, to: number): I
 export function unique<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }
-
-/** Groups in the order of their first items. Hermes has no `Map.groupBy`. */
-export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, [Item, ...Item[]]> {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}

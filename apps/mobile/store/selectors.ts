@@ -21,3 +21,7 @@ export function selectCache({ account, replica }: RootState): Cache | undefined 
 export function selectUnsentCount({ replica }: RootState): number {
   return replica.queue.length - Object.keys(replica.acknowledged).length;
 }
+
+export function selectIsOffline({ syncStatus }: RootState): boolean {
+  return syncStatus.connection === "offline";
+}

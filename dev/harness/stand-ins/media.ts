@@ -1,6 +1,6 @@
 import { mkdir, open, rename, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { ifMissing } from "../../../apps/api/src/lib/scratch";
+import { ifMissing } from "../../../apps/api/src/lib/error-codes";
 import type { CoreServices } from "../../../apps/mobile/services";
 import type { DeviceFile, DeviceFiles, MediaServices } from "../../../apps/mobile/services/media/mediaServices";
 import { temporaryPath } from "../temporary";

@@ -3,7 +3,8 @@ import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { dirname, join, relative, resolve, sep } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { SettingsError } from "../config/env";
-import { ifMissing, scratchRoot } from "../lib/scratch";
+import { ifMissing } from "../lib/error-codes";
+import { scratchRoot } from "../lib/scratch";
 import type { MediaStore } from "./media-store";
 
 // The network's small chunks gather into few writes.

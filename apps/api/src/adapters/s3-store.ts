@@ -1,7 +1,7 @@
 import { type BucketItem, Client } from "minio";
 import { SettingsError } from "../config/env";
+import { hasCode } from "../lib/error-codes";
 import { Outage } from "../lib/outage";
-import { hasCode } from "../lib/scratch";
 import type { MediaStore } from "./media-store";
 
 // The client holds one piece of a large file in memory at a time.

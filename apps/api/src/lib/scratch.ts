@@ -1,21 +1,10 @@
 import { mkdir, mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import { join, resolve, sep } from "node:path";
 import { millisecondsInHour } from "date-fns/constants";
+import { ifMissing } from "./error-codes";
 
 /** Longer than any conversion may take. */
 const STALE_MS = 2 * millisecondsInHour;
-
-export function hasCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof Error && "code" in error && codes.includes(String(error.code));
-}
-
-/** A rejection handler that stands `fallback` in for a file that isn't there. */
-export function ifMissing<Fallback>(fallback: Fallback): (error: unknown) => Fallback {
-  return (error) => {
-    if (hasCode(error, "ENOENT")) return fallback;
-    throw error;
-  };
-}
 
 /** Holds unfinished files. It is on the media folder's disk, so finishing one is a rename. */
 export function scratchRoot(mediaDir: string): string {

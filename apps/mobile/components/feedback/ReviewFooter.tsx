@@ -8,6 +8,7 @@ import { isUnderWay } from "../../lib/feedback";
 import { sendDraft } from "../../store/feedback/drafts";
 import { selectAwaitingFeedback } from "../../store/feedback/worklists";
 import { enqueue } from "../../store/queue";
+import { selectIsOffline } from "../../store/selectors";
 import { Button, IconButton } from "../ui/Button";
 import { Banner } from "../ui/States";
 import { SendSheet } from "./SendSheet";
@@ -36,7 +37,7 @@ function useReviewQueue(video: Video): { remainingCount: number; openNextClip():
 
 /** Why feedback on `video` can't be delivered yet, if it can't. */
 function useDelayMessage(video: Video): string | undefined {
-  const isOffline = useAppSelector((state) => state.syncStatus.connection === "offline");
+  const isOffline = useAppSelector(selectIsOffline);
   if (isOffline) return "It goes out when you're back online.";
   return video.status === "ready" ? undefined : "It goes out once the clip has uploaded.";
 }

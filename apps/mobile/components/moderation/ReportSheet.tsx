@@ -4,6 +4,7 @@ import Toast from "react-native-toast-message";
 import { useAppForm } from "../../hooks/useAppForm";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { enqueue } from "../../store/queue";
+import { selectIsOffline } from "../../store/selectors";
 import { optionsFrom } from "../ui/Chip";
 import { useConfirm } from "../ui/Confirm";
 import { ChoiceField, TextField } from "../ui/Field";
@@ -23,7 +24,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   const confirm = useConfirm();
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const supportEmail = useAppSelector((state) => state.account.account?.supportEmail);
-  const isOffline = useAppSelector((state) => state.syncStatus.connection === "offline");
+  const isOffline = useAppSelector(selectIsOffline);
   const [subject, subjectId] =
     "videoId" in target ? (["clip", target.videoId] as const) : (["message", target.messageId] as const);
   const form = useAppForm(concernDetailsSchema, { note: "" }, (details) => {

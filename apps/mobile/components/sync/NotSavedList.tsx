@@ -1,10 +1,11 @@
 import { endpoints } from "@rollaway/contracts";
+import { groupBy } from "@rollaway/progress";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { type Names, namesIn } from "../../hooks/useNames";
 import { useNav } from "../../hooks/useNav";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { groupBy, unique } from "../../lib/lists";
+import { unique } from "../../lib/lists";
 import { counted, dotted } from "../../lib/text";
 import { attemptsIn, movableItems, moveIntoCopy } from "../../store/logging";
 import { discardItems, retryItems } from "../../store/queue";

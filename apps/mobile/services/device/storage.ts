@@ -11,6 +11,12 @@ export async function readJson<Value>(storage: KeyValueStorage, key: string): Pr
   return text === undefined ? undefined : JSON.parse(text);
 }
 
+/** Parses the value of every key that starts with `prefix`. */
+export async function readJsonByPrefix<Value>(storage: KeyValueStorage, prefix: string): Promise<Value[]> {
+  const texts = await storage.read(await storage.keys(prefix));
+  return texts.flatMap((text) => (text ? [JSON.parse(text)] : []));
+}
+
 export function writeJson(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
   return storage.write([[key, JSON.stringify(value)]]);
 }

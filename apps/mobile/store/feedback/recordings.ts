@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { VoiceNote } from "@rollaway/contracts";
+import { readJsonByPrefix } from "../../services/device/storage";
 import type { RootState, Thunk } from "..";
 import { accountClosed } from "../accountSlice";
 import { workPrefix } from "../storageKeys";
@@ -72,7 +73,6 @@ export function eraseRecording(recording: Recording): Thunk<Promise<void>> {
 
 export function loadRecordings(accountId: string): Thunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    const texts = await storage.read(await storage.keys(recordingPrefix(accountId)));
-    dispatch(recordingsHeld(texts.flatMap((text) => (text ? JSON.parse(text) : []))));
+    dispatch(recordingsHeld(await readJsonByPrefix<Recording>(storage, recordingPrefix(accountId))));
   };
 }

@@ -1,9 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Feedback, Member } from "@rollaway/contracts";
-import { type Day, dayOf, daysBetween } from "@rollaway/progress";
+import { type Day, dayOf, daysBetween, groupBy } from "@rollaway/progress";
 import { newestFirst } from "../../lib/clips";
 import { isUnderWay } from "../../lib/feedback";
-import { groupBy } from "../../lib/lists";
 import { sortedByText } from "../../lib/text";
 import type { RootState } from "..";
 import { timezoneOf } from "../queries";

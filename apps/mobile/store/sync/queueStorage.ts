@@ -1,4 +1,4 @@
-import { type KeyValueStorage, removePrefix } from "../../services/device/storage";
+import { type KeyValueStorage, readJsonByPrefix, removePrefix } from "../../services/device/storage";
 import type { QueueItem } from "../queueItem";
 import { CACHE_PREFIX, workPrefix } from "../storageKeys";
 
@@ -47,6 +47,6 @@ export function removeItems(storage: KeyValueStorage, accountId: string, ids: re
 }
 
 export async function readItems(storage: KeyValueStorage, accountId: string): Promise<QueueItem[]> {
-  const texts = await storage.read(await storage.keys(queuePrefix(accountId)));
-  return texts.flatMap((text): QueueItem[] => (text ? [JSON.parse(text)] : [])).sort((a, b) => a.place - b.place);
+  const items = await readJsonByPrefix<QueueItem>(storage, queuePrefix(accountId));
+  return items.sort((a, b) => a.place - b.place);
 }

@@ -1,3 +1,4 @@
+import { readJsonByPrefix } from "../../services/device/storage";
 import type { Thunk } from "..";
 import { workPrefix } from "../storageKeys";
 import { writeWork } from "../sync/queueStorage";
@@ -14,8 +15,7 @@ export function storeUpload(upload: StoredUpload): Thunk<Promise<void>> {
 
 export function loadUploads(accountId: string, signal: AbortSignal): Thunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
-    const texts = await storage.read(await storage.keys(uploadPrefix(accountId)));
-    const uploads = texts.flatMap((text): StoredUpload[] => (text ? [JSON.parse(text)] : []));
+    const uploads = await readJsonByPrefix<StoredUpload>(storage, uploadPrefix(accountId));
     if (!signal.aborted) dispatch(uploadsAdded(uploads.sort((a, b) => (a.madeAt < b.madeAt ? -1 : 1))));
   };
 }

@@ -1,7 +1,7 @@
+import { groupBy } from "@rollaway/progress";
 import { sql } from "drizzle-orm";
 import { preparedStatement } from "../../db/client";
 import { sessions } from "../../db/schema/sessions";
-import { groupBy } from "../../lib/maps";
 import { type Cell, formatCsvHeader, formatCsvRows } from "../../lib/sheets/csv";
 import type { ZipEntry } from "../../lib/zip";
 import { visibleSession } from "../access.service";

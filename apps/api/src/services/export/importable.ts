@@ -1,8 +1,8 @@
 import { IMPORT_FIELDS, type Member, STANCE_LABELS } from "@rollaway/contracts";
-import { MASTERY_LABELS } from "@rollaway/progress";
+import { groupBy, MASTERY_LABELS } from "@rollaway/progress";
 import { and, eq, ne } from "drizzle-orm";
 import { skillStatuses } from "../../db/schema/mastery";
-import { groupBy, indexById } from "../../lib/maps";
+import { indexById } from "../../lib/maps";
 import type { ZipEntry } from "../../lib/zip";
 import { entriesOf, listCompetitions } from "../competition-read.service";
 import { listDisciplines, listLevels, listSkills } from "../curriculum-read.service";

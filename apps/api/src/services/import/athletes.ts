@@ -1,8 +1,9 @@
 import { athleteProfileSchema, type Member, nameKey, nameText, newMemberSchema } from "@rollaway/contracts";
+import { groupBy } from "@rollaway/progress";
 import { saveRows } from "../../db/bulk";
 import { athleteProfiles, members } from "../../db/schema/members";
 import type { Scope, Write } from "../../lib/context";
-import { addToGroup, groupBy, indexById } from "../../lib/maps";
+import { addToGroup, indexById } from "../../lib/maps";
 import { parseYear } from "../../lib/sheets/values";
 import { listMembers } from "../member-read.service";
 import { createRecordId, findByExternalId, getMatchKey, hasOtherExternalId } from "./identity";

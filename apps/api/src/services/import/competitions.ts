@@ -1,9 +1,9 @@
 import type { Competition } from "@rollaway/contracts";
-import { formatDay } from "@rollaway/progress";
+import { formatDay, groupBy } from "@rollaway/progress";
 import { saveRows } from "../../db/bulk";
 import { competitions } from "../../db/schema/competitions";
 import type { Scope } from "../../lib/context";
-import { groupBy, indexById } from "../../lib/maps";
+import { indexById } from "../../lib/maps";
 import { listCompetitions } from "../competition-read.service";
 import { createDisciplineResolver } from "./curriculum";
 import { createRecordId, findByExternalId, getMatchKey, hasOtherExternalId } from "./identity";

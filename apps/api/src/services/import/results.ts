@@ -1,9 +1,9 @@
 import { type CompetitionEntry, placingProblem } from "@rollaway/contracts";
+import { groupBy } from "@rollaway/progress";
 import { saveRows } from "../../db/bulk";
 import { isAnyId } from "../../db/client";
 import { competitionEntries } from "../../db/schema/competitions";
 import type { Scope } from "../../lib/context";
-import { groupBy } from "../../lib/maps";
 import { listCompetitionResults } from "../competition-read.service";
 import {
   ATHLETE_HEADER_ALIASES,

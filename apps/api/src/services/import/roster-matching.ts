@@ -1,5 +1,6 @@
 import type { Member } from "@rollaway/contracts";
-import { addToGroup, groupBy, indexById } from "../../lib/maps";
+import { groupBy } from "@rollaway/progress";
+import { addToGroup, indexById } from "../../lib/maps";
 import { createAmbiguousNameError, requireSameName } from "./athletes";
 import { findByExternalId, getMatchKey, hasOtherExternalId } from "./identity";
 import { type PreviewBuilder, RowError } from "./preview";

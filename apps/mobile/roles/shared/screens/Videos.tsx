@@ -14,6 +14,7 @@ import { useNav } from "../../../hooks/useNav";
 import { useRow } from "../../../hooks/useRows";
 import { useAppSelector } from "../../../hooks/useStore";
 import type { ScreenProps } from "../../../lib/routes";
+import { selectIsOffline } from "../../../store/selectors";
 import { selectOwnUploads } from "../../../store/video/selectors";
 
 function NoClips({ isFiltered }: { isFiltered: boolean }): ReactElement {
@@ -33,7 +34,7 @@ function ClipBrowser({ hero, initialFilter = {} }: { hero?: HeroProps; initialFi
   const session = useRow("sessions", filter.sessionId);
   const { clips, isLoading, error, retry, loadMore } = useClips(filter);
   const queuedIds = useAppSelector((state) => selectOwnUploads(state).map(({ id }) => id), shallowEqual);
-  const isOffline = useAppSelector((state) => state.syncStatus.connection === "offline");
+  const isOffline = useAppSelector(selectIsOffline);
   const isFiltered = Boolean(filter.athleteId || filter.skillId);
   const listedClips = clips.filter(({ id }) => !queuedIds.includes(id));
   return (
