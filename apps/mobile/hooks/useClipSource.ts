@@ -4,7 +4,6 @@ import type { ClipFacts } from "../services/media/clipEditor";
 import { call } from "../store/calls";
 import { viewersChanged } from "../store/video/uploadsSlice";
 import { useClipLinks } from "./useClipLinks";
-import { useClip } from "./useClips";
 import { useLoad } from "./useLoad";
 import type { Remote } from "./useRemote";
 import { useServices } from "./useServices";
@@ -34,10 +33,9 @@ function notReady({ failure }: Video): ApiError {
   return new ApiError("conflict", failure ?? "This clip is still uploading. It opens here as soon as it is ready.");
 }
 
-function useServerSource(videoId: string, isWanted: boolean): Remote<ClipSource> {
+function useServerSource(videoId: string, clip: Remote<Video>, isEnabled: boolean): Remote<ClipSource> {
   const dispatch = useAppDispatch();
-  const clip = useClip(videoId);
-  const readyId = isWanted && clip.data?.status === "ready" ? videoId : null;
+  const readyId = isEnabled && clip.data?.status === "ready" ? videoId : null;
   const links = useClipLinks(readyId);
   const frames = useLoad(readyId, (id) => dispatch(call("getVideoFrames", { params: { id } })));
   const data = useMemo(() => {
@@ -58,13 +56,13 @@ function useServerSource(videoId: string, isWanted: boolean): Remote<ClipSource>
 }
 
 /** What to play: the file while it is on this device, else the server's copy. It never changes under an open screen. */
-export function useClipSource(videoId: string): Remote<ClipSource> & { skipLocal(): void } {
+export function useClipSource(videoId: string, clip: Remote<Video>): Remote<ClipSource> & { skipLocal(): void } {
   const [skippedId, setSkippedId] = useState<string>();
   const fileName = useAppSelector(({ uploads: { [videoId]: upload } }) =>
     upload && !upload.isFileRemoved && skippedId !== videoId ? upload.fileName : null,
   );
   const local = useLocalSource(videoId, fileName);
   const isLocal = fileName !== null && local.error === undefined;
-  const server = useServerSource(videoId, !isLocal);
+  const server = useServerSource(videoId, clip, !isLocal);
   return { ...(isLocal ? local : server), skipLocal: () => setSkippedId(videoId) };
 }

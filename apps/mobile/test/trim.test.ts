@@ -9,7 +9,7 @@ import { temporaryPath } from "../../../dev/harness/temporary";
 import { probeClip } from "../../api/src/lib/clip-probe";
 import { createRange, padClip, readFrameNumbers } from "../../api/test/support/clips";
 import { serverForFile } from "../../api/test/support/server";
-import { getMaxRangeMs, moveRangeEdge, needsTrimming } from "../lib/clips";
+import { getMaxRangeMs, moveRangeEdge, needsTrimming } from "../lib/unsavedClip";
 import { measureClip } from "../services/media/clipEditor";
 import { openUnsavedClip, trimUnsavedClip } from "../store/video/unsavedClips";
 

@@ -17,7 +17,7 @@ export interface Footage {
 
 export function useFootage(videoId: string): Remote<Footage> {
   const clip = useClip(videoId);
-  const { data: source, error, retry, skipLocal } = useClipSource(videoId);
+  const { data: source, error, retry, skipLocal } = useClipSource(videoId, clip);
   const [loads, setLoads] = useState(0);
   if (!clip.data) return { error: clip.error, retry: clip.retry };
   if (!source) return { error, retry };

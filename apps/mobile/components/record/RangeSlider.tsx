@@ -1,7 +1,8 @@
 import { type ReactElement, useRef, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import type { RangeEdge, TimeRange } from "../../lib/clips";
+import type { RangeEdge } from "../../lib/unsavedClip";
+import type { TimeRange } from "../../services/media/mediaServices";
 import { Icon } from "../ui/Icon";
 
 const HANDLE_WIDTH = 44;

@@ -2,14 +2,8 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useAction } from "../../hooks/useAction";
 import { useAppDispatch } from "../../hooks/useStore";
-import {
-  clockTime,
-  describeClip,
-  getMaxRangeMs,
-  moveRangeEdge,
-  type RangeEdge,
-  type UnsavedClip,
-} from "../../lib/clips";
+import { clockTime } from "../../lib/clips";
+import { describeClip, getMaxRangeMs, moveRangeEdge, type RangeEdge, type UnsavedClip } from "../../lib/unsavedClip";
 import { trimUnsavedClip } from "../../store/video/unsavedClips";
 import { PlayerScreen } from "../player/PlayerScreen";
 import { Button, IconButton } from "../ui/Button";

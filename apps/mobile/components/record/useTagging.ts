@@ -2,7 +2,7 @@ import type { Member, VideoFilter } from "@rollaway/contracts";
 import { useState } from "react";
 import { useAthletes } from "../../hooks/useMembers";
 import { useRow } from "../../hooks/useRows";
-import type { Tagging } from "../../lib/clips";
+import type { Tagging } from "../../lib/tagging";
 
 interface TaggingState {
   tagging: Tagging;

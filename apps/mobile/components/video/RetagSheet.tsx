@@ -1,7 +1,7 @@
 import type { Video } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
 import { useAppDispatch } from "../../hooks/useStore";
-import { buildClipLabels, buildTagging } from "../../lib/clips";
+import { buildClipLabels, buildTagging } from "../../lib/tagging";
 import { retagClip } from "../../store/video/clips";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";

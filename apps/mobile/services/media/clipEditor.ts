@@ -18,8 +18,7 @@ import {
   type StreamTargetChunk,
   WEBM,
 } from "mediabunny";
-import type { TimeRange } from "../../lib/clips";
-import type { DeviceFile, DeviceFiles } from "./mediaServices";
+import type { DeviceFile, DeviceFiles, TimeRange } from "./mediaServices";
 
 // mediabunny is large, so load this module with `import()` when it is needed.
 

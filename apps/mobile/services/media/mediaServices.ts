@@ -64,3 +64,8 @@ export interface MediaServices {
   files: DeviceFiles;
   camera: Camera;
 }
+
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}

@@ -1,5 +1,5 @@
 import { ApiError, type NewVideo } from "@rollaway/contracts";
-import type { ClipLabels } from "../../lib/clips";
+import type { ClipLabels } from "../../lib/tagging";
 import type { Thunk } from "..";
 import { discardItems, enqueue, retryItems } from "../queue";
 import { dependentsOf, isCall, type QueueItem } from "../queueItem";

@@ -1,5 +1,6 @@
 import { ApiError, MAX_CLIP_MS } from "@rollaway/contracts";
-import type { TimeRange, UnsavedClip } from "../../lib/clips";
+import type { UnsavedClip } from "../../lib/unsavedClip";
+import type { TimeRange } from "../../services/media/mediaServices";
 import type { Thunk } from "..";
 
 /** A camera with no date set writes the epoch of its container, 1904 or 1970. */

@@ -17,8 +17,9 @@ import { useAction } from "../../../hooks/useAction";
 import { useBack } from "../../../hooks/useNav";
 import { useServices } from "../../../hooks/useServices";
 import { useAppDispatch } from "../../../hooks/useStore";
-import { buildClipLabels, describeClip, needsTrimming, type UnsavedClip } from "../../../lib/clips";
 import type { ScreenProps } from "../../../lib/routes";
+import { buildClipLabels } from "../../../lib/tagging";
+import { describeClip, needsTrimming, type UnsavedClip } from "../../../lib/unsavedClip";
 import { addClip } from "../../../store/video/clips";
 import { openUnsavedClip } from "../../../store/video/unsavedClips";
 
