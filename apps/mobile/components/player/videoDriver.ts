@@ -5,12 +5,15 @@ import type { AudioMode, VideoDriver } from "../../lib/playback/playback";
 const SEEK_TOLERANCE_MS = 50;
 /** Above every rate that the app sets. A position that would need a higher one predates the last seek. */
 const MAX_RATE = 2;
+/** `player.playing` is also false briefly after `play` and around a seek, so a shorter stop is ignored. */
+const MIN_INTERRUPTION_MS = 500;
 
 export function createVideoDriver(player: VideoPlayer): VideoDriver {
   let audioMode: AudioMode | undefined;
   let rate = 0;
   let isScrubbing = false;
   let lastSeek = { targetMs: 0, startedAt: 0, isPending: false };
+  let stoppedAt: number | undefined;
 
   // On iOS expo-video sets the audio session to playback at every play and pause, which ends a microphone recording.
   // The player therefore stays paused during a recording, and each `getPositionMs` call advances it by a seek.
@@ -46,8 +49,19 @@ export function createVideoDriver(player: VideoPlayer): VideoDriver {
     return lastSeek.isPending ? targetMs : reportedMs;
   }
 
+  function isInterrupted(): boolean {
+    const isStopped = rate > 0 && !isPlayedBySeeking() && !player.playing && player.status === "readyToPlay";
+    if (!isStopped) {
+      stoppedAt = undefined;
+      return false;
+    }
+    stoppedAt ??= performance.now();
+    return performance.now() - stoppedAt >= MIN_INTERRUPTION_MS;
+  }
+
   function setRate(newRate: number): void {
     rate = newRate;
+    stoppedAt = undefined;
     if (isPlayedBySeeking()) {
       lastSeek.startedAt = performance.now();
     } else if (rate === 0) {
@@ -69,5 +83,5 @@ export function createVideoDriver(player: VideoPlayer): VideoDriver {
     if (isPlayedBySeeking()) setScrubbingMode(true);
   }
 
-  return { getPositionMs, seek, setRate, setAudioMode, startScrubbing: () => setScrubbingMode(true) };
+  return { getPositionMs, seek, setRate, setAudioMode, isInterrupted, startScrubbing: () => setScrubbingMode(true) };
 }

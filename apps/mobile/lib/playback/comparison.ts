@@ -80,5 +80,6 @@ export function createPairDriver(drivers: Pair<VideoDriver>, { timeline, startsM
     startScrubbing() {
       for (const driver of drivers) driver.startScrubbing();
     },
+    isInterrupted: () => drivers.some((driver) => driver.isInterrupted()),
   };
 }

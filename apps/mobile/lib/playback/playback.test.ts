@@ -33,6 +33,7 @@ function createFakeDriver() {
     seek: (positionMs) => Object.assign(driver, { positionMs, remainingStallMs: driver.seekDurationMs }),
     setRate: (rate) => Object.assign(driver, { rate }),
     setAudioMode: (audioMode) => Object.assign(driver, { audioMode }),
+    isInterrupted: () => false,
     tick() {
       if (driver.remainingStallMs > 0) driver.remainingStallMs -= TICK_MS;
       else driver.positionMs += TICK_MS * driver.rate;
@@ -79,6 +80,14 @@ function createFixture(notes = [], timeline = createTimeline(50, 10)) {
 
   return { playback, driver, audio, audioStarts, advanceTime, playFor };
 }
+
+test("playback pauses when the system interrupts the video", () => {
+  const { playback, driver, advanceTime, playFor } = createFixture();
+  playFor(1000);
+  driver.isInterrupted = () => true;
+  advanceTime(TICK_MS);
+  expect(playback.state.isPlaying).toBe(false);
+});
 
 describe("frames", () => {
   test("stepping reaches every frame of any variable-rate clip, both ways", () => {

@@ -16,6 +16,8 @@ export interface VideoDriver {
   setAudioMode(mode: AudioMode): void;
   /** Optimises a paused video for frequent seeks, until it next plays. */
   startScrubbing(): void;
+  /** Whether the system has paused a playing video, as for a call or unplugged headphones. Polled at each tick. */
+  isInterrupted(): boolean;
 }
 
 export type Speed = Exclude<Cue["rate"], 0>;
@@ -156,6 +158,7 @@ export class Playback {
     const positionMs = hasEnded ? this.getEndPositionMs() : reportedMs;
     if (this.narrator.current) this.followTrack(this.narrator.current, positionMs);
     else if (!this.stopAtNoteOrEnd(positionMs)) this.setState({ positionMs });
+    if (!hasEnded && this.driver.isInterrupted()) this.pause();
   }
 
   /** Starts the voice note that is due at `positionMs`, or pauses on the last frame. Returns whether it did either. */

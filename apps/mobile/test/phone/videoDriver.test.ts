@@ -62,3 +62,16 @@ test("an unchanged audio mode doesn't assign muted, which would reset the audio 
   driver.setAudioMode("recording");
   expect(setMuted.mock.calls).toEqual([[true]]);
 });
+
+test.each([
+  { name: "a lasting stop is", status: "readyToPlay", stoppedMs: 500, expected: true },
+  { name: "a brief stop is not", status: "readyToPlay", stoppedMs: 100, expected: false },
+  { name: "buffering is not", status: "loading", stoppedMs: 5000, expected: false },
+])("during playback, $name an interruption", ({ status, stoppedMs, expected }) => {
+  const { player, driver } = createFixture();
+  driver.setRate(1);
+  Object.assign(player, { playing: false, status });
+  driver.isInterrupted();
+  jest.advanceTimersByTime(stoppedMs);
+  expect(driver.isInterrupted()).toBe(expected);
+});
