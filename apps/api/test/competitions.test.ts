@@ -1,10 +1,10 @@
-import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
-import { openDevice } from "../../../dev/harness/device";
+import { beforeAll, describe, expect, test } from "vitest";
 import { foundAcademy } from "../../../dev/harness/person";
 import { createCompetition } from "../../../dev/harness/program";
 import { createWorld } from "../../../dev/harness/world";
 import { enqueue } from "../../mobile/store/queue";
 import { rowsOf } from "../../mobile/store/tables";
+import { openSignedInDevice } from "./support/device";
 import { pullAll, serverForFile } from "./support/server";
 
 const server = serverForFile();
@@ -128,8 +128,7 @@ describe("a parent receives only their own child's entry", () => {
 
 test("the rows that a device shows for offline edits equal the server's rows after sync", async () => {
   const existing = await createTie();
-  const device = await (await openDevice(server.url)).signIn(world.coach);
-  onTestFinished(device.stop);
+  const device = await openSignedInDevice(server, world.coach);
   const readRows = () => ["competitions", "competitionEntries"].map((name) => new Set(rowsOf(device.tables(), name)));
   const enqueueCall = (name, input) => device.dispatch(enqueue(name, input));
 

@@ -1,10 +1,10 @@
-import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
-import { openDevice } from "../../../dev/harness/device";
+import { beforeAll, describe, expect, test, vi } from "vitest";
 import { createCompetition } from "../../../dev/harness/program";
 import { createWorld } from "../../../dev/harness/world";
 import { signOut } from "../../mobile/store/account";
 import { enqueue } from "../../mobile/store/queue";
 import { fetchReport } from "../../mobile/store/reports";
+import { openSignedInDevice } from "./support/device";
 import { serverForFile } from "./support/server";
 
 const server = serverForFile();
@@ -151,22 +151,16 @@ describe("a group report", () => {
 });
 
 describe("on a device", () => {
-  async function openCoachDevice() {
-    const device = await (await openDevice(server.url)).signIn(world.coach);
-    onTestFinished(device.stop);
-    return device;
-  }
-
   test("the report includes a write that was still queued", async () => {
     const athleteId = world.athlete.id;
     const { id, date } = await createCompetition(world, { date: "2023-05-06", fieldSize: 16 });
-    const device = await openCoachDevice();
+    const device = await openSignedInDevice(server, world.coach);
     device.dispatch(enqueue("saveEntry", { params: { id, athleteId }, body: { placing: 7 } }));
     expect(await device.dispatch(fetchReport({ athleteId }, { from: date, to: date }))).toContain("7th of 16");
   });
 
   test("signing out deletes the shared PDF", async () => {
-    const device = await openCoachDevice();
+    const device = await openSignedInDevice(server, world.coach);
     const deleteFiles = vi.spyOn(device.services.printer, "deleteFiles");
     await device.dispatch(signOut());
     expect(deleteFiles).toHaveBeenCalled();

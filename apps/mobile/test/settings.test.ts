@@ -1,8 +1,8 @@
-import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { makeClip } from "../../../dev/harness/clips";
-import { openDevice } from "../../../dev/harness/device";
 import { join } from "../../../dev/harness/person";
 import { createWorld } from "../../../dev/harness/world";
+import { openSignedInDevice } from "../../api/test/support/device";
 import { serverForFile } from "../../api/test/support/server";
 import { chooseMember, signOut } from "../store/account";
 import { enqueue } from "../store/queue";
@@ -24,24 +24,18 @@ const addParentMembership = ({ email }) =>
 const listStorageKeys = (device) => device.services.storage.keys("");
 const waitForSignOut = (device) => expect.poll(() => device.getState().account.account).toBeUndefined();
 
-async function signInDevice(person) {
-  const device = await (await openDevice(server.url)).signIn(person);
-  onTestFinished(() => device.stop());
-  return device;
-}
-
 describe("crash report tags", () => {
   test("follow the selected membership", async () => {
     const coach = await addCoach();
     const parent = await addParentMembership(coach);
-    const device = await signInDevice(coach);
+    const device = await openSignedInDevice(server, coach);
     expect(device.services.crashes.getTags().role).toBe("coach");
     await device.dispatch(chooseMember(parent.id));
     expect(device.services.crashes.getTags().role).toBe("parent");
   });
 
   test("are cleared on sign-out", async () => {
-    const device = await signInDevice(world.coach);
+    const device = await openSignedInDevice(server, world.coach);
     await device.dispatch(signOut());
     expect(device.services.crashes.getTags()).toBeUndefined();
   });
@@ -49,14 +43,14 @@ describe("crash report tags", () => {
 
 describe("unsent work", () => {
   test("is empty on a synced device", async () => {
-    const device = await signInDevice(world.coach);
+    const device = await openSignedInDevice(server, world.coach);
     expect(selectUnsentWork(device.getState())).toBe("");
   });
 
   test("includes the work of a membership that is not selected", async () => {
     const coach = await addCoach();
     const parent = await addParentMembership(coach);
-    const device = await signInDevice(coach);
+    const device = await openSignedInDevice(server, coach);
     device.dispatch(enqueue("updateMember", { params: { id: world.admin.id }, body: { displayName: "Refused" } }));
     await device.sync();
     device.setOnline(false);
@@ -67,7 +61,7 @@ describe("unsent work", () => {
 });
 
 test("the appearance persists across a sign-out and a restart", async () => {
-  const device = await signInDevice(world.coach);
+  const device = await openSignedInDevice(server, world.coach);
   await device.dispatch(chooseAppearance("dark"));
   await device.dispatch(signOut());
   const restarted = await device.restart();
@@ -76,7 +70,7 @@ test("the appearance persists across a sign-out and a restart", async () => {
 });
 
 test("signing out wipes the cache and the queue", async () => {
-  const device = await signInDevice(world.coach);
+  const device = await openSignedInDevice(server, world.coach);
   device.setOnline(false);
   device.dispatch(enqueue("updateMember", { params: { id: world.coach.id }, body: { displayName: "Unsent" } }));
   await device.dispatch(signOut());
@@ -87,7 +81,7 @@ describe("deleting an account", () => {
   test("sends the queued attempts first", async () => {
     const coach = await addCoach();
     const session = await world.plan();
-    const device = await signInDevice(coach);
+    const device = await openSignedInDevice(server, coach);
     device.dispatch(enqueue("logAttempts", { body: { attempts: world.attempts("1", { sessionId: session.id }) } }));
     await device.dispatch(deleteAccount(coach.password));
     const params = { id: session.id, athleteId: world.athlete.id };
@@ -96,14 +90,14 @@ describe("deleting an account", () => {
 
   test("wipes the device", async () => {
     const coach = await addCoach();
-    const device = await signInDevice(coach);
+    const device = await openSignedInDevice(server, coach);
     await device.dispatch(deleteAccount(coach.password));
     expect(await listStorageKeys(device)).toEqual([]);
   });
 
   test("wipes the account's other device at its next sync", async () => {
     const coach = await addCoach();
-    const device = await signInDevice(coach);
+    const device = await openSignedInDevice(server, coach);
     await coach.call("deleteAccount", { body: { password: coach.password } });
     await device.sync();
     await waitForSignOut(device);
@@ -113,7 +107,7 @@ describe("deleting an account", () => {
 
 test("a sign-in that expired for another reason is not wiped", async () => {
   const coach = await addCoach();
-  const device = await signInDevice(coach);
+  const device = await openSignedInDevice(server, coach);
   await coach.call("changePassword", { body: { currentPassword: coach.password, password: "another password" } });
   await device.sync();
   await device.dispatch(wipeDeletedAccount());

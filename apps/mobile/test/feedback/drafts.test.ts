@@ -2,10 +2,10 @@ import { writeFile } from "node:fs/promises";
 import { dayOf, shiftDay } from "@rollaway/progress";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { makeClip, uploadClip } from "../../../../dev/harness/clips";
-import { openDevice } from "../../../../dev/harness/device";
 import { ARROW, giveFeedback, makeSpeech, NOTE } from "../../../../dev/harness/feedback";
 import { temporaryPath } from "../../../../dev/harness/temporary";
 import { createWorld } from "../../../../dev/harness/world";
+import { openSignedInDevice } from "../../../api/test/support/device";
 import { serverForFile } from "../../../api/test/support/server";
 import { signOut } from "../../store/account";
 import { selectVideosBadge } from "../../store/feedback/badge";
@@ -19,17 +19,11 @@ import { addClip } from "../../store/video/clips";
 const server = serverForFile();
 const SMALL_CLIP = { sound: false, fps: 5 };
 
-async function signInOnDevice(person, deviceOptions?) {
-  const device = await openDevice(server.url, deviceOptions);
-  onTestFinished(device.stop);
-  return device.signIn(person);
-}
-
 /** An academy with one uploaded clip of Ava Stone, and its coach's device. */
 async function createFixture(deviceOptions?) {
   const world = await createWorld(server);
   const clip = await uploadClip(world.coach, await makeClip(SMALL_CLIP), { tags: [{ athleteId: world.athlete.id }] });
-  return { world, videoId: clip.id, device: await signInOnDevice(world.coach, deviceOptions) };
+  return { world, videoId: clip.id, device: await openSignedInDevice(server, world.coach, deviceOptions) };
 }
 
 /** Adds a voice note, by default a tone, to the clip's draft. Returns the device's recording. */
@@ -64,7 +58,7 @@ function listAwaitingClipIds(device) {
 describe("delivery", () => {
   test("a clip and its feedback, both created offline, reach the family after a restart", async () => {
     const world = await createWorld(server);
-    const device = await signInOnDevice(world.coach);
+    const device = await openSignedInDevice(server, world.coach);
     device.setOnline(false);
     const tags = [{ athleteId: world.athlete.id, skillId: null }];
     const videoId = await device.dispatch(addClip(await makeClip(SMALL_CLIP), { tags, sessionId: null }));
@@ -187,7 +181,7 @@ describe("Home lists", () => {
   test("a family's badge counts unseen feedback", async () => {
     const { world, videoId } = await createFixture();
     const id = await giveFeedback(world.coach, videoId, [world.athlete.id], { voiceNotes: [] });
-    const parentDevice = await signInOnDevice(world.parent);
+    const parentDevice = await openSignedInDevice(server, world.parent);
     expect(selectVideosBadge(parentDevice.getState())).toBe(1);
     parentDevice.dispatch(enqueue("markFeedbackSeen", { params: { id } }));
     expect(selectVideosBadge(parentDevice.getState())).toBe(0);
@@ -207,7 +201,7 @@ describe("Home lists", () => {
     const world = await createWorld(server);
     await startSession(world);
     await world.admin.call("updateMember", { params: { id: world.otherAthleteId }, body: { doNotFilm: true } });
-    const device = await signInOnDevice(world.coach);
+    const device = await openSignedInDevice(server, world.coach);
     expect(listOverdueNames(device, dayOf(Date.now(), "Europe/London"))).toEqual(["Ava Stone"]);
   });
 });

@@ -1,8 +1,8 @@
 import { instantAt, MASTERY_STATES, shiftDay } from "@rollaway/progress";
 import fc from "fast-check";
-import { afterEach, expect, onTestFinished, test, vi } from "vitest";
-import { openDevice } from "../../../../dev/harness/device";
+import { afterEach, expect, test, vi } from "vitest";
 import { createWorld } from "../../../../dev/harness/world";
+import { openSignedInDevice } from "../../../api/test/support/device";
 import { DAY, serverForFile } from "../../../api/test/support/server";
 import { systemClock } from "../../services/device/clock";
 import { logAttempt, undoAttempt } from "../../store/logging";
@@ -97,12 +97,9 @@ async function stage(story) {
   return { ...world, athleteIds, ledger, setClock, instantOf, plan, send, tapInto, changeState };
 }
 
-async function phoneOf(person) {
-  const device = await openDevice(server.url, {
-    clock: { ...systemClock, now: () => server.context.clock().getTime() },
-  });
-  onTestFinished(() => device.stop());
-  return device.signIn(person);
+function openDeviceAtServerTime(person) {
+  const clock = { ...systemClock, now: () => server.context.clock().getTime() };
+  return openSignedInDevice(server, person, { clock });
 }
 
 test.each(fc.sample(fc.noBias(stories), { seed: SEED, numRuns: RUNS }))(
@@ -127,7 +124,7 @@ test.each(fc.sample(fc.noBias(stories), { seed: SEED, numRuns: RUNS }))(
         coach.call("setSkillState", { params: { id: athleteId, skillId }, body }),
       );
     }
-    const [staffPhone, familyPhone] = await Promise.all([admin, parent].map(phoneOf));
+    const [staffPhone, familyPhone] = await Promise.all([admin, parent].map(openDeviceAtServerTime));
     await expectRecountOn(staffPhone, athleteIds);
 
     staffPhone.setOnline(false);

@@ -1,6 +1,6 @@
-import { beforeEach, expect, onTestFinished, test } from "vitest";
-import { openDevice } from "../../../../dev/harness/device";
+import { beforeEach, expect, test } from "vitest";
 import { createWorld, type World } from "../../../../dev/harness/world";
+import { openSignedInDevice } from "../../../api/test/support/device";
 import { DAY, serverForFile } from "../../../api/test/support/server";
 import { systemClock } from "../../services/device/clock";
 import { setSkillState } from "../../store/suggestions";
@@ -20,9 +20,7 @@ beforeEach(async () => {
 });
 
 async function confirmOffline(deviceOptions = {}) {
-  const device = await openDevice(server.url, deviceOptions);
-  onTestFinished(() => device.stop());
-  await device.signIn(world.admin);
+  const device = await openSignedInDevice(server, world.admin, deviceOptions);
   device.setOnline(false);
   device.dispatch(setSkillState({ athleteId: world.athlete.id, skillId: world.skill.id }, PROMOTION));
   return device;
