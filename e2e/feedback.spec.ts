@@ -1,7 +1,7 @@
 import { makeClip, uploadClip } from "../dev/harness/clips";
 import { ARROW, draftFeedback, giveFeedback } from "../dev/harness/feedback";
 import { button, chooseFromMenu, group, heading, sheet, text, whenInstalled } from "./support/app";
-import { CAMERA, recordClip } from "./support/camera";
+import { CAMERA, pickFromLibrary, recordClip } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
 import {
@@ -58,9 +58,7 @@ async function openRecordOffline(page, world) {
 }
 
 async function saveFromLibrary(page, path) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await button(page, "Choose from library").click();
-  await (await fileChooser).setFiles(path);
+  await pickFromLibrary(page, path);
   await button(page, "Save and upload").click();
 }
 

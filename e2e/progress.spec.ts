@@ -7,6 +7,7 @@ import {
   group,
   heading,
   openTab,
+  radio,
   sheet,
   tapMarks,
   text,
@@ -16,7 +17,6 @@ import { inspect } from "./support/inspect";
 import { test as base, expect, getDay, getInstant } from "./support/midday";
 
 const getChart = (page, label) => page.getByRole("img", { name: label });
-const getRadio = (scope, name) => scope.getByRole("radio", { name });
 
 /** Ava at Bunny hop. The first two sessions are older than the sync horizon. */
 const HISTORY = [
@@ -127,7 +127,7 @@ test.describe("a family's Home", () => {
     await seedSessions([{ daysAgo: 3, marks: "101" }]);
     const page = await phone(world.parent);
     await expect(group(page, "Result for Ava Stone")).toBeVisible();
-    await getRadio(page, "Ben Rivers").click();
+    await radio(page, "Ben Rivers").click();
     await expect(heading(page, "No results yet")).toBeVisible();
     await openTab(page, "Progress");
     await expect(group(page, "About Ben Rivers")).toBeVisible();
@@ -141,7 +141,7 @@ test.describe("the athlete profile", () => {
     const page = await phone(world.coach);
     await openProfileAsStaff(page);
     await expect(text(page, /^All skills together/)).toContainText("50% · 10 of 20");
-    await getRadio(page, "All time").click();
+    await radio(page, "All time").click();
     await expect(text(page, /^All skills together/)).toContainText("30% · 12 of 40");
     const chart = getChart(page, "Landing rate by month");
     await chart.hover({ position: { x: 50, y: 80 } });
@@ -156,7 +156,7 @@ test.describe("the athlete profile", () => {
     const page = await phone(world.coach);
     await openProfileAsStaff(page);
     await button(page, "All sessions").click();
-    await expect(getRadio(page, "Upcoming")).toBeChecked();
+    await expect(radio(page, "Upcoming")).toBeChecked();
     await expect(button(page, /lesson/)).toHaveText([/Ava's lesson/]);
   });
 
@@ -165,7 +165,7 @@ test.describe("the athlete profile", () => {
     await openTab(page, "Progress");
     await chooseFromMenu(page, "Ava Stone", "Edit details");
     await field(page, "Birth year").fill("2014");
-    await getRadio(page, "Goofy").click();
+    await radio(page, "Goofy").click();
     await button(page, "Save details").click();
     await expect(group(page, "About Ava Stone")).toContainText("Born 2014 · Goofy");
   });
@@ -196,7 +196,7 @@ test.describe("skill detail", () => {
     const panel = group(page, "Session vs long term");
     await expect(panel).toContainText(/60%6 of 10.*50%10 of 20.*\+10 pts.*Before this session: 40% · 4 of 10/);
     await button(panel, /^Session, /).click();
-    await getRadio(sheet(page), /Club 40/).click();
+    await radio(sheet(page), /Club 40/).click();
     await expect(panel).toContainText(/40%4 of 10.*30%6 of 20.*Before this session: 20% · 2 of 10/);
     await getChart(page, "Landings and attempts by session").tap({ position: { x: 60, y: 80 } });
     await expect(panel).toContainText(/Club 200.*0%0 of 10.*0 pts.*First session$/);
@@ -235,7 +235,7 @@ test.describe("skill detail", () => {
     await page.context().setOffline(true);
     await button(page, "Set state").click();
     await inspect(page, "skill-set-state");
-    await getRadio(sheet(page), "Learning").click();
+    await radio(sheet(page), "Learning").click();
     await button(page, "Move down").click();
     await expect(group(page, "Journey")).toContainText(/Learning.*Set by hand by Cal Coach/);
 

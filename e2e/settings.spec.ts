@@ -1,11 +1,9 @@
 import { join, logIn, signUp } from "../dev/harness/person";
-import { button, field, heading, sheet, signIn, submitSignIn, text } from "./support/app";
+import { button, field, heading, radio, sheet, signIn, submitSignIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
 
 const LONG_NAME = "Calliope Featherstonehaugh-Cholmondeley";
-
-const getRadio = (page, name) => page.getByRole("radio", { name });
 
 async function listMemberNames(admin) {
   return (await admin.call("listMembers", {})).items.map((member) => member.displayName);
@@ -63,12 +61,12 @@ test("the password changes only with the current password", async ({ phone, back
 
 test("the chosen appearance overrides the system's until it is set to Automatic", async ({ phone, world }) => {
   const page = await openSettings(phone, world.coach);
-  await getRadio(page, "Dark").click();
+  await radio(page, "Dark").click();
   await expect(page.locator("html")).toContainClass("dark");
   await page.reload();
-  await expect(getRadio(page, "Dark")).toBeChecked();
+  await expect(radio(page, "Dark")).toBeChecked();
   await expect(page.locator("html")).toContainClass("dark");
-  await getRadio(page, "Automatic").click();
+  await radio(page, "Automatic").click();
   await expect(page.locator("html")).toContainClass("light");
 });
 
@@ -85,7 +83,7 @@ test("a coach who switches to their parent membership sees only their own child"
   await expect(button(page, /Ben Rivers/)).toBeVisible();
   await button(page, "Settings").click();
   await inspect(page, "settings-memberships");
-  await getRadio(page, /^Parent/).click();
+  await radio(page, /^Parent/).click();
   await expect(page.getByRole("tab", { name: "Progress" })).toBeVisible();
   expect(await page.content()).not.toContain("Ben Rivers");
 });

@@ -2,7 +2,7 @@ import { writeFile } from "node:fs/promises";
 import { makeClip, uploadClip } from "../dev/harness/clips";
 import { temporaryPath } from "../dev/harness/temporary";
 import { button, chooseFromMenu, group, heading, openTab, sheet, text, whenInstalled } from "./support/app";
-import { CAMERA, recordClip } from "./support/camera";
+import { CAMERA, pickFromLibrary, recordClip } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
 
@@ -29,11 +29,6 @@ async function openRecord(phone, world, options = CAMERA) {
   const page = await openVideos(phone, world.coach, options);
   await button(page, "Record a clip").click();
   return page;
-}
-
-async function pickFromLibrary(page, path) {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Choose from library").click()]);
-  await chooser.setFiles(path);
 }
 
 async function toggleAthletes(page, names) {

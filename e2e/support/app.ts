@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 export const button = (scope, name) => scope.getByRole("button", { name, exact: typeof name === "string" });
+export const radio = (scope, name) => scope.getByRole("radio", { name });
 export const group = (scope, name) => scope.getByRole("group", { name, exact: true });
 export const field = (scope, name) => scope.getByLabel(name, { exact: true }).filter({ visible: true });
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });

@@ -17,3 +17,8 @@ export async function recordClip(page, seconds = 2) {
     .toBeGreaterThanOrEqual(seconds);
   await button(page, "Stop recording").click();
 }
+
+export async function pickFromLibrary(page, path) {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Choose from library").click()]);
+  await chooser.setFiles(path);
+}
