@@ -10,15 +10,17 @@ import type { Services } from "../services";
 import { accountSlice } from "./accountSlice";
 import { chatReducers, createChatTasks } from "./chat";
 import { chosenChildSlice } from "./chosenChildSlice";
-import { feedbackReducers, feedbackTasks } from "./feedback";
+import { feedbackReducers } from "./feedback";
+import { createVoiceUploader } from "./feedback/voiceUploader";
 import type { QueueItem } from "./queueItem";
 import { replicaReducer } from "./replicaReducer";
-import { createReportTasks } from "./reports";
-import { createSettingsTasks, settingsReducers } from "./settings";
+import { createReportTask } from "./reports";
+import { createSettingsTask, settingsReducers } from "./settings";
 import { type CacheStorage, createCacheStorage } from "./sync/cacheStorage";
 import { createSyncLoop, type SyncLoop } from "./sync/loop";
 import { syncStatusSlice } from "./syncStatusSlice";
-import { videoReducers, videoTasks } from "./video";
+import { videoReducers } from "./video";
+import { createUploader } from "./video/uploader";
 
 const reducer = combineReducers({
   account: accountSlice.reducer,
@@ -71,8 +73,12 @@ export function createAppStore(services: Services): AppStore {
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: tools }, immutableCheck: false, serializableCheck: false }),
   });
-  tools.tasks = [videoTasks, feedbackTasks, createChatTasks, createSettingsTasks, createReportTasks].flatMap((create) =>
-    create(store, services),
-  );
+  tools.tasks = [
+    createUploader(store, services),
+    createVoiceUploader(store, services),
+    ...createChatTasks(store, services),
+    createSettingsTask(store, services),
+    createReportTask(services),
+  ];
   return store;
 }

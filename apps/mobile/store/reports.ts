@@ -1,7 +1,7 @@
 import type { DayRange } from "@rollaway/progress";
 import type { Services } from "../services";
 import { Unreachable } from "../services/sync/syncService";
-import type { AppStore, BackgroundTask, Thunk } from ".";
+import type { BackgroundTask, Thunk } from ".";
 import { call, syncNow } from "./calls";
 
 export type ReportSubject = { athleteId: string } | { group: string };
@@ -24,6 +24,6 @@ export function fetchReport(subject: ReportSubject, { from, to }: DayRange): Thu
 }
 
 /** Deletes the last shared PDF on sign-out. */
-export function createReportTasks(_store: AppStore, { printer }: Services): BackgroundTask[] {
-  return [{ start() {}, stop() {}, wipe: () => printer.deleteFiles() }];
+export function createReportTask({ printer }: Services): BackgroundTask {
+  return { start() {}, stop() {}, wipe: () => printer.deleteFiles() };
 }

@@ -1,12 +1,12 @@
 import type { Comments, Drawing, VoiceNote } from "@rollaway/contracts";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { isShownAt } from "../../lib/playback/drawings";
 import type { Playback } from "../../lib/playback/playback";
 import { formatMoment } from "../../lib/playback/timeline";
 import { useIsLandscape } from "../player/PlayerScreen";
 import { usePlaybackState } from "../player/usePlayback";
-import { ChipWrap } from "../ui/Chip";
+import { ChipScroll, ChipWrap } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
 import { Press } from "../ui/Press";
 import { Text } from "../ui/Text";
@@ -77,18 +77,7 @@ export function CommentStrip({ playback, comments, actionFor }: CommentStripProp
     ));
   return (
     <View role="group" aria-label="Comments">
-      {useIsLandscape() ? (
-        <ChipWrap>{chips}</ChipWrap>
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-5"
-          contentContainerClassName="gap-2 px-5"
-        >
-          {chips}
-        </ScrollView>
-      )}
+      {useIsLandscape() ? <ChipWrap>{chips}</ChipWrap> : <ChipScroll>{chips}</ChipScroll>}
     </View>
   );
 }

@@ -32,6 +32,21 @@ export function ChipWrap({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
+/** One row of chips that scrolls sideways, to the edges of the screen. */
+export function ChipScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-5"
+      contentContainerClassName="gap-2 px-5"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -63,19 +78,7 @@ export function ChipChoice<Value>({ label, options, value, onChange, scrolls }: 
   ));
   return (
     <View role="radiogroup" aria-label={label}>
-      {scrolls ? (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          className="-mx-5"
-          contentContainerClassName="gap-2 px-5"
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        <ChipWrap>{chips}</ChipWrap>
-      )}
+      {scrolls ? <ChipScroll>{chips}</ChipScroll> : <ChipWrap>{chips}</ChipWrap>}
     </View>
   );
 }

@@ -1,8 +1,5 @@
 import { createReducer } from "@reduxjs/toolkit";
-import type { Services } from "../../services";
-import type { AppStore, BackgroundTask } from "..";
 import { clipLinksSlice } from "./clipLinks";
-import { createUploader } from "./uploader";
 import { clipDeleted, uploadsSlice } from "./uploadsSlice";
 
 /** Older clips are read once and not synced, so lists must be told which of them were deleted here since. */
@@ -11,7 +8,3 @@ const deletedClipIds = createReducer<string[]>([], (builder) =>
 );
 
 export const videoReducers = { deletedClipIds, uploads: uploadsSlice.reducer, clipLinks: clipLinksSlice.reducer };
-
-export function videoTasks(store: AppStore, services: Services): BackgroundTask[] {
-  return [createUploader(store, services)];
-}
