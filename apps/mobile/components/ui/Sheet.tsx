@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, useWindowDimensions, View } from "react-native";
+import { Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button";
 import { Dialog } from "./Dialog";
@@ -15,6 +15,8 @@ import { Heading } from "./Text";
 const MAX_WIDTH = 560;
 const SLIDE = { duration: 200 };
 const TALL = ["92%"];
+/** Over-drag adds padding below the window, which a browser scrolls into view if a field takes focus during the slide. */
+const OVER_DRAG_RESISTANCE_FACTOR = Platform.OS === "web" ? 0 : undefined;
 
 export const InSheetContext = createContext(false);
 
@@ -97,6 +99,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElem
       snapPoints={tall ? TALL : undefined}
       enableDynamicSizing={!tall}
       enableContentPanningGesture={false}
+      overDragResistanceFactor={OVER_DRAG_RESISTANCE_FACTOR}
       keyboardBehavior={tall ? "extend" : "interactive"}
       keyboardBlurBehavior="restore"
       animationConfigs={SLIDE}
