@@ -28,6 +28,11 @@ function RecentOutcomes({ skill, status: { state, recent } }: CurrentStateProps)
       </Text>
       <Text variant="row">{next ? formatDistance(next) : `${landings} of the last ${attempts} landed`}</Text>
       <OutcomeDots large outcomes={recent} dotCount={window} />
+      {state === "mastered" && landings < skill.masteryLandings && (
+        <Text variant="caption" tone="secondary">
+          It stays mastered unless a coach changes it.
+        </Text>
+      )}
     </View>
   );
 }
