@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { CallInput, CallName, CallReply } from "@rollaway/contracts";
 import { useEffect, useReducer, useState } from "react";
-import { isDenial, keptReply, readAndKeep } from "../store/replies";
+import { fetchAndCacheReply, isDenial, readCachedReply } from "../store/replies";
 import { selectCache, selectIsOffline } from "../store/selectors";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
@@ -30,8 +30,8 @@ export function useRemote<Name extends CallName>(name: Name, input: CallInput<Na
     const show = (next: (data?: CallReply<Name>) => Omit<NonNullable<typeof result>, "request">): void => {
       if (isCurrent) setResult((shown) => ({ request, ...next(shown?.request === request ? shown.data : undefined) }));
     };
-    const kept = dispatch(keptReply(name, parsed)).then((reply) => show((data) => ({ data: data ?? reply })));
-    void Promise.allSettled([dispatch(readAndKeep(name, parsed)), kept]).then(([read]) => {
+    const kept = dispatch(readCachedReply(name, parsed)).then((reply) => show((data) => ({ data: data ?? reply })));
+    void Promise.allSettled([dispatch(fetchAndCacheReply(name, parsed)), kept]).then(([read]) => {
       if (read.status === "fulfilled") show(() => ({ data: read.value }));
       else show((data) => ({ data: isDenial(read.reason) ? undefined : data, error: read.reason }));
     });

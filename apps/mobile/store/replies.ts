@@ -1,20 +1,29 @@
 import { ApiError, type CallInput, type CallName, type CallReply } from "@rollaway/contracts";
-import { bucketOf } from "../lib/bucket";
 import { type KeyValueStorage, readJson, removePrefix } from "../services/device/storage";
 import type { Thunk } from ".";
 import { call } from "./calls";
 import { cachePrefix } from "./storageKeys";
 
-// Replies to reads of older history, kept so that they open offline. Each takes one of a fixed set of slots.
-const SLOTS = 256;
-const MAX_KEPT_CHARACTERS = 250_000;
+// Replies to reads of older history are cached so that they open offline.
+const MAX_REPLY_COUNT = 256;
+const MAX_REPLY_LENGTH = 250_000;
 
 function replyPrefix(memberId: string): string {
   return `${cachePrefix(memberId)}reply/`;
 }
 
-function slotOf(memberId: string, request: string): string {
-  return replyPrefix(memberId) + bucketOf(request, SLOTS);
+function buildReplyKey(memberId: string, name: CallName, input: unknown): string {
+  return replyPrefix(memberId) + JSON.stringify([name, input]);
+}
+
+/** At `MAX_REPLY_COUNT`, evicts from a random index, which needs no record of access times. */
+async function cacheReply(storage: KeyValueStorage, memberId: string, key: string, text: string): Promise<void> {
+  await storage.write([[key, text]]);
+  const otherKeys = (await storage.keys(replyPrefix(memberId))).filter((otherKey) => otherKey !== key);
+  const excessCount = otherKeys.length + 1 - MAX_REPLY_COUNT;
+  if (excessCount <= 0) return;
+  const startIndex = Math.floor(Math.random() * MAX_REPLY_COUNT);
+  await storage.remove(otherKeys.slice(startIndex, startIndex + excessCount));
 }
 
 export function forgetReplies(storage: KeyValueStorage, memberId: string): Promise<void> {
@@ -26,34 +35,29 @@ export function isDenial(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }
 
-export function keptReply<Name extends CallName>(
+export function readCachedReply<Name extends CallName>(
   name: Name,
   input: CallInput<Name>,
 ): Thunk<Promise<CallReply<Name> | undefined>> {
-  return async (_dispatch, getState, { storage }) => {
-    const request = JSON.stringify([name, input]);
-    const slot = slotOf(getState().account.memberId ?? "", request);
-    const kept = await readJson<{ request: string; reply: CallReply<Name> }>(storage, slot);
-    return kept?.request === request ? kept.reply : undefined;
-  };
+  return (_dispatch, getState, { storage }) =>
+    readJson<CallReply<Name>>(storage, buildReplyKey(getState().account.memberId ?? "", name, input));
 }
 
-export function readAndKeep<Name extends CallName>(
+export function fetchAndCacheReply<Name extends CallName>(
   name: Name,
   input: CallInput<Name>,
 ): Thunk<Promise<CallReply<Name>>> {
   return async (dispatch, getState, { storage }) => {
     const { memberId = "" } = getState().account;
-    const request = JSON.stringify([name, input]);
-    const slot = slotOf(memberId, request);
+    const key = buildReplyKey(memberId, name, input);
     const reply = await dispatch(call(name, input)).catch(async (error: unknown) => {
-      if (isDenial(error)) await storage.remove([slot]);
+      if (isDenial(error)) await storage.remove([key]);
       throw error;
     });
-    const text = JSON.stringify({ request, reply });
-    // Keeping it is a courtesy: a full device, or a sign-out in the meantime, just goes without.
-    if (text.length <= MAX_KEPT_CHARACTERS && memberId in getState().replica.caches)
-      storage.write([[slot, text]]).catch(() => {});
+    const text = JSON.stringify(reply);
+    // Caching is best-effort: it is skipped when storage is full or the member has signed out meanwhile.
+    if (text.length <= MAX_REPLY_LENGTH && memberId in getState().replica.caches)
+      cacheReply(storage, memberId, key, text).catch(() => {});
     return reply;
   };
 }
@@ -64,7 +68,7 @@ export function readOrRecall<Name extends CallName>(
   input: CallInput<Name>,
 ): Thunk<Promise<CallReply<Name>>> {
   return (dispatch) =>
-    dispatch(readAndKeep(name, input)).catch(
-      async (error: unknown) => (await dispatch(keptReply(name, input))) ?? Promise.reject(error),
+    dispatch(fetchAndCacheReply(name, input)).catch(
+      async (error: unknown) => (await dispatch(readCachedReply(name, input))) ?? Promise.reject(error),
     );
 }
