@@ -61,9 +61,9 @@ export function park(refused: RefusedItem[]): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (refused.length === 0) return;
     const dependents = dependentsOf(refused, unanswered(getState())).map((item) => ({ ...item, refusal: DEPENDENT }));
-    const parked = [...refused, ...dependents];
-    dispatch(itemsRefused(parked));
-    await dispatch(storeItems(parked));
+    dispatch(itemsRefused([...refused, ...dependents]));
+    // `dependents` are written first, so an interrupted write can't leave one queued without its prerequisite.
+    await dispatch(storeItems([...dependents, ...refused]));
   };
 }
 
