@@ -19,10 +19,15 @@ export const FAULT_WEIGHTS = {
   createOrRestoreBackup: 1.5,
 };
 
-function advanceClock({ delayedRequests, server }, durationMs) {
+const SIGN_IN_IDLE_LIMIT_MS = 90 * DAY_MS;
+
+function advanceClock(simulation, durationMs) {
+  const { delayedRequests, server, phones } = simulation;
   // A network does not delay a request by minutes, so the delayed ones are dropped.
   delayedRequests.length = 0;
   server.now += durationMs;
+  simulation.skippedMs += durationMs;
+  if (simulation.skippedMs >= SIGN_IN_IDLE_LIMIT_MS) for (const phone of phones) phone.wasSignInRevoked = true;
 }
 
 async function restoreBackup({ academy, phones }) {

@@ -75,9 +75,15 @@ export function createModel() {
     markSaved: (queueItem) => setFlag("isSaved", getWriteKeys([queueItem])),
     markDiscarded: (queueItems) => setFlag("isExempt", getWriteKeys(queueItems)),
 
-    recordResponses({ queue, acknowledged, notSaved }) {
+    recordResponses({ queue, acknowledged, notSaved, caches }) {
       setFlag("wasAcknowledged", getWriteKeys(queue.filter((item) => acknowledged[item.id])));
       setFlag("wasRefused", getWriteKeys(notSaved));
+      // A pull answered before a restore can arrive after it, and settle a locked session's taps without their rows.
+      for (const cache of Object.values(caches))
+        exemptWrites(
+          ({ attempt, precedesRestore, wasAcknowledged }) =>
+            attempt && precedesRestore && wasAcknowledged && isLockedAndUncached(cache, attempt),
+        );
     },
 
     /** After a restore, a phone must resend only its queue and the attempts that are still in its cache. */

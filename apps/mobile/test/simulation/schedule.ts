@@ -29,6 +29,8 @@ async function createSimulation(server, seed) {
     networkFaultWeights: { none: 1 },
     injectedFaults: new Set(),
     delayedRequests: [],
+    /** How far faults have advanced the server's clock. */
+    skippedMs: 0,
     /** A request whose body contains one of these ids gets a 500. */
     failingIds: new Set(),
   };
