@@ -132,7 +132,8 @@ test.describe("player", () => {
 
   test("a clip that was just filmed can be scrubbed offline", async ({ phone, world }) => {
     const page = await openRecordOffline(await phone(world.coach, CAMERA), world);
-    await recordClip(page, 2);
+    // On a busy machine, the fake camera drops frames at either end.
+    await recordClip(page, 5);
     await openReview(page);
     await scrubTo(page, 0.9);
     await expect(page.locator("video")).toHaveJSProperty("seeking", false);
