@@ -2,10 +2,12 @@ import { type Attempt, tallyKey } from "@rollaway/contracts";
 import { formatRateWithCounts } from "@rollaway/progress";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+import { useStore } from "react-redux";
 import { useMe } from "../../hooks/useMe";
 import { useNames } from "../../hooks/useNames";
 import { useRow } from "../../hooks/useRows";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import type { RootState } from "../../store";
 import { logAttempt, undoAttempt } from "../../store/logging";
 import { lastAttempt, statusOf } from "../../store/queries";
 import { enqueue } from "../../store/queue";
@@ -43,15 +45,23 @@ function Score({ target, ...tile }: Tile & { target?: number }): ReactElement {
   );
 }
 
+function hasSameUndoLabel(a: Attempt | undefined, b: Attempt | undefined): boolean {
+  return a?.skillId === b?.skillId && a?.landed === b?.landed;
+}
+
 function UndoButton(tile: Tile): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const names = useNames();
   const me = useMe();
-  const last = useAppSelector((state) => lastAttempt(selectTables(state), tile));
+  const store = useStore<RootState>();
+  const last = useAppSelector((state) => lastAttempt(selectTables(state), tile), hasSameUndoLabel);
   const outcome = last?.landed ? "landed" : "missed";
 
-  async function undo(attempt: Attempt): Promise<void> {
+  async function undoLastAttempt(): Promise<void> {
+    // `last` is not updated while the label stays the same, so it may be an earlier attempt.
+    const attempt = lastAttempt(selectTables(store.getState()), tile);
+    if (!attempt) return;
     const question = {
       title: "Undo another coach's attempt?",
       detail: `${names.member(attempt.loggedBy)} logged ${names.skill(attempt.skillId)}, ${outcome}.`,
@@ -65,7 +75,7 @@ function UndoButton(tile: Tile): ReactElement {
       aria-label={last ? `Undo ${names.skill(last.skillId)}, ${outcome}` : "Undo"}
       accessibilityHint={names.member(tile.athleteId)}
       disabled={!last}
-      onPress={() => last && undo(last)}
+      onPress={undoLastAttempt}
       className="mr-1 h-16 w-20 items-center justify-center rounded-field border border-track px-1"
     >
       <Text variant="strong" {...STEADY}>
