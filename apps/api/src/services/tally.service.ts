@@ -35,7 +35,8 @@ const upsertStatuses = preparedStatement<AcademyWrite["stamp"] & { athleteIds: s
     from (select distinct * from unnest(${value("athleteIds")}::uuid[], ${value("skillIds")}::uuid[])) as pair(athlete_id, skill_id),
     lateral (
       select reverse(array_to_string(array(
-        select case when session_id <> lag(session_id) over newest_first then ' ' else '' end || landed::int
+        select case when session_id <> lag(session_id) over newest_first then ' ' else '' end
+          || case when landed then '1' else '0' end
         from attempts where athlete_id = pair.athlete_id and skill_id = pair.skill_id and not deleted
         window newest_first as (order by at desc, arrival desc)
         order by at desc, arrival desc limit ${sql.raw(String(KEPT_OUTCOMES))}
