@@ -15,7 +15,9 @@ const SCREENS_OF_OPEN_SESSION: RouteName[] = ["Logger", "Finish"];
 
 /** Picks ids of rows that the member has synced, so that each screen shows real content. */
 function pickPathParams(tables: Tables, memberId: string, screenName: RouteName): PathParams {
-  const [video] = rowsOf(tables, "videos").toSorted((a, b) => a.recordedAt.localeCompare(b.recordedAt));
+  const [video] = rowsOf(tables, "videos")
+    .filter(({ status, tags }) => status === "ready" && tags[0]?.skillId)
+    .toSorted((a, b) => a.recordedAt.localeCompare(b.recordedAt));
   const [thread] = rowsOf(tables, "threads");
   if (screenName === "Thread") {
     return { athleteId: thread?.athleteId, withId: thread && otherParticipant(thread, memberId) };
