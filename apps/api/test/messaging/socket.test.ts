@@ -1,5 +1,7 @@
+import { once } from "node:events";
 import type { BatchResult, NewMessage, Session, Thread } from "@rollaway/contracts";
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
+import { WebSocket } from "ws";
 import { connectSocket, openSocket } from "../../../../dev/harness/socket";
 import { createWorld, type World } from "../../../../dev/harness/world";
 import { type Backend, launch } from "../../src/launch";
@@ -85,6 +87,14 @@ describe("authentication", () => {
   test("accepts an Authorization header on the upgrade request", async () => {
     const socket = await connectSocket(server.url, { Authorization: `Bearer ${world.parent.tokens.accessToken}` });
     expect(await socket.next("ready")).toEqual({ type: "ready" });
+  });
+
+  test("ignores an access token in the URL", async () => {
+    const socket = new WebSocket(`${server.url}/ws?accessToken=${world.parent.tokens.accessToken}`);
+    await once(socket, "open");
+    socket.send(JSON.stringify({ type: "message.read", threadId: thread.id }));
+    const [closeCode] = await once(socket, "close");
+    expect(closeCode).toBe(4401);
   });
 
   test("closes with 4401 on a frame that precedes `auth`", async () => {
