@@ -60,7 +60,7 @@ test("a period selected offline loads on reconnection", async ({ phone, world })
   await expect(getPreview(page).getByRole("row", { name: "Bunny hop" })).toContainText(/80% 8 of 10\s+Not enough/);
 });
 
-test("a group's report prints one page per athlete on A4 and Letter", async ({ phone, world }) => {
+test("a group's report prints one page per athlete on A4 and Letter", async ({ backend, browser, phone, world }) => {
   for (const id of [world.athlete.id, world.otherAthleteId])
     await world.admin.call("updateMember", { params: { id }, body: { groups: ["Groms"] } });
   await seedCurrentTerm(world);
@@ -71,7 +71,7 @@ test("a group's report prints one page per athlete on A4 and Letter", async ({ p
   await expect(getPreview(page).getByRole("heading", { level: 1 })).toHaveText(["Ava Stone", "Ben Rivers"]);
   const { html } = await capturePrintedPage(page);
 
-  const printPage = await page.context().newPage();
+  const printPage = await browser.newPage({ baseURL: backend.url });
   // The font URLs are relative to the API's origin.
   await printPage.goto("/health");
   await printPage.setContent(html);
@@ -79,4 +79,5 @@ test("a group's report prints one page per athlete on A4 and Letter", async ({ p
     const pdf = await printPage.pdf({ format });
     expect(String(pdf).match(/\/Type \/Page\b/g), format).toHaveLength(2);
   }
+  await printPage.close();
 });
