@@ -19,15 +19,16 @@ export const FAULT_WEIGHTS = {
   createOrRestoreBackup: 1.5,
 };
 
-const SIGN_IN_IDLE_LIMIT_MS = 90 * DAY_MS;
+// The model doesn't cover the sync horizon or an idle sign-in's expiry, which both fall at 90 days.
+const MAX_SKIPPED_MS = 70 * DAY_MS;
 
 function advanceClock(simulation, durationMs) {
-  const { delayedRequests, server, phones } = simulation;
+  const { delayedRequests, server } = simulation;
+  if (simulation.skippedMs + durationMs > MAX_SKIPPED_MS) return;
   // A network does not delay a request by minutes, so the delayed ones are dropped.
   delayedRequests.length = 0;
   server.now += durationMs;
   simulation.skippedMs += durationMs;
-  if (simulation.skippedMs >= SIGN_IN_IDLE_LIMIT_MS) for (const phone of phones) phone.wasSignInRevoked = true;
 }
 
 async function restoreBackup({ academy, phones }) {

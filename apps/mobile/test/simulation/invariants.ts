@@ -104,13 +104,15 @@ function assertRefusalsExpected({ injectedFaults }, { name, device }) {
 
 function assertNoAttemptLost({ academy }, { name, device, model }) {
   const refusedAttempts = indexAttempts(device.getState().replica.notSaved);
-  const isRemovedMember = device.getState().account.account.members.length === 0;
-  for (const { key, attempt, isExempt, precedesRestore } of model.writes.filter((write) => write.attempt)) {
+  const isRemovedCoach = device.getState().account.account.members.every(({ role }) => role === "parent");
+  for (const { key, attempt, isExempt, precedesRestore, wasAcknowledged } of model.writes.filter(
+    (write) => write.attempt,
+  )) {
     const stored = academy.snapshot.attempts.find(({ id }) => id === attempt.id);
     for (const field of ["athleteId", "skillId", "landed"])
       assert.ok(!stored || stored[field] === attempt[field], `attempt changed: ${name}, ${key}, ${field}`);
-    // A removed member's phone wipes its cache, so it can't resend what a restore rolled back.
-    if (isExempt || (isRemovedMember && precedesRestore)) continue;
+    // A removed coach's phone wipes its cache, so it can't resend what a restore rolled back.
+    if (isExempt || (isRemovedCoach && precedesRestore && wasAcknowledged)) continue;
     const refusedUndo = refusedAttempts.get(getUndoKey(attempt));
     if (attempt.deleted)
       assert.ok(!stored || stored.deleted || refusedUndo?.sessionId === stored.sessionId, `undo lost: ${name}, ${key}`);

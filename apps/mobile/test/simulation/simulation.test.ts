@@ -4,7 +4,9 @@ import { mutations } from "./mutations";
 import { runSchedule } from "./schedule";
 import { startSimulatedServer } from "./server";
 
-const SEEDS = Array.from({ length: 50 }, (_, index) => index + 1);
+// Rare combinations of faults that the soak found.
+const REGRESSION_SEEDS = [608, 1538, 1772, 2732, 3224, 3764, 4437, 5771, 6967, 7109, 9336];
+const SEEDS = [...Array.from({ length: 50 }, (_, index) => index + 1), ...REGRESSION_SEEDS];
 
 let server = null;
 beforeAll(async () => {
