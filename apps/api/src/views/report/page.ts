@@ -13,7 +13,8 @@ import { renderSkillTable } from "./skill-table";
 import { STYLES } from "./styles";
 
 // Set in a meta tag, because the app previews and prints the HTML without its response headers.
-const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src 'self' data:";
+// `img-src` covers the favicon that a browser requests by itself.
+const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src 'self' data:; img-src 'self'";
 
 const RAMP_ART = html`<svg aria-hidden="true" viewBox="160 20 240 150" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round">
   <path d="M400 76h-30c0 42-32 70-80 70H190M214 126l66-16M224 124v22M270 113v33" />
