@@ -26,7 +26,12 @@ export async function startBalancer(ports: number[]): Promise<Balancer> {
     });
     // An instance may refuse a large body, and hang up, while it is still being sent.
     onward.on("error", () => (outgoing.headersSent ? incoming.resume() : outgoing.destroy()));
-    outgoing.on("close", () => outgoing.writableFinished || onward.destroy());
+    outgoing.on("close", () => {
+      if (outgoing.writableFinished && onward.writableFinished) return;
+      // An unread request body would block the next request on the client's connection.
+      incoming.unpipe(onward).resume();
+      onward.destroy();
+    });
     incoming.pipe(onward);
   });
   server.on("upgrade", (incoming, socket) => {

@@ -281,7 +281,8 @@ describe("visibility", () => {
 
   test("removing a member aborts their download in progress", async () => {
     const { media } = server.context;
-    const link = await createLink(world.otherParent, "everything");
+    // `media` belongs to the first instance, so the download must go there.
+    const link = (await createLink(world.otherParent, "everything")).replace(server.url, server.instanceUrls[0]);
     vi.spyOn(media, "read").mockImplementationOnce(async (key) => {
       await world.admin.call("removeMember", { params: world.otherParent });
       return media.read(key);
