@@ -93,9 +93,16 @@ test.describe("a parent's comparison", () => {
     return page;
   }
 
-  /** The offset between the two displayed frames, in frames of the slower clip. */
-  async function readFrameOffset(page) {
-    const [thenFrame, nowFrame] = await readFrameNumbers(page);
+  /** Waits until each paused video displays the frame at its `currentTime`. Returns the two frame numbers. */
+  async function waitForFrames(page) {
+    const times = await page.locator("video").evaluateAll((videos) => videos.map((video) => video.currentTime));
+    const frameNumbers = [THEN, NOW].map(({ fps }, index) => Math.floor(times[index] * fps));
+    await expect.poll(() => readFrameNumbers(page)).toEqual(frameNumbers);
+    return frameNumbers;
+  }
+
+  /** The offset between two frames, in frames of the slower clip. */
+  function getFrameOffset([thenFrame, nowFrame]) {
     const offsetSeconds = (thenFrame - THEN.syncFrame) / THEN.fps - (nowFrame - NOW.syncFrame) / NOW.fps;
     return Math.abs(offsetSeconds * THEN.fps);
   }
@@ -111,13 +118,13 @@ test.describe("a parent's comparison", () => {
     const page = await openAsParent(phone, history);
     for (const fraction of [0, 0.93, 0.12, 0.61, 0.37, 0.78]) {
       await scrubTo(page, fraction);
-      expect(await readFrameOffset(page)).toBeLessThan(1);
+      expect(getFrameOffset(await waitForFrames(page))).toBeLessThan(1);
       for (const direction of [1, 1, 1, -1, -1]) {
-        const [, frameBefore] = await readFrameNumbers(page);
+        const [, previousNowFrame] = await waitForFrames(page);
         await button(page, direction > 0 ? "Next frame" : "Previous frame").dispatchEvent("click");
-        const [, frameAfter] = await readFrameNumbers(page);
-        expect(frameAfter).toBe(frameBefore + direction);
-        expect(await readFrameOffset(page)).toBeLessThan(1);
+        const [thenFrame, nowFrame] = await waitForFrames(page);
+        expect(nowFrame).toBe(previousNowFrame + direction);
+        expect(getFrameOffset([thenFrame, nowFrame])).toBeLessThan(1);
       }
     }
   });
@@ -129,7 +136,7 @@ test.describe("a parent's comparison", () => {
     await button(page, "Play").click();
     await expect(page.getByRole("slider", { name: "Position" })).toHaveAttribute("aria-valuenow", "100");
     await expect(button(page, "Play")).toBeVisible();
-    expect(await readFrameOffset(page)).toBeLessThan(1);
+    expect(getFrameOffset(await waitForFrames(page))).toBeLessThan(1);
     await expect(page.locator("video").first()).toHaveJSProperty("playbackRate", 0.5);
   });
 
@@ -153,7 +160,7 @@ test.describe("a parent's comparison", () => {
     const page = await openAsParent(phone, history);
     await chooseFromMenu(page, "Then", "Choose another clip");
     await inspect(page, "compare-choose-clip");
-    const [middleClipRow] = await button(sheet(page), /Bunny hop/).all();
+    const middleClipRow = button(sheet(page), /Bunny hop/).first();
     await middleClipRow.click();
     await expect(group(page, "Then")).toContainText(`${formatClipDay(history.middle)}50% · 1 of 2`);
   });

@@ -1,6 +1,6 @@
 import { makeClip, uploadClip } from "../dev/harness/clips";
 import { ARROW, draftFeedback, giveFeedback } from "../dev/harness/feedback";
-import { button, chooseFromMenu, group, heading, sheet, text, whenInstalled } from "./support/app";
+import { button, chooseFromMenu, group, heading, reloadAfterWrites, sheet, text, whenInstalled } from "./support/app";
 import { CAMERA, pickFromLibrary, recordClip } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
@@ -106,28 +106,26 @@ test.describe("player", () => {
   const VARIABLE_RATE = { seconds: 0.6, fps: 60, numbered: true, filter: "select='lt(mod(n,7),3)+gt(n,29)'" };
   const FRAME_NUMBERS = [...Array(36).keys()].filter((frame) => frame % 7 < 3 || frame > 29);
 
-  async function stepThroughClip(page, buttonName) {
-    const frameNumbers = await readFrameNumbers(page);
-    while (frameNumbers.length < FRAME_NUMBERS.length) {
-      await button(page, buttonName).dispatchEvent("click");
-      frameNumbers.push(...(await readFrameNumbers(page)));
+  async function expectStepsThrough(page, buttonName, frameNumbers) {
+    for (const [index, frameNumber] of frameNumbers.entries()) {
+      if (index > 0) await button(page, buttonName).dispatchEvent("click");
+      await expect.poll(() => readFrameNumbers(page)).toEqual([frameNumber]);
     }
-    return frameNumbers;
   }
 
   test("stepping reaches every frame of an uploaded variable-rate clip, both ways", async ({ phone, world }) => {
     await createClip(world, VARIABLE_RATE);
     const page = await openReview(await phone(world.coach));
-    expect(await stepThroughClip(page, "Next frame")).toEqual(FRAME_NUMBERS);
-    expect(await stepThroughClip(page, "Previous frame")).toEqual(FRAME_NUMBERS.toReversed());
+    await expectStepsThrough(page, "Next frame", FRAME_NUMBERS);
+    await expectStepsThrough(page, "Previous frame", FRAME_NUMBERS.toReversed());
   });
 
   test("stepping reaches every frame of a local file while offline, both ways", async ({ phone, world }) => {
     const page = await openRecordOffline(await phone(world.coach), world);
     await saveFromLibrary(page, await makeClip(VARIABLE_RATE));
     await openReview(page);
-    expect(await stepThroughClip(page, "Next frame")).toEqual(FRAME_NUMBERS);
-    expect(await stepThroughClip(page, "Previous frame")).toEqual(FRAME_NUMBERS.toReversed());
+    await expectStepsThrough(page, "Next frame", FRAME_NUMBERS);
+    await expectStepsThrough(page, "Previous frame", FRAME_NUMBERS.toReversed());
   });
 
   test("a clip that was just filmed can be scrubbed offline", async ({ phone, world }) => {
@@ -241,7 +239,7 @@ test.describe("review", () => {
     await page.setViewportSize(LANDSCAPE);
     await expect(button(page, "Exit full screen")).toBeVisible();
     await stopRecording(page);
-    expect(await readFrameNumbers(page)).toEqual([15]);
+    await expect.poll(() => readFrameNumbers(page)).toEqual([15]);
     await inspect(page, "review-landscape");
   });
 
@@ -263,7 +261,7 @@ test.describe("review", () => {
     await sendFeedback(page);
     await expect(text(page, "It goes out when you're back online.").first()).toBeVisible();
     await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
-    await page.reload();
+    await reloadAfterWrites(page);
     await page.context().setOffline(false);
 
     const listClips = async () => (await world.parent.call("listVideos", { query: {} })).items;

@@ -227,6 +227,7 @@ test("attempts for a cancelled session wait in Not saved, and move into a copy",
   await inspect(page, "not-saved");
   await button(page, "Move into a copy of the session").click();
   await expect(group(page, "Result for Ava Stone")).toContainText("67% · 2 of 3");
+  await expect(page).toHaveURL(/\/sessions\/[\w-]+$/);
   const copy = { id: page.url().split("/").at(-1) };
   await expect(async () => expect(await serverResult(world, copy)).toEqual({ attempts: 3, landings: 2 })).toPass();
 });
@@ -252,9 +253,9 @@ test("a second tab takes over the queue, and no tap is lost or doubled", async (
 test("an ended sign-in pauses the queue, and logging goes on until the coach is back", async ({ phone, world }) => {
   const session = await world.plan();
   const page = await phone(world.coach);
+  await button(page, "Start logging").click();
   const { password } = world.coach;
   await world.coach.call("changePassword", { body: { currentPassword: password, password } });
-  await button(page, "Start logging").click();
   await tapMarks(page, "Ava Stone", "1");
   await expect(button(page, "Sync status: Needs attention")).toBeVisible();
   await tapMarks(page, "Ava Stone", "0");

@@ -1,5 +1,5 @@
 import { newEmail } from "../dev/harness/person";
-import { button, field, heading, openTab, sheet, text } from "./support/app";
+import { button, field, heading, openTab, readStorage, sheet, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
 
@@ -48,8 +48,7 @@ test("an invite is resent and revoked", async ({ phone, world, backend }) => {
 
 test("a removed parent's phone wipes its cache at next contact", async ({ phone, world }) => {
   const parent = await phone(world.parent);
-  const stored = async () => JSON.stringify(await parent.context().storageState({ indexedDB: true }));
-  expect(await stored()).toContain("Ava Stone");
+  await expect.poll(() => readStorage(parent)).toContain("Ava Stone");
   const admin = await phone(world.admin);
   await admin.goto(`/app/members/${world.parent.id}`);
   await button(admin, "Remove from academy").click();
@@ -57,7 +56,7 @@ test("a removed parent's phone wipes its cache at next contact", async ({ phone,
   await expect(text(admin, "Member removed")).toBeVisible();
   await parent.reload();
   await expect(heading(parent, "Name your academy")).toBeVisible();
-  await expect.poll(stored).not.toContain("Ava Stone");
+  await expect.poll(() => readStorage(parent)).not.toContain("Ava Stone");
 });
 
 test("an admin promotes a coach to admin", async ({ phone, world }) => {
@@ -66,7 +65,9 @@ test("an admin promotes a coach to admin", async ({ phone, world }) => {
   await button(page, "Make admin").click();
   await button(sheet(page), "Make admin").click();
   await expect(button(page, "Make coach")).toBeVisible();
-  expect((await world.coach.call("getAccount", {})).item.members).toMatchObject([{ role: "admin" }]);
+  await expect
+    .poll(async () => (await world.coach.call("getAccount", {})).item.members)
+    .toMatchObject([{ role: "admin" }]);
 });
 
 test("an admin leaves an academy that has another admin", async ({ phone, world }) => {
@@ -88,8 +89,7 @@ test("an admin erases a removed athlete", async ({ phone, world }) => {
   await inspect(page, "erase-athlete");
   await button(sheet(page), "Erase for good").click();
   await expect(heading(page, "Nobody here")).toBeVisible();
-  const readStorage = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(readStorage).not.toContain("Ava Stone");
+  await expect.poll(() => readStorage(page)).not.toContain("Ava Stone");
 });
 
 test("an admin erases a removed parent who never joined", async ({ phone, world }) => {

@@ -129,11 +129,13 @@ test.describe("academy settings", () => {
     await addTerm(page, SPRING);
     await button(page, "Save settings").click();
     await expect(button(page, /^Academy settings/)).toBeVisible();
-    expect((await world.admin.call("getAcademy", {})).item).toMatchObject({
-      name: "Southside Academy",
-      timezone: "Pacific/Auckland",
-      terms: [SPRING],
-    });
+    await expect
+      .poll(async () => (await world.admin.call("getAcademy", {})).item)
+      .toMatchObject({
+        name: "Southside Academy",
+        timezone: "Pacific/Auckland",
+        terms: [SPRING],
+      });
   });
 
   test("reject overlapping terms", async ({ phone, world }) => {

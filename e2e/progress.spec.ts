@@ -8,6 +8,7 @@ import {
   heading,
   openTab,
   radio,
+  reloadAfterWrites,
   sheet,
   tapMarks,
   text,
@@ -275,7 +276,7 @@ test.describe("skill detail", () => {
     await expect(text(page, expected)).toBeVisible();
     await whenInstalled(page);
     await page.context().setOffline(true);
-    await page.reload();
+    await reloadAfterWrites(page);
     await expect(text(page, expected)).toBeVisible();
   });
 });

@@ -1,6 +1,17 @@
 import { MASTERY_LABELS } from "@rollaway/progress";
 import { join } from "../dev/harness/person";
-import { button, chooseFromMenu, field, group, heading, openTab, sheet, tapMarks, whenInstalled } from "./support/app";
+import {
+  button,
+  chooseFromMenu,
+  field,
+  group,
+  heading,
+  openTab,
+  reloadAfterWrites,
+  sheet,
+  tapMarks,
+  whenInstalled,
+} from "./support/app";
 import { CAMERA, recordClip } from "./support/camera";
 import { inspect } from "./support/inspect";
 import { expect, getDay, getInstant, test } from "./support/midday";
@@ -207,7 +218,7 @@ test("a Saturday logged offline on two phones gives every family the right resul
     await logGroup(assistantPage, Object.entries(ASSISTANT_TAPS));
     await recordFromLogger(assistantPage, "Ivo Ivanov");
 
-    await coachPage.reload();
+    await reloadAfterWrites(coachPage);
     await logGroup(coachPage, GROUPS.Juniors.slice(4));
     await inspect(coachPage, "logger-group");
     await finishSession(coachPage);

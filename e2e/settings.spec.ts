@@ -1,5 +1,16 @@
 import { join, logIn, signUp } from "../dev/harness/person";
-import { button, field, heading, radio, sheet, signIn, submitSignIn, text } from "./support/app";
+import {
+  button,
+  field,
+  heading,
+  radio,
+  readStorage,
+  reloadAfterWrites,
+  sheet,
+  signIn,
+  submitSignIn,
+  text,
+} from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
 
@@ -63,7 +74,7 @@ test("the chosen appearance overrides the system's until it is set to Automatic"
   const page = await openSettings(phone, world.coach);
   await radio(page, "Dark").click();
   await expect(page.locator("html")).toContainClass("dark");
-  await page.reload();
+  await reloadAfterWrites(page);
   await expect(radio(page, "Dark")).toBeChecked();
   await expect(page.locator("html")).toContainClass("dark");
   await radio(page, "Automatic").click();
@@ -110,7 +121,7 @@ test("signing out wipes the browser's storage", async ({ phone, world }) => {
   await button(page, "Sign out").click();
   await button(sheet(page), "Sign out").click();
   await expect(button(page, "Sign in")).toBeVisible();
-  expect(JSON.stringify(await page.context().storageState({ indexedDB: true }))).not.toContain("Stone");
+  await expect.poll(() => readStorage(page)).not.toContain("Stone");
 });
 
 test("an account deletion that failed offline succeeds on retry", async ({ phone, backend, world }) => {

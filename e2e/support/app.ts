@@ -23,6 +23,17 @@ export async function signIn(page, person) {
 /** Resolves once the app would open with no network. */
 export const whenInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
+/** Everything that the browser stores for the app, as JSON. */
+export async function readStorage(page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+/** Reloads after the storage writes in progress, which IndexedDB commits before it starts a later read. */
+export async function reloadAfterWrites(page) {
+  await readStorage(page);
+  await page.reload();
+}
+
 export async function chooseFromMenu(scope, title, item) {
   await button(scope, `Options for ${title}`).click();
   const menu = scope.page?.() ?? scope;

@@ -3,6 +3,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 const CONTROLS = "button, input, textarea, a, [role=tab], [role=checkbox], [role=radio], [role=switch], [role=slider]";
+const AXE_TIMEOUT_MS = 60_000;
 
 function listSmallControls(page) {
   return page.locator(CONTROLS).evaluateAll((controls) =>
@@ -36,16 +37,18 @@ async function removeFrameSandboxes(page) {
 /** Checks control sizes, and runs axe in both themes. With SCREENSHOTS set to a directory, it also saves screenshots. */
 export async function inspect(page, name) {
   const directory = process.env.SCREENSHOTS;
-  // Waits for sheet and toast animations.
+  // Waits for a sheet or toast to animate in. The checks poll, since a toast can start to fade during one.
   await page.waitForTimeout(400);
   await removeFrameSandboxes(page);
-  expect.soft(await listSmallControls(page), `controls under 44 points on ${name}`).toEqual([]);
+  await expect.poll(() => listSmallControls(page), `controls under 44 points on ${name}`).toEqual([]);
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator("html")).toContainClass(colorScheme);
     const axe =
       colorScheme === "dark" ? new AxeBuilder({ page }).withRules("color-contrast") : new AxeBuilder({ page });
-    expect.soft(await listSeriousViolations(axe), `axe on ${name}, ${colorScheme}`).toEqual([]);
+    await expect
+      .poll(() => listSeriousViolations(axe), { message: `axe on ${name}, ${colorScheme}`, timeout: AXE_TIMEOUT_MS })
+      .toEqual([]);
     if (directory) await page.screenshot({ path: join(directory, `${name}.${colorScheme}.png`) });
   }
 }

@@ -12,7 +12,10 @@ export async function waitForPlayer(page, clipCount = 1) {
   await expect(page.getByLabel("Loading the clip")).toHaveCount(0);
 }
 
-/** The number burned into the frame that each video shows, decoded from its pixels. */
+/**
+ * The number burned into the frame that each video shows, decoded from its pixels. Poll it after a seek: Chromium can
+ * clear `seeking` before its compositor has the new frame.
+ */
 export async function readFrameNumbers(page) {
   const brightnessRows = await page.locator("video").evaluateAll(async (videos, cellCount) => {
     while (videos.some((video) => video.seeking || video.readyState < video.HAVE_CURRENT_DATA))
