@@ -213,6 +213,23 @@ test("with no network, and after a restart, a coach plans, logs and finishes", a
   ]);
 });
 
+test("a tap survives a reload that starts in the same task", async ({ phone, world }) => {
+  const session = await world.plan();
+  const page = await phone(world.coach);
+  await whenInstalled(page);
+  await page.context().setOffline(true);
+  await page.goto(`/app/sessions/${session.id}/log`);
+  for (let tapCount = 1; tapCount <= 8; tapCount++) {
+    const reloaded = page.waitForEvent("load");
+    await button(group(page, "Ava Stone"), "+Landed").evaluate((element) => {
+      element.click();
+      location.reload();
+    });
+    await reloaded;
+    await expect(countOf(page, "Ava Stone")).toHaveText(`${tapCount} / 10`);
+  }
+});
+
 test("attempts for a cancelled session wait in Not saved, and move into a copy", async ({ phone, world }) => {
   const session = await world.plan();
   const page = await phone(world.coach);

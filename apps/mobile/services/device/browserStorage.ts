@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, promisifyRequest, setMany } from "idb-keyval";
+import { createStore, delMany, getMany, promisifyRequest } from "idb-keyval";
 import type { KeyValueStorage } from "./storage";
 
 export function createBrowserStorage(): KeyValueStorage {
@@ -9,7 +9,13 @@ export function createBrowserStorage(): KeyValueStorage {
         promisifyRequest(values.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
       ) as Promise<string[]>,
     read: (keys) => getMany(keys, store),
-    write: (entries) => setMany(entries, store),
+    write: (entries) =>
+      store("readwrite", (values) => {
+        for (const [key, value] of entries) values.put(value, key);
+        // An automatic commit waits for the page's event loop, so a reload straight after a tap would abort it.
+        values.transaction.commit();
+        return promisifyRequest(values.transaction);
+      }),
     remove: (keys) => delMany(keys, store),
   };
 }
