@@ -37,7 +37,7 @@ function firstRun([first, ...rest]: QueueItem[]): Run | undefined {
 }
 
 /** Resolves to the items that the server turned down one by one. */
-export function send(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
+function send(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
   return async (dispatch) => {
     const [{ id, name, input, memberId }] = run;
     const field = batchField(run[0]);
@@ -80,24 +80,29 @@ function requireLastingFault(run: Run, fault: ApiError, signal: AbortSignal): Th
   };
 }
 
-function deliver(run: Run, signal: AbortSignal): Thunk<Promise<void>> {
+export interface DeliveryHandlers {
+  /** Rejects if `error`, the reply to the whole of `run`, must not be attributed to its items. */
+  confirmRefusal(run: Run, error: ApiError): Promise<void>;
+  /** Called for each answered part of a run. Items that aren't in `refused` were accepted. */
+  recordResults(run: Run, refused: RefusedItem[]): Promise<void>;
+}
+
+/** Sends `run`. A refused batch is bisected, so that one bad item doesn't fail the others. */
+export function deliverRun(run: Run, handlers: DeliveryHandlers, signal: AbortSignal): Thunk<Promise<void>> {
   return async (dispatch) => {
     try {
-      const refused = await dispatch(send(run, signal));
-      const refusedIds = new Set(refused.map((item) => item.id));
-      dispatch(itemsAcknowledged(run.map((item) => item.id).filter((id) => !refusedIds.has(id))));
-      await dispatch(park(refused));
+      await handlers.recordResults(run, await dispatch(send(run, signal)));
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      if (isAlreadyDone(run[0], error)) return void dispatch(itemsAcknowledged([run[0].id]));
-      if (error.code === "server_fault") await dispatch(requireLastingFault(run, error, signal));
+      if (isAlreadyDone(run[0], error)) return handlers.recordResults(run, []);
+      await handlers.confirmRefusal(run, error);
       if (run.length === 1 || error.status === 403) {
-        return dispatch(park(run.map((item) => ({ ...item, refusal: { code: error.code, message: error.message } }))));
+        const refused = run.map((item) => ({ ...item, refusal: { code: error.code, message: error.message } }));
+        return handlers.recordResults(run, refused);
       }
-      // Halving finds the one bad item, so that it doesn't take its neighbours with it.
       const middle = Math.ceil(run.length / 2);
-      await dispatch(deliver(run.slice(0, middle) as Run, signal));
-      await dispatch(deliver(run.slice(middle) as Run, signal));
+      await dispatch(deliverRun(run.slice(0, middle) as Run, handlers, signal));
+      await dispatch(deliverRun(run.slice(middle) as Run, handlers, signal));
     }
   };
 }
@@ -105,8 +110,18 @@ function deliver(run: Run, signal: AbortSignal): Thunk<Promise<void>> {
 /** Gets an answer for every item that is queued now, or rejects. Later items wait, so steady tapping can't starve the pull. */
 export function pushQueue(signal: AbortSignal): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
+    const handlers: DeliveryHandlers = {
+      async confirmRefusal(run, error) {
+        if (error.code === "server_fault") await dispatch(requireLastingFault(run, error, signal));
+      },
+      async recordResults(run, refused) {
+        const refusedIds = new Set(refused.map((item) => item.id));
+        dispatch(itemsAcknowledged(run.map((item) => item.id).filter((id) => !refusedIds.has(id))));
+        await dispatch(park(refused));
+      },
+    };
     const due = new Set(getState().replica.queue);
     const nextRun = (): Run | undefined => firstRun(unanswered(getState()).filter((item) => due.has(item)));
-    for (let run = nextRun(); run; run = nextRun()) await dispatch(deliver(run, signal));
+    for (let run = nextRun(); run; run = nextRun()) await dispatch(deliverRun(run, handlers, signal));
   };
 }

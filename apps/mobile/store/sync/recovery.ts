@@ -2,7 +2,7 @@ import { type Attempt, isStaff, MAX_BATCH } from "@rollaway/contracts";
 import type { Thunk } from "..";
 import { call } from "../calls";
 import { nextPlace, requeueItems } from "../queue";
-import { QUEUE_FORMAT, type QueueItem, type RefusedItem } from "../queueItem";
+import { QUEUE_FORMAT, type QueueItem } from "../queueItem";
 import { acknowledgementsVoided, type Cache } from "../replicaReducer";
 import { findRow, type Tables } from "../tables";
 import {
@@ -15,7 +15,7 @@ import {
   type Redo,
 } from "./lostWork";
 import { pullPages } from "./pages";
-import { isRefusal, park, pushQueue, type Run, send } from "./push";
+import { type DeliveryHandlers, deliverRun, isRefusal, park, pushQueue, type Run } from "./push";
 
 type Step = (comparison: Comparison, signal: AbortSignal) => Thunk<Promise<void>>;
 
@@ -36,32 +36,19 @@ function itemOf(attempt: Attempt, memberId: string, place: number): QueueItem {
   return { format: QUEUE_FORMAT, id: attempt.id, place, memberId, name: "logAttempts", input, madeAt: attempt.at };
 }
 
-/** Resolves to the refused items. A batch that gets a 500 is bisected, so one item can't block the recovery. */
-function sendWithBisection(run: Run, signal: AbortSignal): Thunk<Promise<RefusedItem[]>> {
-  return async (dispatch) => {
-    try {
-      return await dispatch(send(run, signal));
-    } catch (error) {
-      if (!isRefusal(error) || error.code !== "server_fault") throw error;
-      await dispatch(call("deepHealth", {}, { signal }));
-      if (run.length === 1) return [{ ...run[0], refusal: { code: error.code, message: error.message } }];
-      const middle = Math.ceil(run.length / 2);
-      const firstHalf = await dispatch(sendWithBisection(run.slice(0, middle) as Run, signal));
-      const secondHalf = await dispatch(sendWithBisection(run.slice(middle) as Run, signal));
-      return [...firstHalf, ...secondHalf];
-    }
-  };
-}
-
 const resendAttempts: Step = (comparison, signal) => async (dispatch, getState, tools) => {
   const { queue, notSaved } = getState().replica;
   const listedIds = new Set([...queue, ...notSaved].map((item) => item.id));
   const first = nextPlace(getState(), tools.clock.now());
   const items = lostAttempts(comparison).map((attempt, index) => itemOf(attempt, comparison.memberId, first + index));
-  while (items.length > 0) {
-    const refused = await dispatch(sendWithBisection(items.splice(0, MAX_BATCH) as Run, signal));
-    await dispatch(park(refused.filter((item) => !listedIds.has(item.id))));
-  }
+  const handlers: DeliveryHandlers = {
+    async confirmRefusal(_run, error) {
+      if (error.code !== "server_fault") throw error;
+      await dispatch(call("deepHealth", {}, { signal }));
+    },
+    recordResults: (_run, refused) => dispatch(park(refused.filter((item) => !listedIds.has(item.id)))),
+  };
+  while (items.length > 0) await dispatch(deliverRun(items.splice(0, MAX_BATCH) as Run, handlers, signal));
 };
 
 /** The queue is sent before each pull, so some of it met the restored server before what it names was back. */
