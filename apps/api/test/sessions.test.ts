@@ -67,6 +67,17 @@ test("the lock falls 7 days after the Finish arrives, however old the session", 
   ]);
 });
 
+test("a mastery confirmation that arrives after the lock is kept with its session", async () => {
+  const session = await world.plan();
+  await world.log("1", { sessionId: session.id });
+  await act("finishSession", session);
+  server.travel(7 * DAY);
+  const params = { id: world.athlete.id, skillId: world.skill.id };
+  const body = { from: "not_started", to: "learning", source: "suggested", sessionId: session.id };
+  await world.coach.call("setSkillState", { params, body });
+  expect((await world.parent.call("getSkillHistory", { params, query: {} })).item.changes).toMatchObject([body]);
+});
+
 test("two coaches' edits to different fields both hold", async () => {
   const session = await world.plan({ athleteIds: [] });
   await Promise.all([
