@@ -1,5 +1,15 @@
 import { enGB } from "date-fns/locale/en-GB";
-import { type Day, type DayRange, daysBetween, formatDay, isWithin, shiftDay, type Term, termOn } from "./calendar";
+import {
+  type Day,
+  type DayRange,
+  daysBetween,
+  formatDay,
+  isWithin,
+  shiftDay,
+  type Term,
+  termOn,
+  weekStart,
+} from "./calendar";
 import type { MasteryState } from "./mastery";
 
 /** `1st`, `22nd` */
@@ -61,10 +71,14 @@ export function getLastElapsedDay({ to }: DayRange, today: Day): Day {
   return to > today ? today : to;
 }
 
-/** `count` per week over the days of `range` up to `today`. Fewer than 7 days count as a week, to avoid extrapolating. */
-export function computeWeeklyMean(count: number, range: DayRange, today: Day): number {
+/**
+ * `count` per week over the days of `range` from the week of `firstDay` up to `today`. Fewer than 7 days count as a week,
+ * to avoid extrapolating.
+ */
+export function computeWeeklyMean(count: number, range: DayRange, today: Day, firstDay: Day | null = null): number {
   const elapsedDayCount = daysBetween(range.from, getLastElapsedDay(range, today)) + 1;
-  return (count * 7) / Math.max(7, elapsedDayCount);
+  const skippedDayCount = firstDay ? Math.max(0, daysBetween(range.from, weekStart(firstDay))) : 0;
+  return (count * 7) / Math.max(7, elapsedDayCount - skippedDayCount);
 }
 
 export interface DatedChange {

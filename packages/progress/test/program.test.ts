@@ -83,6 +83,14 @@ describe("computeWeeklyMean", () => {
     expect(computeWeeklyMean(6, SPRING, "2027-01-17")).toBe(3);
   });
 
+  test("excludes the weeks before that of firstDay", () => {
+    expect(computeWeeklyMean(6, SPRING, "2027-01-31", "2027-01-21")).toBe(3);
+  });
+
+  test("covers the whole range when firstDay precedes it", () => {
+    expect(computeWeeklyMean(24, SPRING, "2027-09-01", "2026-05-01")).toBe(2);
+  });
+
   test("does not extrapolate from less than a week", () => {
     expect(computeWeeklyMean(2, SPRING, "2027-01-04")).toBe(2);
   });

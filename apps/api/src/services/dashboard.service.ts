@@ -11,7 +11,7 @@ interface Filter extends DayRange {
   disciplineId?: string;
 }
 
-type Activity = Pick<Dashboard, "activeAthletes" | "weeks" | "levels" | "coaches">;
+type Activity = Pick<Dashboard, "activeAthletes" | "firstSessionDay" | "weeks" | "levels" | "coaches">;
 
 function isSkillInDiscipline({ disciplineId }: Filter): SQL {
   if (!disciplineId) return sql`true`;
@@ -65,6 +65,7 @@ async function readActivity({ db, actor }: Scope, filter: Filter): Promise<Activ
       ) as activity group by 1
     )
     select (select count(athlete_id)::int from sums) as "activeAthletes",
+      (select to_char(min(day), 'YYYY-MM-DD') from sessions where ${inAcademy} and state = 'completed') as "firstSessionDay",
       array_to_json(array(select by_week from by_week order by week)) as weeks,
       array_to_json(array(select by_level from by_level order by "levelId")) as levels,
       array_to_json(array(select by_coach from by_coach order by "coachId")) as coaches`);

@@ -39,6 +39,9 @@ export function recountDashboard(raw, { timezone, term }, { disciplineId, ...ran
   const sessions = filterRows(rangeSessions, "state", "completed").filter(
     ({ id }) => !disciplineId || filterRows(attempts, "session_id", id).length > 0,
   );
+  const completedDays = filterRows(raw.sessions, "state", "completed").map(({ starts_at }) =>
+    formatLocalDay(starts_at),
+  );
   const clips = filterRows(raw.videos, "status", "ready")
     .filter((video) => isInRange(video.recorded_at) && isVideoInDiscipline(video.id))
     .map((video) => ({ coach_id: video.uploader_id }));
@@ -58,6 +61,7 @@ export function recountDashboard(raw, { timezone, term }, { disciplineId, ...ran
     ...countAttempts(attempts),
     activeAthletes: listDistinct(attempts, "athlete_id").length,
     sessions: sessions.length,
+    firstSessionDay: completedDays.toSorted()[0] ?? null,
     mastered: currentMasteries.filter((change) => isInRange(change.at)).length,
     masteredThisTerm: currentMasteries.filter((change) => isInRange(change.at, term)).length,
     weeks: listDistinct([...attempts, ...sessions], "week").map((week) => ({

@@ -8,7 +8,7 @@ import { formatNumber } from "../../lib/text";
 import { StatTile, StatTiles } from "../ui/StatTile";
 
 export function ProgramCounts({ dashboard }: { dashboard: Dashboard }): ReactElement {
-  const { period, activeAthletes, sessions, attempts, mastered, masteredThisTerm } = dashboard;
+  const { period, activeAthletes, sessions, firstSessionDay, attempts, mastered, masteredThisTerm } = dashboard;
   const { today } = useCalendar();
   const term = useCurrentTerm();
   const athleteCount = useAthletes().length;
@@ -22,7 +22,7 @@ export function ProgramCounts({ dashboard }: { dashboard: Dashboard }): ReactEle
       />
       <StatTile
         icon="calendar"
-        value={formatNumber(Math.round(10 * computeWeeklyMean(sessions, period, today)) / 10)}
+        value={formatNumber(Math.round(10 * computeWeeklyMean(sessions, period, today, firstSessionDay)) / 10)}
         label="Sessions per week"
         detail={`${formatNumber(sessions)} completed`}
       />

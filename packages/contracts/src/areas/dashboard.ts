@@ -20,6 +20,7 @@ const dashboardSchema = z.object({
   period: periodSchema,
   activeAthletes: z.number().describe("Athletes with an attempt in the period"),
   sessions: z.number().describe("Completed; with a discipline, those with an attempt in it"),
+  firstSessionDay: z.string().nullable().describe("Of the academy's first completed session, whatever the filters"),
   ...countsShape,
   mastered: z.number().describe("Athlete-skill pairs mastered in the period that still are, imports aside"),
   masteredThisTerm: z.number().describe("The same for the term that holds today, whatever the period"),
