@@ -128,7 +128,7 @@ test.describe("a family's Home", () => {
     await seedSessions([{ daysAgo: 3, marks: "101" }]);
     const page = await phone(world.parent);
     await expect(group(page, "Result for Ava Stone")).toBeVisible();
-    await radio(page, "Ben Rivers").click();
+    await radio(page, /^Ben$/).click();
     await expect(heading(page, "No results yet")).toBeVisible();
     await openTab(page, "Progress");
     await expect(group(page, "About Ben Rivers")).toBeVisible();

@@ -38,6 +38,17 @@ export function matchesSearch(text: string, search: string): boolean {
     .every((word) => haystack.includes(word));
 }
 
+export function getFirstName(fullName: string): string {
+  return fullName.split(" ")[0] ?? fullName;
+}
+
+/** The first name of `fullName`, or all of it when another of `peerNames` has the same first name. */
+export function getShortName(fullName: string, peerNames: readonly string[]): string {
+  const firstName = getFirstName(fullName);
+  const isAmbiguous = peerNames.some((name) => name !== fullName && getFirstName(name) === firstName);
+  return isAmbiguous ? fullName : firstName;
+}
+
 export function initialsOf(name: string): string {
   const [first, ...rest] = name.trim().split(/\s+/);
   return [first, rest.at(-1)]

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useMe } from "../../hooks/useMe";
 import { useNames } from "../../hooks/useNames";
 import { useRows } from "../../hooks/useRows";
+import { getFirstName } from "../../lib/text";
 import type { HeroProps } from "../navigation/Hero";
 import { Screen } from "../navigation/Screen";
 
@@ -12,7 +13,7 @@ export function HomeScreen({
   children,
 }: Pick<HeroProps, "pills"> & { wide?: boolean; children: ReactNode }): ReactElement {
   const [academy] = useRows("academies");
-  const [firstName] = useNames().member(useMe().id).split(" ");
+  const firstName = getFirstName(useNames().member(useMe().id));
   return (
     <Screen title={`Hi, ${firstName}`} hero={{ lead: academy?.name ?? "", pills }} wide={wide}>
       {children}

@@ -9,7 +9,7 @@ export function FirstAthletePrompt(): ReactElement {
     <EmptyState
       icon="people-outline"
       title="Add your first athlete"
-      detail="A name is enough. Athletes don't need an e-mail address or a login."
+      detail="A name is enough. Athletes don't need a login or an e-mail address."
       action={{ label: "Add an athlete", onPress: () => navigation.navigate("AddMember", { role: "athlete" }) }}
     >
       <Button

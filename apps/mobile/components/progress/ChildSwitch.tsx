@@ -1,15 +1,13 @@
 import type { Member } from "@rollaway/contracts";
 import type { ReactElement } from "react";
-import { useAthletes } from "../../hooks/useMembers";
 import { useAppDispatch } from "../../hooks/useStore";
 import { childChosen } from "../../store/chosenChildSlice";
-import { ChipChoice } from "../ui/Chip";
+import { ChildChips } from "../members/ChildChips";
 import { EmptyState } from "../ui/States";
 
-/** A chip for each child, for a parent of several. */
-export function ChildSwitch({ chosen }: { chosen: Member | undefined }): ReactElement | null {
+/** Selects the child that Home and Progress show. */
+export function ChildSwitch({ chosen }: { chosen: Member | undefined }): ReactElement {
   const dispatch = useAppDispatch();
-  const options = useAthletes().map(({ id, displayName }) => ({ value: id, label: displayName }));
   if (!chosen) {
     return (
       <EmptyState
@@ -19,14 +17,5 @@ export function ChildSwitch({ chosen }: { chosen: Member | undefined }): ReactEl
       />
     );
   }
-  if (options.length < 2) return null;
-  return (
-    <ChipChoice
-      scrolls
-      label="Child"
-      options={options}
-      value={chosen.id}
-      onChange={(id) => dispatch(childChosen(id))}
-    />
-  );
+  return <ChildChips label="Child" selectedId={chosen.id} onSelect={(id) => dispatch(childChosen(id))} />;
 }

@@ -3,21 +3,31 @@ import { timeOf } from "@rollaway/progress";
 import type { ReactElement, ReactNode } from "react";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useMe } from "../../hooks/useMe";
+import { useAthletes } from "../../hooks/useMembers";
 import { useNames } from "../../hooks/useNames";
 import { useNav } from "../../hooks/useNav";
 import { friendlyDay } from "../../lib/dates";
-import { counted, dotted } from "../../lib/text";
+import { counted, dotted, getShortName } from "../../lib/text";
 import { DateTile } from "../ui/DateTile";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { SessionStatePill } from "./SessionStatePill";
 
-export function SessionRow({ session, action }: { session: Session; action?: ReactNode }): ReactElement {
-  const navigation = useNav();
+/** The athlete count and coach for staff, and the children on the roster for a family. */
+function useRosterSummary({ roster, coachId }: Session): string {
   const names = useNames();
   const { isStaff } = useMe();
+  const athletes = useAthletes();
+  if (isStaff) return dotted(counted(roster.length, "athlete"), names.member(coachId));
+  const childNames = athletes.map((athlete) => athlete.displayName);
+  return roster.map(({ athleteId }) => getShortName(names.member(athleteId), childNames)).join(", ");
+}
+
+export function SessionRow({ session, action }: { session: Session; action?: ReactNode }): ReactElement {
+  const navigation = useNav();
+  const rosterSummary = useRosterSummary(session);
   const { today, timezone } = useCalendar();
-  const { day, roster } = session;
+  const { day } = session;
   return (
     <Row
       leading={<DateTile day={day} highlighted={day === today} />}
@@ -28,9 +38,7 @@ export function SessionRow({ session, action }: { session: Session; action?: Rea
       onPress={() => navigation.navigate("Session", { sessionId: session.id })}
     >
       <Text variant="caption" tone="muted" numberOfLines={1}>
-        {isStaff
-          ? dotted(counted(roster.length, "athlete"), names.member(session.coachId))
-          : roster.map(({ athleteId }) => names.member(athleteId)).join(", ")}
+        {rosterSummary}
       </Text>
     </Row>
   );

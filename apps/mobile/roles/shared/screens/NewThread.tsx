@@ -1,8 +1,8 @@
 import { isStaff, type Member, ROLE_LABELS } from "@rollaway/contracts";
 import { type ReactElement, useState } from "react";
+import { ChildChips } from "../../../components/members/ChildChips";
 import { ListScreen } from "../../../components/navigation/Screen";
 import { Avatar } from "../../../components/ui/Avatar";
-import { ChipChoice } from "../../../components/ui/Chip";
 import { SearchField } from "../../../components/ui/Input";
 import { Row } from "../../../components/ui/Row";
 import { EmptyState } from "../../../components/ui/States";
@@ -90,15 +90,7 @@ export function NewThread({ route: { params } }: ScreenProps<"NewThread">): Reac
           onChange={setSearch}
         />
       )}
-      {!me.isStaff && athletes.length > 1 && (
-        <ChipChoice
-          scrolls
-          label="About"
-          options={athletes.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-          value={athleteId}
-          onChange={setAthleteId}
-        />
-      )}
+      {!me.isStaff && <ChildChips label="About" selectedId={athleteId} onSelect={setAthleteId} />}
     </ListScreen>
   );
 }

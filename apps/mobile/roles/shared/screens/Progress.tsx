@@ -6,10 +6,11 @@ import { ChildSwitch } from "../../../components/progress/ChildSwitch";
 import { useAchievements } from "../../../components/progress/useAchievements";
 import { useChosenChild } from "../../../hooks/useChosenChild";
 import { useMe } from "../../../hooks/useMe";
+import { getFirstName } from "../../../lib/text";
 
 export function Progress(): ReactElement {
   const child = useChosenChild();
-  const lead = useMe().role === "parent" && child ? `${child.displayName.split(" ")[0]}'s` : "Your";
+  const lead = useMe().role === "parent" && child ? `${getFirstName(child.displayName)}'s` : "Your";
   return (
     <Screen title="Progress" hero={{ lead, pills: useAchievements(child?.id) }}>
       <ChildSwitch chosen={child} />

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { useAthletes } from "../../hooks/useMembers";
+import { getShortName } from "../../lib/text";
+import { ChipChoice } from "../ui/Chip";
+
+interface ChildChipsProps {
+  label: string;
+  selectedId: string | undefined;
+  onSelect(athleteId: string): void;
+}
+
+/** A chip for each child of a parent. Renders nothing for fewer than two. */
+export function ChildChips({ label, selectedId, onSelect }: ChildChipsProps): ReactElement | null {
+  const athletes = useAthletes();
+  if (athletes.length < 2) return null;
+  const fullNames = athletes.map((athlete) => athlete.displayName);
+  const options = athletes.map(({ id, displayName }) => ({ value: id, label: getShortName(displayName, fullNames) }));
+  return <ChipChoice scrolls label={label} options={options} value={selectedId} onChange={onSelect} />;
+}
