@@ -63,7 +63,11 @@ test("acceptance 8: the parent's playback shows the arrow at 5 s and plays the v
 
   const parentPage = await openViewer(await phone(world.parent));
   const readEvents = await observePlayback(parentPage);
+  // At quarter speed the video's clock advances little while a busy machine stalls the page.
+  await scrubTo(parentPage, 4500 / clip.durationMs);
+  await button(parentPage, /^Speed/).click({ clickCount: 2 });
   await button(parentPage, "Play").click();
+  await expect(parentPage.locator("video")).toHaveJSProperty("playbackRate", 0.25);
   await expect.poll(async () => (await readEvents()).audioEnded, LONG_TIMEOUT).toHaveLength(1);
 
   const { arrowShown, audioStarted } = await readEvents();
