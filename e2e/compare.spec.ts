@@ -60,6 +60,7 @@ test.describe("sync point editor", () => {
   async function openEditor(phone, world) {
     await Promise.all([200, 1].map((daysAgo) => createSessionClip(world, { daysAgo, fps: 10 })));
     const page = await openComparison(await phone(world.coach), world);
+    await waitForPlayer(page, 2);
     await button(page, "Line up").click();
     return page;
   }

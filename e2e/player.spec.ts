@@ -1,5 +1,5 @@
 import { makeClip } from "../dev/harness/clips";
-import { button, group, text } from "./support/app";
+import { button, group, heading, text } from "./support/app";
 import { CAMERA, pickFromLibrary, recordClip } from "./support/camera";
 import { createClip, openRecordOffline, openReview } from "./support/feedback";
 import { expect, test } from "./support/fixtures";
@@ -7,6 +7,8 @@ import { inspect } from "./support/inspect";
 import { readFrameNumbers, scrubTo } from "./support/player";
 
 async function saveFromLibrary(page, path) {
+  // The camera view, with its own library button, is replaced once the permission is denied.
+  await expect(heading(page, "Camera access is off")).toBeVisible();
   await pickFromLibrary(page, path);
   await button(page, "Save and upload").click();
 }

@@ -31,6 +31,7 @@ test.describe("the dashboard", () => {
   async function openDashboard(phone, world, options?) {
     await seedProgram(world);
     const page = await phone(world.admin, options);
+    await expect(group(page, "Active athletes")).toBeVisible();
     await button(page, "Dashboard").click();
     await expect(getPanel(page, "Coach activity")).toBeVisible();
     return page;
