@@ -259,6 +259,7 @@ test.describe("moderation", () => {
     await openReportSheet(page);
     await field(page, "Anything to add").fill("An unfinished note");
     await button(sheet(page), "Close").click();
+    await expect(sheet(page, "Report this message")).toBeHidden();
     await button(page, "Keep editing").click();
     await expect(field(page, "Anything to add")).toHaveValue("An unfinished note");
   });
