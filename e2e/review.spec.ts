@@ -124,7 +124,7 @@ test("feedback on a clip filmed and reviewed offline reaches the family after a 
   await stopRecording(page);
   await sendFeedback(page);
   await expect(text(page, "It goes out when you're back online.").first()).toBeVisible();
-  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+  await expect(page).toHaveURL("/app/home");
   await reloadAfterWrites(page);
   await page.context().setOffline(false);
 
