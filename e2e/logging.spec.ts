@@ -230,6 +230,18 @@ test("a tap survives a reload that starts in the same task", async ({ phone, wor
   }
 });
 
+test("a tap on a toast reaches the button beneath it", async ({ phone, world }) => {
+  await world.plan();
+  const page = await phone(world.coach);
+  await button(page, "Start logging").click();
+  await page.context().setOffline(true);
+  await tapMarks(page, "Ava Stone", "1");
+  await expect(text(page, "You're offline")).toBeInViewport({ ratio: 1 });
+  // Without `force`, Playwright would wait for a toast that intercepts the click to hide.
+  await button(page, "Back").click({ force: true });
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+});
+
 test("attempts for a cancelled session wait in Not saved, and move into a copy", async ({ phone, world }) => {
   const session = await world.plan();
   const page = await phone(world.coach);

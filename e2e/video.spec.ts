@@ -1,7 +1,17 @@
 import { writeFile } from "node:fs/promises";
 import { makeClip, uploadClip } from "../dev/harness/clips";
 import { temporaryPath } from "../dev/harness/temporary";
-import { button, chooseFromMenu, group, heading, openTab, sheet, text, whenInstalled } from "./support/app";
+import {
+  button,
+  chooseFromMenu,
+  group,
+  heading,
+  openTab,
+  reloadAfterWrites,
+  sheet,
+  text,
+  whenInstalled,
+} from "./support/app";
 import { CAMERA, pickFromLibrary, recordClip } from "./support/camera";
 import { expect, test } from "./support/fixtures";
 import { inspect } from "./support/inspect";
@@ -97,7 +107,9 @@ test("a clip filmed offline from a logger row survives a reload, then uploads wi
   await recordClip(page);
   await expect(page).toHaveURL(`/app/sessions/${session.id}/log`);
 
-  await page.goto("/app/videos");
+  await reloadAfterWrites(page);
+  await button(page, "Back").click();
+  await openTab(page, "Videos");
   await expect(text(page, "Saved. Uploads when you're back online.")).toBeVisible();
   await inspect(page, "videos-queued");
   await page.context().setOffline(false);

@@ -8,7 +8,8 @@ import { Banner } from "./States";
 
 function toastLook(icon: IconName, tone: SoftTone): ToastConfig[string] {
   return ({ text1, text2, isVisible }) => (
-    <View aria-hidden={!isVisible} className="pointer-events-none w-full max-w-md px-4">
+    // In a browser the library's `box-none` container overrides the `pointer-events-none` class, but not this prop.
+    <View aria-hidden={!isVisible} pointerEvents="none" className="w-full max-w-md px-4">
       {text1 ? <Banner icon={icon} tone={tone} title={text1} detail={text2} /> : null}
     </View>
   );
