@@ -159,6 +159,15 @@ test("a link opened while signed out opens after sign-in, with the tabs behind i
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
 
+test("a link opened while signed out survives a reload of the sign-in page", async ({ phone, world }) => {
+  const page = await phone();
+  await page.goto(`/app/members/${world.coach.id}`);
+  await expect(page).toHaveURL(/\/app\/sign-in/);
+  await page.reload();
+  await submitSignIn(page, world.admin);
+  await expect(heading(page, "Cal Coach")).toBeVisible();
+});
+
 test("a link opened during a failing first sync opens once the sync succeeds", async ({ phone, world }) => {
   const page = await phone();
   const isPull = (url) => url.pathname === "/sync";

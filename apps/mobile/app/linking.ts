@@ -47,6 +47,13 @@ function buildLinkingConfig(): LinkingOptions<Routes>["config"] {
   return { initialRouteName: "Tabs", screens: Object.fromEntries(paths) };
 }
 
+/** The `next` parameter of a sign-in `path`, or any other `path` unchanged. */
+function getTargetPath(path: string, config: Parameters<typeof getStateFromPath>[1]): string {
+  const route = getStateFromPath(path, config)?.routes.at(-1);
+  const params: { next?: unknown } = route?.params ?? {};
+  return route?.name === "SignIn" && typeof params.next === "string" ? params.next : path;
+}
+
 /** The `NavigationContainer` props for deep links. A link that needs a sign-in or the first sync is deferred until then. */
 export function useLinkingProps(): LinkingProps {
   const { apiUrl } = useServices();
@@ -61,7 +68,8 @@ export function useLinkingProps(): LinkingProps {
       prefixes: [createURL("/"), "rollaway://", apiUrl],
       config: buildLinkingConfig(),
       getStateFromPath(path, config) {
-        const state = getStateFromPath(path, config);
+        const targetPath = getTargetPath(path, config);
+        const state = getStateFromPath(targetPath, config);
         const screenName = state?.routes.at(-1)?.name as RouteName | undefined;
         const action = state && getActionFromState(state, config);
         if (!screenName || !action) return state;
@@ -69,6 +77,8 @@ export function useLinkingProps(): LinkingProps {
         const needsSignIn = currentAudience === "signedOut" && !canOpenRoute("signedOut", screenName);
         const isDeferred = needsSignIn || currentAudience === "firstSync";
         deferredLink.current = isDeferred ? { screenName, action } : undefined;
+        // `next` keeps the link in the URL, so that it survives a reload.
+        if (needsSignIn) return { routes: [{ name: "SignIn", params: { next: targetPath } }] };
         return isDeferred ? undefined : state;
       },
     }),

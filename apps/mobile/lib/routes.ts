@@ -8,7 +8,8 @@ export type TabName = "Home" | "Sessions" | "Athletes" | "Academy" | "Progress" 
 /** The parameters of every screen in the root stack. They are serialized into URLs, so all are strings. */
 export type Routes = {
   Tabs: { screen: TabName } | undefined;
-  SignIn: undefined;
+  /** `next` is the path of a link that opens after the sign-in. */
+  SignIn: { next?: string } | undefined;
   SignUp: undefined;
   ForgotPassword: undefined;
   AcceptInvite: { token?: string } | undefined;

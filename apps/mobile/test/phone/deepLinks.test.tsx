@@ -67,6 +67,21 @@ test("a launch URL opens after sign-in and the first sync", async () => {
   expect(screen.getByText("Session 42")).toBeTruthy();
 });
 
+test("a URL received on the sign-in screen opens after sign-in", async () => {
+  const setStates = await launchApp({ state: SIGNED_OUT });
+  openUrl(SESSION_URL);
+  expect(screen.getAllByText("SignIn", { includeHiddenElements: true })).toHaveLength(1);
+  setStates(FIRST_SYNC, SYNCED);
+  expect(screen.getByText("Session 42")).toBeTruthy();
+});
+
+test("a sign-in URL whose next parameter is another site opens the tabs", async () => {
+  const initialUrl = `rollaway://app/sign-in?next=${encodeURIComponent("https://elsewhere.test/")}`;
+  const setStates = await launchApp({ state: SIGNED_OUT, initialUrl });
+  setStates(SYNCED);
+  expect(screen.getByText("Tabs")).toBeTruthy();
+});
+
 test("a URL received during the first sync opens after it", async () => {
   const setStates = await launchApp({ state: FIRST_SYNC });
   openUrl(SESSION_URL);
