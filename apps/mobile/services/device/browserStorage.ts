@@ -1,8 +1,18 @@
-import { createStore, delMany, getMany, promisifyRequest } from "idb-keyval";
+import { createStore, getMany, promisifyRequest } from "idb-keyval";
 import type { KeyValueStorage } from "./storage";
 
 export function createBrowserStorage(): KeyValueStorage {
   const store = createStore("rollaway", "values");
+
+  function commitChanges(applyChanges: (values: IDBObjectStore) => void): Promise<void> {
+    return store("readwrite", (values) => {
+      applyChanges(values);
+      // An automatic commit waits for the page's event loop, so a reload straight after a tap would abort it.
+      values.transaction.commit();
+      return promisifyRequest(values.transaction);
+    });
+  }
+
   return {
     keys: (prefix) =>
       store("readonly", (values) =>
@@ -10,12 +20,12 @@ export function createBrowserStorage(): KeyValueStorage {
       ) as Promise<string[]>,
     read: (keys) => getMany(keys, store),
     write: (entries) =>
-      store("readwrite", (values) => {
+      commitChanges((values) => {
         for (const [key, value] of entries) values.put(value, key);
-        // An automatic commit waits for the page's event loop, so a reload straight after a tap would abort it.
-        values.transaction.commit();
-        return promisifyRequest(values.transaction);
       }),
-    remove: (keys) => delMany(keys, store),
+    remove: (keys) =>
+      commitChanges((values) => {
+        for (const key of keys) values.delete(key);
+      }),
   };
 }
