@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { type Member, nameKey } from "@rollaway/contracts";
 import { groupBy } from "@rollaway/progress";
-import { sortedByText } from "../lib/text";
+import { getShortName, sortedByText } from "../lib/text";
 import type { RootState } from "../store";
 import { selectTables } from "../store/selectors";
 import { rowsOf } from "../store/tables";
@@ -42,6 +42,15 @@ export function useMembers(): Member[] {
 /** For staff the whole roster, for a parent their children, for an athlete themselves. */
 export function useAthletes(): Member[] {
   return useAppSelector(selectAthletes);
+}
+
+/** Returns a function that shortens a child's `fullName` to their first name, unless a sibling shares it. */
+export function useChildNameFormatter(): (fullName: string) => string {
+  const athletes = useAthletes();
+  return (fullName) => {
+    const siblingNames = athletes.map((athlete) => athlete.displayName);
+    return getShortName(fullName, siblingNames);
+  };
 }
 
 export function useGroups(): AthleteGroup[] {

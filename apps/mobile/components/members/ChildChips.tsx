@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { useAthletes } from "../../hooks/useMembers";
-import { getShortName } from "../../lib/text";
+import { useAthletes, useChildNameFormatter } from "../../hooks/useMembers";
 import { ChipChoice } from "../ui/Chip";
 
 interface ChildChipsProps {
@@ -12,8 +11,8 @@ interface ChildChipsProps {
 /** A chip for each child of a parent. Renders nothing for fewer than two. */
 export function ChildChips({ label, selectedId, onSelect }: ChildChipsProps): ReactElement | null {
   const athletes = useAthletes();
+  const formatChildName = useChildNameFormatter();
   if (athletes.length < 2) return null;
-  const fullNames = athletes.map((athlete) => athlete.displayName);
-  const options = athletes.map(({ id, displayName }) => ({ value: id, label: getShortName(displayName, fullNames) }));
+  const options = athletes.map(({ id, displayName }) => ({ value: id, label: formatChildName(displayName) }));
   return <ChipChoice scrolls label={label} options={options} value={selectedId} onChange={onSelect} />;
 }

@@ -3,11 +3,11 @@ import { timeOf } from "@rollaway/progress";
 import type { ReactElement, ReactNode } from "react";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useMe } from "../../hooks/useMe";
-import { useAthletes } from "../../hooks/useMembers";
+import { useChildNameFormatter } from "../../hooks/useMembers";
 import { useNames } from "../../hooks/useNames";
 import { useNav } from "../../hooks/useNav";
 import { friendlyDay } from "../../lib/dates";
-import { counted, dotted, getShortName } from "../../lib/text";
+import { counted, dotted } from "../../lib/text";
 import { DateTile } from "../ui/DateTile";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
@@ -17,10 +17,9 @@ import { SessionStatePill } from "./SessionStatePill";
 function useRosterSummary({ roster, coachId }: Session): string {
   const names = useNames();
   const { isStaff } = useMe();
-  const athletes = useAthletes();
+  const formatChildName = useChildNameFormatter();
   if (isStaff) return dotted(counted(roster.length, "athlete"), names.member(coachId));
-  const childNames = athletes.map((athlete) => athlete.displayName);
-  return roster.map(({ athleteId }) => getShortName(names.member(athleteId), childNames)).join(", ");
+  return roster.map(({ athleteId }) => formatChildName(names.member(athleteId))).join(", ");
 }
 
 export function SessionRow({ session, action }: { session: Session; action?: ReactNode }): ReactElement {
