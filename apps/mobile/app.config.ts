@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/mark.png" },
   plugins: [
     "./plugins/withQueueStorage.cjs",
+    "./plugins/withoutAnrReports.cjs",
     "@react-native-community/datetimepicker",
     ["expo-splash-screen", { image: "./assets/glyph.png", imageWidth: 240, backgroundColor: "#000000" }],
     ["expo-secure-store", { faceIDPermission: false }],

@@ -52,3 +52,10 @@ test("the Android manifest requests only permissions that the app uses", () => {
 test("Android's AsyncStorage size limit is raised", () => {
   expect(gradleProperties).toContainEqual({ type: "property", key: "AsyncStorage_db_size_in_MB", value: "256" });
 });
+
+test("the Android manifest turns off Sentry's ANR reports", () => {
+  const [application] = manifest.manifest.application;
+  expect(application["meta-data"]).toContainEqual({
+    $: { "android:name": "io.sentry.anr.enable", "android:value": "false" },
+  });
+});
