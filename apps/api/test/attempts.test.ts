@@ -131,6 +131,11 @@ describe("mastery states", () => {
     ]);
   });
 
+  test("the reply is the new status, with its id", async () => {
+    const { item } = await setState(world.coach, { from: "not_started", to: "learning" });
+    expect(item).toMatchObject({ id: `${world.athlete.id}:${target.skillId}`, state: "learning" });
+  });
+
   test("a stale confirmation is refused, unless it agrees with the other coach", async () => {
     await setState(world.admin, { from: "not_started", to: "mastered" });
     await expect(setState(world.coach, { from: "not_started", to: "learning" })).rejects.toMatchObject({

@@ -5,6 +5,9 @@ export function masteryRoutes({ write }: Router): void {
   write(
     "setSkillState",
     (tx, { params, body }) => setSkillState(tx, { athleteId: params.id, skillId: params.skillId }, body),
-    (scope, { params }) => getSkillStatus(scope, { athleteId: params.id, skillId: params.skillId }),
+    async (scope, { params }) => {
+      const status = await getSkillStatus(scope, { athleteId: params.id, skillId: params.skillId });
+      return { id: `${status.athleteId}:${status.skillId}`, ...status };
+    },
   );
 }

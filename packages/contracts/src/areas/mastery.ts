@@ -73,6 +73,6 @@ export const masteryEndpoints = {
     access: STAFF,
     params: byId.extend({ skillId: idSchema }),
     body: newStateChangeSchema,
-    reply: itemOf(skillStatusSchema),
+    reply: itemOf(skillStatusSchema.extend({ id: z.string().describe("`athleteId:skillId`") })),
   },
 } as const satisfies Endpoints;
